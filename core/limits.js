@@ -1,0 +1,8 @@
+export const MIB = 1024 * 1024;
+
+export const MAX_IMPORT_BYTES = 4096 * MIB;
+export const MAX_IMPORT_FILES = 50000;
+export const MAX_SCENE_BYTES = 64 * MIB;
+export const MAX_SCRIPT_BYTES = 2 * MIB;
+export const MAX_DEPTH = 256;
+export const HISTORY_STEPS = 100;
