@@ -1,0 +1,56 @@
+import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
+import { colors, dark, opacity, radius, sizes, space } from '../global/theme';
+import Icon from './Icon';
+import Label from './Label';
+
+const KINDS = {
+  primary: { ground: colors.accentStrong, ink: colors.onFill },
+  secondary: { ground: colors.heading, ink: colors.onFill },
+  quiet: { ground: colors.disc, ink: colors.heading },
+  outline: { ground: colors.surface, ink: colors.heading, border: colors.border },
+  text: { ground: colors.clear, ink: colors.accentStrong },
+  danger: { ground: colors.error, ink: colors.onFill, icon: 'trash-can-outline' },
+  dark: { ground: dark.glass, ink: dark.text, border: dark.border },
+};
+
+export default function Button({ label, icon, kind = 'primary', busy, disabled, style, ...props }) {
+  const { ground, ink, border = ground, icon: usualIcon } = KINDS[kind];
+  const shownIcon = icon ?? usualIcon;
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      aria-busy={busy}
+      disabled={Boolean(disabled || busy)}
+      style={({ pressed }) => [
+        styles.button,
+        { backgroundColor: ground, borderColor: border },
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+        style,
+      ]}
+      {...props}
+    >
+      {busy && <ActivityIndicator color={ink} />}
+      {!busy && shownIcon && <Icon name={shownIcon} size={20} color={ink} />}
+      <Label style={[styles.label, { color: ink }]}>{label}</Label>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: sizes.target,
+    minWidth: sizes.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: space.md,
+    borderRadius: radius.base,
+    borderWidth: 1,
+  },
+  label: { flexShrink: 1, fontWeight: 'bold', userSelect: 'none' },
+  pressed: { opacity: opacity.pressed },
+  disabled: { opacity: opacity.disabled },
+});

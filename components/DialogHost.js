@@ -1,0 +1,48 @@
+import { useEffect, useState } from 'react';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { createDialogs } from './create-dialogs';
+import Toast from './Toast';
+import { DialogsContext } from './use-dialogs';
+
+/**
+ * Draws dialogs over the app as ordinary views. Native modals cannot stack on iOS, and a picker
+ * or share sheet cannot open while one of them is closing.
+ */
+export default function DialogHost({ children }) {
+  const [dialogs] = useState(createDialogs);
+  const { stack, toast } = useStore(dialogs.store);
+  const top = stack.at(-1);
+
+  useEffect(() => {
+    if (!top || Platform.OS !== 'android') return undefined;
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      top.close();
+      return true;
+    });
+    return () => listener.remove();
+  }, [top]);
+
+  return (
+    <DialogsContext value={dialogs}>
+      <View collapsable={false} aria-hidden={Boolean(top)} style={styles.app}>
+        {children}
+      </View>
+      {stack.map((entry) => (
+        <View
+          key={entry.id}
+          collapsable={false}
+          aria-hidden={entry !== top}
+          style={StyleSheet.absoluteFill}
+        >
+          {entry.element}
+        </View>
+      ))}
+      {toast && <Toast key={toast.id} {...toast} onDone={dialogs.hideToast} />}
+    </DialogsContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  app: { flex: 1 },
+});

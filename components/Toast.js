@@ -1,0 +1,53 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, Text, View } from 'react-native';
+import { colors, radius, shadow, sizes, space, type } from '../global/theme';
+import Button from './Button';
+import Icon from './Icon';
+import { useDialogRoom } from './use-dialog-room';
+
+const SHOWN_MS = 3000;
+const SHOWN_WITH_ACTION_MS = 7000;
+
+export default function Toast({ message, icon, action, onDone }) {
+  const { padding } = useDialogRoom();
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+    const timer = setTimeout(onDone, action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [message, action, onDone]);
+
+  return (
+    <View style={[styles.layer, padding]}>
+      <View role="status" style={[styles.toast, !action && styles.untouchable]}>
+        {icon && <Icon name={icon} size={sizes.smallIcon} color={colors.onFill} />}
+        <Text style={styles.message}>{message}</Text>
+        {action && <Button kind="secondary" style={styles.action} {...action} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: {
+    ...StyleSheet.absoluteFillObject,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    ...shadow,
+    maxWidth: 520,
+    minHeight: sizes.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    marginBottom: space.sm,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.base,
+    backgroundColor: colors.heading,
+  },
+  untouchable: { pointerEvents: 'none' },
+  message: { ...type.body, flexShrink: 1, marginVertical: space.sm, color: colors.onFill },
+  action: { marginRight: -space.md },
+});
