@@ -28,9 +28,9 @@ export function readScriptHeader(text) {
   };
   // `@abstract` is the script's own only when `class_name` or `extends` comes after it.
   let sawAbstract = false;
-  const readStatement = createStatementReader(text);
+  const reader = createStatementReader(text);
 
-  for (let statement = readStatement(); statement; statement = readStatement()) {
+  for (let statement = reader.read(); statement; statement = reader.read()) {
     const { tokens, words } = statement;
     for (let index = 0; index < words.length; index++) {
       const word = words[index];
