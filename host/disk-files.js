@@ -1,85 +1,158 @@
 import { randomUUID } from 'node:crypto';
+import { existsSync, lstatSync, mkdirSync, readdirSync, realpathSync, statSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
+import {
+  draftName,
+  isDraft,
+  isRespelling,
+  outsideError,
+  refuseNesting,
+  splitAppPath,
+} from '../core/adapters/app-paths.js';
+import { fileError } from '../core/adapters/file-errors.js';
 import { UserError } from '../core/errors.js';
 
-const describe = (stats) => ({
-  isFolder: stats.isDirectory(),
-  size: stats.size,
-  modifiedAt: stats.mtimeMs,
-});
+function describe(file) {
+  const stats = statSync(file, { throwIfNoEntry: false });
+  if (!stats || !(stats.isFile() || stats.isDirectory())) return null;
+  const isFolder = stats.isDirectory();
+  return { isFolder, size: isFolder ? 0 : stats.size, modifiedAt: stats.mtimeMs };
+}
 
-/** The files adapter on this computer's disk. `roots` is `{ Projects, Private, Cache }`. */
-export function createDiskFiles(roots) {
-  function locate(appPath) {
-    const [root, ...parts] = appPath.split(/[/\\]/);
-    if (!Object.hasOwn(roots, root) || parts.includes('..')) {
-      throw new UserError(`${appPath} is outside the app's folders.`);
-    }
-    return path.join(roots[root], ...parts);
-  }
-
-  async function locateNew(appPath) {
-    const target = locate(appPath);
-    await fs.mkdir(path.dirname(target), { recursive: true });
-    return target;
-  }
-
-  async function stat(appPath) {
+/** Turns the system's errors into ones that name the app path, which is the first argument. */
+const explained =
+  (operation) =>
+  async (appPath, ...rest) => {
     try {
-      return describe(await fs.stat(locate(appPath)));
+      return await operation(appPath, ...rest);
     } catch (error) {
-      if (error.code === 'ENOENT' || error.code === 'ENOTDIR') return null;
-      throw error;
+      throw error instanceof UserError ? error : fileError(error.code, appPath, error);
+    }
+  };
+
+/** Has `fill` make a draft, which then takes the place of `target` in one step. */
+async function replace(target, fill) {
+  const draft = path.join(path.dirname(target), draftName(randomUUID()));
+  try {
+    await fill(draft);
+    await fs.rename(draft, target);
+  } catch (error) {
+    await fs.rm(draft, { recursive: true, force: true });
+    throw error;
+  }
+}
+
+/** The files adapter on this computer's disk. `folders` is `{ Projects, Private, Cache }`. */
+export function createDiskFiles(folders) {
+  const roots = {};
+  for (const [name, folder] of Object.entries(folders)) {
+    mkdirSync(folder, { recursive: true });
+    roots[name] = realpathSync.native(folder);
+  }
+
+  /** Whether `file`, with its links followed, is within `root`. A broken link is not. */
+  function staysWithin(file, root) {
+    if (existsSync(file)) return (realpathSync.native(file) + path.sep).startsWith(root + path.sep);
+    if (file === root) return true;
+    const parent = path.dirname(file);
+    const isBrokenLink =
+      existsSync(parent + path.sep) && lstatSync(file, { throwIfNoEntry: false });
+    return !isBrokenLink && staysWithin(parent, root);
+  }
+
+  function locate(appPath) {
+    const [root, ...names] = splitAppPath(appPath);
+    const file = path.join(roots[root], ...names);
+    if (!staysWithin(file, roots[root])) throw outsideError(appPath);
+    return file;
+  }
+
+  function locateNew(appPath) {
+    const file = locate(appPath);
+    makeFolders(path.dirname(file), appPath);
+    return file;
+  }
+
+  function makeFolders(folder, appPath) {
+    if (describe(folder)?.isFolder === false) throw fileError('ENOTDIR', appPath);
+    mkdirSync(folder, { recursive: true });
+  }
+
+  function locatePair(from, to, mayRespell) {
+    const [source, target] = [locate(from), locate(to)];
+    refuseNesting(from, to);
+    if (!existsSync(source)) throw fileError('ENOENT', from);
+    if (existsSync(target)) {
+      const isSource = isRespelling(from, to) && statSync(source).ino === statSync(target).ino;
+      if (!(mayRespell && isSource)) throw fileError('EEXIST', to);
+    }
+    return [source, locateNew(to)];
+  }
+
+  async function readBytes(appPath, { offset = 0, length = Infinity } = {}) {
+    const handle = await fs.open(locate(appPath));
+    try {
+      const { size } = await handle.stat();
+      const bytes = new Uint8Array(Math.max(0, Math.min(length, size - offset)));
+      const { bytesRead } = await handle.read(bytes, 0, bytes.length, offset);
+      return bytes.subarray(0, bytesRead);
+    } finally {
+      await handle.close();
     }
   }
 
-  async function locateFree(appPath) {
-    if (await stat(appPath)) throw new UserError(`${appPath} already exists.`);
-    return locateNew(appPath);
+  async function write(appPath, data) {
+    const file = locateNew(appPath);
+    const old = statSync(file, { throwIfNoEntry: false });
+    // A cache can be made again, so it does not wait for the disk.
+    const options = { mode: old?.mode, flush: !appPath.startsWith('Cache/') };
+    await replace(old ? realpathSync(file) : file, (draft) => fs.writeFile(draft, data, options));
+  }
+
+  // A link to a folder could make a walk endless, so only links to files within the root show.
+  function list(appPath) {
+    const folder = locate(appPath);
+    const root = roots[splitAppPath(appPath)[0]];
+    return readdirSync(folder, { withFileTypes: true }).flatMap((entry) => {
+      const file = path.join(folder, entry.name);
+      const isLink = entry.isSymbolicLink();
+      if (isDraft(entry.name) || (isLink && !staysWithin(file, root))) return [];
+      const facts = describe(file);
+      return facts && !(isLink && facts.isFolder) ? { name: entry.name, ...facts } : [];
+    });
+  }
+
+  async function copyTree(appPath, target) {
+    const source = locate(appPath);
+    if (!describe(source).isFolder) return fs.copyFile(source, target);
+    await fs.mkdir(target);
+    for (const { name } of list(appPath)) {
+      await copyTree(`${appPath}/${name}`, path.join(target, name));
+    }
   }
 
   return {
-    stat,
-    async readBytes(appPath, range) {
-      if (!range) return fs.readFile(locate(appPath));
-      const handle = await fs.open(locate(appPath));
-      try {
-        const bytes = new Uint8Array(range.length);
-        const { bytesRead } = await handle.read(bytes, 0, range.length, range.offset);
-        return bytes.subarray(0, bytesRead);
-      } finally {
-        await handle.close();
-      }
-    },
-    async write(appPath, data) {
-      const target = await locateNew(appPath);
-      const draft = path.join(path.dirname(target), `.${randomUUID()}.tmp`);
-      try {
-        await fs.writeFile(draft, data);
-        await fs.rename(draft, target);
-      } finally {
-        await fs.rm(draft, { force: true });
-      }
-    },
-    append: async (appPath, data) => fs.appendFile(await locateNew(appPath), data),
-    async list(appPath) {
-      const folder = locate(appPath);
-      const entry = async (name) => ({ name, ...describe(await fs.stat(path.join(folder, name))) });
-      return Promise.all((await fs.readdir(folder)).map(entry));
-    },
-    async makeFolder(appPath) {
-      await fs.mkdir(locate(appPath), { recursive: true });
-    },
-    move: async (from, to) => fs.rename(locate(from), await locateFree(to)),
-    copy: async (from, to) => fs.cp(locate(from), await locateFree(to), { recursive: true }),
-    remove: async (appPath) => fs.rm(locate(appPath), { recursive: true, force: true }),
+    readBytes: explained(readBytes),
+    write: explained(write),
+    append: explained((appPath, data) => fs.appendFile(locateNew(appPath), data)),
+    list: explained(list),
+    stat: explained((appPath) => {
+      const file = locate(appPath);
+      return existsSync(file) ? describe(file) : null;
+    }),
+    makeFolder: explained((appPath) => makeFolders(locate(appPath), appPath)),
+    move: explained((from, to) => fs.rename(...locatePair(from, to, true))),
+    copy: explained((from, to) =>
+      replace(locatePair(from, to)[1], (draft) => copyTree(from, draft)),
+    ),
+    remove: explained((appPath) => fs.rm(locate(appPath), { recursive: true, force: true })),
     async freeBytes() {
       const { bavail, bsize } = await fs.statfs(roots.Projects);
       return bavail * bsize;
     },
-    enginePath: locate,
+    enginePath: (appPath) => locate(appPath).replaceAll(path.sep, '/'),
     uri: (appPath) => pathToFileURL(locate(appPath)).href,
   };
 }

@@ -1,0 +1,42 @@
+import { UserError } from '../errors.js';
+import { MAX_IMPORT_BYTES, MIB } from '../limits.js';
+
+/** An entry as `{ path, size, isFolder }`, with forward slashes and none at either end. */
+export function zipEntry(storedName, size) {
+  const name = storedName.replaceAll('\\', '/');
+  const parts = name.split('/').filter((part) => part !== '' && part !== '.');
+  if (parts.includes('..') || /^(\/.|[a-z]:\/)|\0/i.test(name)) {
+    throw new UserError(`The ZIP is unsafe: ${storedName} leads outside its folder.`);
+  }
+  return { path: parts.join('/'), size, isFolder: name.endsWith('/') };
+}
+
+export const totalSize = (entries) => entries.reduce((sum, entry) => sum + entry.size, 0);
+
+export function refuseOversize(bytes, maxBytes = MAX_IMPORT_BYTES) {
+  if (bytes > maxBytes) {
+    throw new UserError(
+      `The ZIP unpacks to more than the limit of ${Math.ceil(maxBytes / MIB)} MiB.`,
+    );
+  }
+}
+
+export const damagedZipError = (cause) =>
+  new UserError('The ZIP is damaged or cut short. Download or copy it again.', { cause });
+
+// React Native's AbortSignal has no throwIfAborted.
+export function refuseIfCancelled(signal) {
+  if (signal?.aborted) throw Object.assign(new Error('Cancelled.'), { name: 'AbortError' });
+}
+
+/** The entries that a ZIP of `folder` holds. `exclude(path)` leaves out a file or a whole folder. */
+export async function entriesToZip(files, folder, exclude, prefix = '') {
+  const entries = [];
+  for (const { name, size, isFolder } of await files.list(folder)) {
+    const path = prefix + name;
+    if (exclude?.(path)) continue;
+    entries.push([{ path, size, isFolder }]);
+    if (isFolder) entries.push(await entriesToZip(files, `${folder}/${name}`, exclude, `${path}/`));
+  }
+  return entries.flat();
+}
