@@ -9,14 +9,14 @@ const HEADINGS := PROPERTY_USAGE_GROUP | PROPERTY_USAGE_SUBGROUP | PROPERTY_USAG
 var _records: Dictionary = {}
 
 
-## One page of classes, so that a running stage is never held up for long.
+## The engine's version, and with `from` one page of classes: a running stage is never held up long.
 func describe(request: Dictionary) -> Dictionary:
 	var info := Engine.get_version_info()
 	var version := "%d.%d" % [info.major, info.minor]
-	if request.get("known") == version:
+	if not request.has("from"):
 		return {"version": version}
 	var names := class_names(ClassDB.API_CORE)
-	var from := int(request.get("from", 0))
+	var from := int(request.from)
 	var classes := {}
 	for name: String in names.slice(from, from + PAGE_SIZE):
 		classes[name] = [

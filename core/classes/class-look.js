@@ -94,20 +94,23 @@ const ICONS = {
 };
 
 const FAMILIES = new Map([
-  ['Node2D', '2d'],
-  ['Node3D', '3d'],
+  ['Node2D', 'node2d'],
+  ['Node3D', 'node3d'],
   ['Control', 'control'],
   ['AnimationMixer', 'animation'],
+  ['AudioStreamPlayer', 'audio'],
+  ['Node', 'node'],
+  ['Resource', 'resource'],
 ]);
 
 const iconOf = (name) => ICONS[name] ?? ICONS[name.replace(/[23]D$/, '')];
 
-/** `{ icon, family }` of a node or resource class: '2d', '3d', 'control', 'animation' or 'other'. */
+/** `{ icon, family }` of a node or resource class. The family is a key of the theme's node colours. */
 export function classLook(classes, name) {
   const lineage = classes.lineageOf(name);
   const drawn = lineage.find(iconOf);
   return {
     icon: drawn ? iconOf(drawn) : 'help-circle-outline',
-    family: FAMILIES.get(lineage.find((ancestor) => FAMILIES.has(ancestor))) ?? 'other',
+    family: FAMILIES.get(lineage.find((ancestor) => FAMILIES.has(ancestor))) ?? 'unknown',
   };
 }

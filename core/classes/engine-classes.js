@@ -1,0 +1,41 @@
+import { z } from 'zod';
+import { decodeText } from '../projects/project-files.js';
+
+const FORMAT = 1;
+const Described = z.object({
+  format: z.literal(FORMAT),
+  version: z.string(),
+  singletons: z.array(z.string()),
+  classes: z.record(z.string(), z.tuple([z.string(), z.boolean(), z.string(), z.string()])),
+});
+
+async function readCache(files, path) {
+  if (!(await files.stat(path))) return null;
+  try {
+    return Described.parse(JSON.parse(decodeText(await files.readBytes(path), path)));
+  } catch {
+    // A damaged or outdated cache costs only asking again.
+    return null;
+  }
+}
+
+async function ask(request) {
+  const classes = {};
+  let page = { next: 0 };
+  while (page.next !== undefined) {
+    page = await request('describe-classes', { from: page.next });
+    Object.assign(classes, page.classes);
+  }
+  return Described.parse({ ...page, format: FORMAT, classes });
+}
+
+/** Makes `classes` describe the engine that `request` reaches. Each version is asked only once. */
+export async function followEngineClasses({ classes, files }, request) {
+  const { version } = await request('describe-classes', {});
+  if (version === classes.version()) return;
+  const path = `Cache/classes/${encodeURIComponent(version)}.json`;
+  const cached = await readCache(files, path);
+  const described = cached ?? (await ask(request));
+  classes.adopt(described);
+  if (!cached) await files.write(path, JSON.stringify(described));
+}
