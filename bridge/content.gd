@@ -4,6 +4,7 @@ extends Object
 
 ## `content` is `{ packs, largeFiles, uids }` from the app. Mounting again brings in what changed.
 static func mount(content: Dictionary) -> void:
+	GameEditorRuntime.project_mounted = true
 	for pack: String in content.packs:
 		_mount_pack(pack)
 	for large: Dictionary in content.largeFiles:

@@ -6,6 +6,8 @@ const Log := preload("log.gd")
 
 ## Every `while` of a packed script also reads this. The stop watcher clears it.
 static var running := true
+## False in Recovery, where the engine is given none of the project's files.
+static var project_mounted := false
 static var config: Dictionary = JSON.parse_string(
 	FileAccess.get_file_as_string("res://.godot/bridge/config.json")
 )

@@ -1,0 +1,32 @@
+extends Object
+## The `<table>.<locale>.translation` files that Godot makes from a CSV table.
+
+const DELIMITERS := [",", ";", "\t"]
+const CONTEXT_COLUMN := "?context"
+
+
+static func table_of(translation_path: String) -> String:
+	return translation_path.get_basename().get_basename() + ".csv"
+
+
+## Null where the table has no column for the file's locale.
+static func read(translation_path: String, params: Dictionary) -> Translation:
+	var table := FileAccess.open(table_of(translation_path), FileAccess.READ)
+	var delimiter: String = DELIMITERS[params.get("delimiter", 0)]
+	var headings := Array(table.get_csv_line(delimiter))
+	var translation := Translation.new()
+	translation.locale = translation_path.get_basename().get_extension()
+	var column := headings.map(TranslationServer.standardize_locale).find(translation.locale, 1)
+	var context_column := headings.find(CONTEXT_COLUMN)
+	if column < 0:
+		return null
+	while not table.eof_reached():
+		var row := table.get_csv_line(delimiter)
+		if row.size() <= maxi(column, context_column) or not row[0] or not row[column]:
+			continue
+		translation.add_message(
+			row[0].c_unescape() if params.get("unescape_keys", false) else row[0],
+			row[column].c_unescape() if params.get("unescape_translations", true) else row[column],
+			row[context_column] if context_column > 0 else ""
+		)
+	return translation
