@@ -1,0 +1,80 @@
+import { printDocument } from '../formats/document.js';
+import { extensionOf, isWithin } from '../projects/res-paths.js';
+import { listReferences } from './file-facts.js';
+import { ownerOf } from './kinds.js';
+
+// A path that a script builds, or one that Godot generates, is not a file that has gone missing.
+const namesOneFile = ({ path, required }) =>
+  !path || required || (extensionOf(path) !== '' && !/[\0{*]|\/\.|\.translation$/.test(path));
+
+/** The part of the catalog that knows which file uses which. Unsaved edits count. */
+export function createUsage({ workspace, catalog, index, slicer, whenLinked }) {
+  const ofDocument = new WeakMap();
+
+  /** The references of each unsaved document, by its path. */
+  async function unsavedReferences() {
+    const found = new Map();
+    for (const path of workspace.documents?.dirtyPaths() ?? []) {
+      const document = workspace.documents.get(path);
+      if (!document) continue;
+      if (!ofDocument.has(document)) {
+        ofDocument.set(document, await listReferences(path, printDocument(document), slicer));
+      }
+      found.set(path, ofDocument.get(document));
+    }
+    return found;
+  }
+
+  async function search(test, unsaved) {
+    const found = [];
+    await slicer.each(catalog.store.getState().entries.keys(), (path) => {
+      const references = unsaved.get(path) ?? index.get(path)?.references;
+      if (references?.some(test)) found.push(path);
+    });
+    return found;
+  }
+
+  /** A test for references that lead to one of these files, or into one of these folders. */
+  function leadsInto(paths) {
+    const composed = paths.map((path) => path.normalize());
+    const isInside = (path) => composed.some((folder) => isWithin(path.normalize(), folder));
+    const answers = new Map();
+    return (reference) => {
+      const target = catalog.resolve(reference) ?? reference.path;
+      if (target && !answers.has(target)) answers.set(target, isInside(target));
+      return answers.get(target) ?? false;
+    };
+  }
+
+  return {
+    /** What a file uses: `[{ path, uid, missing }]`. A missing one is named as the file names it. */
+    async uses(path) {
+      await whenLinked();
+      const own = (await unsavedReferences()).get(path) ?? index.get(path)?.references ?? [];
+      const used = new Map();
+      for (const reference of [...own, ...(index.get(`${path}.import`)?.references ?? [])]) {
+        const target = catalog.resolve(reference);
+        const name = target ?? reference.path ?? reference.uid;
+        if (target !== path && (target || namesOneFile(reference))) {
+          used.set(name, { path: name, uid: reference.uid, missing: !target });
+        }
+      }
+      return [...used.values()];
+    },
+
+    /** The paths of the other files that use this file or folder, or any of several. */
+    async usedBy(pathOrPaths) {
+      await whenLinked();
+      const paths = [pathOrPaths].flat();
+      const users = await search(leadsInto(paths), await unsavedReferences());
+      const isOutside = (user) => !paths.some((path) => isWithin(user, path));
+      return [...new Set(users.map(ownerOf))].filter(isOutside).sort();
+    },
+
+    /** The files, sidecars too, whose saved content refers to any of these files or folders. */
+    async savedReferrers(paths) {
+      await whenLinked();
+      return search(leadsInto(paths), new Map());
+    },
+  };
+}

@@ -1,0 +1,43 @@
+const SLICE_MS = 6;
+const READERS = 8;
+
+/** Cuts long work into slices, so that touches and frames get their turn in between. */
+export function createSlicer() {
+  let sliceEnd = Date.now() + SLICE_MS;
+  let rest = null;
+
+  const isDue = () => rest !== null || Date.now() >= sliceEnd;
+
+  /** Await it between steps: it resolves at once while the slice has time left. */
+  async function pause() {
+    while (isDue()) {
+      rest ??= new Promise((resolve) => setTimeout(resolve, 0)).then(() => {
+        rest = null;
+        sliceEnd = Date.now() + SLICE_MS;
+      });
+      await rest;
+    }
+  }
+
+  return {
+    pause,
+    async each(items, step) {
+      for (const item of items) {
+        if (isDue()) await pause();
+        step(item);
+      }
+    },
+    /** Runs an async step on each item of an array, several at a time. */
+    async eachAsync(items, step) {
+      let next = 0;
+      async function work() {
+        while (next < items.length) {
+          const item = items[next++];
+          if (isDue()) await pause();
+          await step(item);
+        }
+      }
+      await Promise.all(Array.from({ length: READERS }, work));
+    },
+  };
+}
