@@ -1,0 +1,36 @@
+import { insertSections, parseDocument, printDocument } from '../formats/document.js';
+import { addExternal } from '../formats/resources.js';
+import { newSection, setProp } from '../formats/section.js';
+import { newUid } from '../formats/uid.js';
+import { variant } from '../formats/variant.js';
+
+// What Godot stores for a Control that fills the window.
+const FULL_RECT = [
+  ['layout_mode', variant('int', 3)],
+  ['anchors_preset', variant('int', 15)],
+  ['anchor_right', variant('float', 1)],
+  ['anchor_bottom', variant('float', 1)],
+  ['grow_horizontal', variant('int', 2)],
+  ['grow_vertical', variant('int', 2)],
+];
+
+export const emptyScene = () =>
+  parseDocument(`[gd_scene format=3 uid="${newUid()}"]\n`, '', 'resource');
+
+export const withProps = (section, entries) =>
+  entries.reduce((next, [key, value]) => setProp(next, key, value), section);
+
+export function newSceneText({ name, type }) {
+  const document = emptyScene();
+  const root = newSection(document, 'node', { name, type });
+  return printDocument(
+    insertSections(document, [withProps(root, type === 'Control' ? FULL_RECT : [])]),
+  );
+}
+
+/** `base` is the `{ path, uid }` of the scene or model to inherit. */
+export function inheritedSceneText({ name, base: { path, uid } }) {
+  const { document, value } = addExternal(emptyScene(), { type: 'PackedScene', path, uid });
+  const root = newSection(document, 'node', { name, instance: value });
+  return printDocument(insertSections(document, [root]));
+}

@@ -1,0 +1,65 @@
+import { ROOT_PATH, sectionPath, splitNodePath, writtenPath } from './node-paths.js';
+
+const indexes = new WeakMap();
+
+/** Whether a node section makes a node, and does not just override one of an instance. */
+export const declares = ({ attrs }) =>
+  attrs.type !== undefined ||
+  attrs.instance !== undefined ||
+  attrs.instance_placeholder !== undefined;
+
+function noteAncestors(implied, start) {
+  for (let path = start; path !== ROOT_PATH;) {
+    const [parent, name] = splitNodePath(path);
+    implied.set(parent, (implied.get(parent) ?? new Set()).add(name));
+    path = parent;
+  }
+}
+
+function buildIndex({ sections }) {
+  const index = {
+    root: null,
+    // Node sections by their parent's path.
+    children: new Map(),
+    // By path, the names under it that sections hang from, whether or not they have one.
+    implied: new Map(),
+    instanceIds: new Set(),
+    editables: new Set(),
+    connections: [],
+  };
+  let previous = null;
+  let siblings = null;
+  for (let i = 0; i < sections.length; i++) {
+    const section = sections[i];
+    const { tag, attrs } = section;
+    if (tag !== 'node') {
+      if (tag === 'connection') index.connections.push(section);
+      if (tag === 'editable') index.editables.add(writtenPath(attrs.path));
+      continue;
+    }
+    if (attrs.instance) index.instanceIds.add(attrs.instance.value);
+    if (!previous) {
+      index.root = section;
+    } else if (siblings && attrs.parent === previous.attrs.parent) {
+      siblings.push(section);
+    } else {
+      const parent = writtenPath(attrs.parent ?? ROOT_PATH);
+      siblings = index.children.get(parent);
+      if (!siblings) {
+        index.children.set(parent, (siblings = []));
+        if (sectionPath(previous) !== parent) noteAncestors(index.implied, parent);
+      }
+      siblings.push(section);
+    }
+    previous = section;
+  }
+  return index;
+}
+
+/** The sections of a scene document, arranged for look-up. */
+export function indexScene(document) {
+  if (!indexes.has(document)) indexes.set(document, buildIndex(document));
+  return indexes.get(document);
+}
+
+export const isSceneDocument = (document) => document?.sections?.[0].tag === 'gd_scene';

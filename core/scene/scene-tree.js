@@ -1,0 +1,201 @@
+import { externalOf, externalTarget } from '../formats/resources.js';
+import { getProp } from '../formats/section.js';
+import { joinNodePath, namesOf, ROOT_PATH, writtenPath } from './node-paths.js';
+import { declares, indexScene } from './scene-index.js';
+
+const NONE = Object.freeze([]);
+
+/**
+ * A node of one version of a scene. `section` is its section in this file, if it has one, and
+ * `base` is the node that it stands for in an instanced scene. A foreign node comes from such a
+ * scene; `anchor` is the instance in this file that brings it.
+ */
+class SceneNode {
+  constructor(tree, parent, name, section, anchor, base) {
+    this.tree = tree;
+    this.parent = parent;
+    this.name = name;
+    this.section = section;
+    this.anchor = anchor;
+    this.base = base;
+    this.path = parent ? joinNodePath(parent.path, name) : ROOT_PATH;
+    this.knownChildren = null;
+    this.byName = null;
+  }
+
+  /** Stays the same through edits, renames and reparenting. */
+  get id() {
+    if (!this.anchor) return String(this.section.id);
+    return this.base ? `${this.anchor.id}/${this.base.id}` : `?${this.path}`;
+  }
+
+  get parentId() {
+    return this.parent?.id ?? null;
+  }
+
+  get foreign() {
+    return this.anchor !== null;
+  }
+
+  /** Named by this file, but not found in the scene that it should come from. */
+  get orphan() {
+    return this.foreign && !this.base;
+  }
+
+  get type() {
+    return this.section?.attrs.type ?? this.base?.type ?? 'Node';
+  }
+
+  /** `{ path, tree, problem }` where this file makes the node an instance. */
+  get instance() {
+    return this.tree.instances.get(this.section?.attrs.instance?.value);
+  }
+
+  get instancePath() {
+    const placeholder = this.section?.attrs.instance_placeholder;
+    return this.instance?.path ?? placeholder ?? this.base?.instancePath ?? null;
+  }
+
+  /** The path of the root of the scene that declares this node. */
+  get ownerPath() {
+    return this.anchor
+      ? joinNodePath(this.anchor.path, this.base?.ownerPath ?? ROOT_PATH)
+      : ROOT_PATH;
+  }
+
+  /** False inside an instance, unless its children are editable. */
+  get editable() {
+    const owner = this.ownerPath;
+    return owner === ROOT_PATH || this.tree.index.editables.has(owner);
+  }
+
+  get scriptPath() {
+    const found = this.stored('script');
+    return found ? found.tree.resourcePath(found.value) : null;
+  }
+
+  get groups() {
+    const own = this.section?.attrs.groups?.value.map((group) => group.value ?? group) ?? NONE;
+    return this.base ? [...new Set([...this.base.groups, ...own])] : own;
+  }
+
+  /** Every stored value by key, those of instanced scenes included. */
+  get properties() {
+    const own = this.section?.props.map(({ key }) => [key, getProp(this.section, key)]) ?? NONE;
+    return new Map([...(this.base?.properties ?? NONE), ...own]);
+  }
+
+  /** `{ value, tree }` from the nearest file that sets the key. Its resource ids are that tree's. */
+  stored(key) {
+    const value = this.section ? getProp(this.section, key) : undefined;
+    return value ? { value, tree: this.tree } : this.base?.stored(key);
+  }
+
+  get children() {
+    return (this.knownChildren ??= childrenOf(this));
+  }
+
+  child(name) {
+    if (!this.byName) {
+      this.byName = new Map();
+      this.children.forEach((child) => this.byName.set(child.name, child));
+    }
+    return this.byName.get(name);
+  }
+}
+
+function declaredNode(tree, parent, section) {
+  const { name, instance } = section.attrs;
+  const base = (instance && tree.instances.get(instance.value).tree?.root) ?? null;
+  return new SceneNode(tree, parent, name, section, null, base);
+}
+
+function childrenOf(parent) {
+  const { tree, base, path } = parent;
+  const sections = tree.index.children.get(path) ?? NONE;
+  const implied = tree.index.implied.get(path) ?? NONE;
+  if (sections === NONE && implied === NONE && !base) return NONE;
+
+  const anchor = parent.anchor ?? parent;
+  const overrides = new Map();
+  const own = [];
+  for (let i = 0; i < sections.length; i++) {
+    if (declares(sections[i])) own.push(declaredNode(tree, parent, sections[i]));
+    else overrides.set(sections[i].attrs.name, sections[i]);
+  }
+  const foreignNode = (name, inner) =>
+    new SceneNode(tree, parent, name, overrides.get(name) ?? null, anchor, inner);
+
+  const inherited = base?.children.filter((inner) => !inner.orphan) ?? NONE;
+  const children = inherited.map((inner) => foreignNode(inner.name, inner));
+  for (let i = 0; i < own.length; i++) {
+    const { index } = own[i].section.attrs;
+    const at = index === undefined ? -1 : Number(index.value ?? index);
+    if (at >= 0) children.splice(at, 0, own[i]);
+    else children.push(own[i]);
+  }
+
+  if (overrides.size > 0 || implied !== NONE) {
+    const missing = new Set([...overrides.keys(), ...implied]);
+    children.forEach((child) => missing.delete(child.name));
+    missing.forEach((name) => children.push(foreignNode(name, null)));
+  }
+  return children;
+}
+
+/**
+ * One version of a scene, with its instances resolved. Nodes are made as they are asked for.
+ * `instances` maps resource ids to `{ path, tree, problem }`, and `locate` turns a reference,
+ * `{ uid, path }`, into the path of its file.
+ */
+export class SceneTree {
+  constructor(path, document, instances, locate) {
+    Object.assign(this, { path, document, instances, locate, index: indexScene(document) });
+    this.root = this.index.root && declaredNode(this, null, this.index.root);
+    this.byId = new Map();
+  }
+
+  nodeAt(path) {
+    return namesOf(path).reduce((node, name) => node?.child(name), this.root ?? undefined);
+  }
+
+  node(id) {
+    if (!this.byId.has(id)) this.byId.set(id, findNode(this, id));
+    return this.byId.get(id);
+  }
+
+  /** The file that a resource value of this scene names; `scene::id` for a built-in one. */
+  resourcePath({ type, value }) {
+    if (type === 'SubResource') return `${this.path}::${value}`;
+    const external = type === 'ExtResource' && externalOf(this.document, value);
+    return external ? this.locate(externalTarget(external, this.path)) : null;
+  }
+}
+
+function findNode(tree, id) {
+  if (!id) return undefined;
+  if (id[0] === '?') return tree.nodeAt(id.slice(1));
+  const slash = id.indexOf('/');
+  if (slash >= 0) {
+    const anchor = tree.node(id.slice(0, slash));
+    const inner = anchor?.base?.tree.node(id.slice(slash + 1));
+    return inner && tree.nodeAt(joinNodePath(anchor.path, inner.path));
+  }
+  const wanted = Number(id);
+  const section = tree.document.sections.find((other) => other.id === wanted);
+  if (section?.tag !== 'node') return undefined;
+  if (section === tree.index.root) return tree.root;
+  const parent = tree.nodeAt(writtenPath(section.attrs.parent ?? ROOT_PATH));
+  return parent?.children.find((child) => child.section === section);
+}
+
+/** A node and all below it, parents first. */
+export function descendants(top) {
+  const nodes = [];
+  const visit = (node) => {
+    nodes.push(node);
+    node.children.forEach(visit);
+  };
+  if (top) visit(top);
+  return nodes;
+}

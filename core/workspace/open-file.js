@@ -1,0 +1,51 @@
+import { classLook } from '../classes/class-look.js';
+import { UserError } from '../errors.js';
+import { isBinaryResource } from '../files/kinds.js';
+import { formatOf } from '../formats/document.js';
+import { MAX_SCRIPT_BYTES, MIB } from '../limits.js';
+import { extensionOf, fileName } from '../projects/res-paths.js';
+import { splitBuiltIn } from './document-text.js';
+
+const MODES = { '2d': '2d', control: '2d', '3d': '3d' };
+
+/** '2d' or '3d'. A plain root with both a world and an interface under it is a 3D scene. */
+function modeOf(classes, node) {
+  const own = MODES[classLook(classes, node.type).family];
+  if (own) return own;
+  const below = node.children.map((child) => modeOf(classes, child));
+  return below.includes('3d') ? '3d' : '2d';
+}
+
+async function openText({ documents, files, tabs }, path, line) {
+  const builtIn = splitBuiltIn(path)[1];
+  if (!builtIn && (await files.stat(path))?.size > MAX_SCRIPT_BYTES) {
+    const limit = `the script editor's limit of ${MAX_SCRIPT_BYTES / MIB} MiB`;
+    throw new UserError(`${fileName(path)} is over ${limit}.`);
+  }
+  await documents.load(path);
+  if (line) tabs.setView(path, { reveal: { line } });
+  tabs.showText(path);
+}
+
+async function openScene({ classes, scenes, tabs }, path) {
+  const root = (await scenes.load(path))?.root;
+  tabs.showScene(path);
+  tabs.setMode(root ? modeOf(classes, root) : '2d');
+}
+
+/** Shows a file where it belongs: a scene tab, the inspector or the script editor. */
+export async function openFile(workspace, path, { line, asText } = {}) {
+  const [file, builtIn] = splitBuiltIn(path);
+  if (isBinaryResource(file)) {
+    const advice = 'Save it as .tscn or .tres in Godot to edit it here';
+    throw new UserError(`${fileName(file)} is a binary file. ${advice}.`);
+  }
+  if (asText || line || builtIn || formatOf(path) === 'text')
+    return openText(workspace, path, line);
+  if (['tscn', 'escn'].includes(extensionOf(path))) return openScene(workspace, path);
+
+  const { error } = await workspace.documents.load(path);
+  if (!error) return workspace.tabs.inspect(path);
+  workspace.notify(error.message);
+  return openText(workspace, path, error.line);
+}

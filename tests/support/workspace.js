@@ -1,0 +1,55 @@
+import { randomUUID } from 'node:crypto';
+import fs from 'node:fs';
+import path from 'node:path';
+import { createPrefs } from '../../core/app/prefs.js';
+import { createClassDb } from '../../core/classes/class-db.js';
+import { createEngineSession } from '../../core/engine/engine-session.js';
+import { openWorkspace } from '../../core/workspace/open-workspace.js';
+import { createTestAdapters } from './engine.js';
+
+export const fixture = (name) => path.join(import.meta.dirname, '../fixtures', name);
+
+function fillFolder(folder, source) {
+  if (typeof source === 'string') return fs.cpSync(source, folder, { recursive: true });
+  for (const [name, data] of Object.entries({ 'project.godot': 'config_version=5\n', ...source })) {
+    fs.mkdirSync(path.dirname(path.join(folder, name)), { recursive: true });
+    fs.writeFileSync(path.join(folder, name), data);
+  }
+}
+
+/**
+ * Opens a copy of a project: a folder, or `{ 'a.tscn': text }`. The stage runs only when asked for.
+ * The workspace also has `folder`, `onDisk(resPath)` and `reopen(options)`. Close it when done.
+ */
+export async function openTestWorkspace(source, { pictures, ...first } = {}) {
+  const adapters = createTestAdapters({ pictures });
+  const folder = path.join(adapters.roots.Projects, 'Game');
+  const id = randomUUID();
+  fillFolder(folder, source);
+
+  async function open({ stage = false, recovery, trusted = true, wrapFiles, parts, services }) {
+    const files = wrapFiles?.(adapters.files) ?? adapters.files;
+    const workspace = await openWorkspace({
+      services: {
+        ...adapters,
+        files,
+        newId: randomUUID,
+        classes: createClassDb(adapters),
+        engineSession: createEngineSession(adapters.engine, files),
+        prefs: createPrefs({ storage: { setItem: async () => {} } }),
+        ...services,
+      },
+      project: { id, name: 'Game', folderPath: 'Projects/Game', trusted },
+      recovery,
+      parts: { ...(stage ? {} : { stage: null }), ...parts },
+    });
+    await Promise.all([workspace.opened, workspace.catalog.whenReady()]);
+    return Object.assign(workspace, {
+      folder,
+      onDisk: (resPath) => fs.readFileSync(workspace.files.enginePath(resPath), 'utf8'),
+      reopen: (options) => open({ ...first, wrapFiles: undefined, ...options }),
+    });
+  }
+
+  return open(first);
+}
