@@ -1,5 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { existsSync, lstatSync, mkdirSync, readdirSync, realpathSync, statSync } from 'node:fs';
+import {
+  closeSync,
+  existsSync,
+  lstatSync,
+  mkdirSync,
+  openSync,
+  readdirSync,
+  readSync,
+  realpathSync,
+  statSync,
+} from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
@@ -91,15 +101,17 @@ export function createDiskFiles(folders) {
     return [source, locateNew(to)];
   }
 
-  async function readBytes(appPath, { offset = 0, length = Infinity } = {}) {
-    const handle = await fs.open(locate(appPath));
+  // Most reads are small, and a trip through the thread pool takes longer than they do.
+  function readBytes(appPath, { offset = 0, length = Infinity } = {}) {
+    const file = locate(appPath);
+    const facts = describe(file);
+    if (!facts || facts.isFolder) throw fileError(facts ? 'EISDIR' : 'ENOENT', appPath);
+    const bytes = new Uint8Array(Math.max(0, Math.min(length, facts.size - offset)));
+    const handle = openSync(file);
     try {
-      const { size } = await handle.stat();
-      const bytes = new Uint8Array(Math.max(0, Math.min(length, size - offset)));
-      const { bytesRead } = await handle.read(bytes, 0, bytes.length, offset);
-      return bytes.subarray(0, bytesRead);
+      return bytes.subarray(0, readSync(handle, bytes, 0, bytes.length, offset));
     } finally {
-      await handle.close();
+      closeSync(handle);
     }
   }
 
@@ -133,6 +145,19 @@ export function createDiskFiles(folders) {
     }
   }
 
+  async function move(from, to) {
+    const [source, target] = locatePair(from, to, true);
+    try {
+      await fs.rename(source, target);
+    } catch (error) {
+      if (error.code !== 'EXDEV') throw error;
+      // Projects may be on another disk than the other roots.
+      const exactly = { recursive: true, preserveTimestamps: true, verbatimSymlinks: true };
+      await replace(target, (draft) => fs.cp(source, draft, exactly));
+      await fs.rm(source, { recursive: true });
+    }
+  }
+
   return {
     readBytes: explained(readBytes),
     write: explained(write),
@@ -143,7 +168,7 @@ export function createDiskFiles(folders) {
       return existsSync(file) ? describe(file) : null;
     }),
     makeFolder: explained((appPath) => makeFolders(locate(appPath), appPath)),
-    move: explained((from, to) => fs.rename(...locatePair(from, to, true))),
+    move: explained(move),
     copy: explained((from, to) =>
       replace(locatePair(from, to)[1], (draft) => copyTree(from, draft)),
     ),

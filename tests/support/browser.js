@@ -1,0 +1,106 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { chromium } from 'playwright-core';
+import { rootsIn } from '../../host/node-adapters.js';
+import { startHost } from '../../host/server.js';
+import { setUpBrowser } from '../../tools/setup/browser.js';
+import { setUpEngine } from '../../tools/setup/godot.js';
+import { REPOSITORY } from '../../tools/setup/programs.js';
+import { buildWeb } from '../../tools/setup/web-build.js';
+import { createTouch } from './browser-touch.js';
+import { decodePicture, temporaryFolder } from './engine.js';
+
+export const SIZES = {
+  small: { width: 640, height: 360 },
+  phone: { width: 844, height: 390 },
+  tablet: { width: 1180, height: 820 },
+};
+
+const SCREENSHOTS = path.join(REPOSITORY, '.cache/screenshots');
+
+// Without a graphics card, pages are far cheaper to draw on the processor than through emulated GL.
+const BROWSER_ARGS = [
+  '--disable-gpu-compositing',
+  '--disable-gpu-rasterization',
+  '--disable-accelerated-2d-canvas',
+];
+
+async function addProject(files, name, source) {
+  const folder = `Projects/${name}`;
+  if (typeof source === 'string') fs.cpSync(source, files.enginePath(folder), { recursive: true });
+  else
+    for (const [file, data] of Object.entries(source)) await files.write(`${folder}/${file}`, data);
+}
+
+/**
+ * The app in a touch browser, on a host and a Projects folder of its own. `close()` ends them all.
+ * - `projects`: `{ folder name: a folder to copy | { path: text or bytes } }`.
+ * - `engine`: true (it draws), 'headless' (it answers but draws nothing) or false (there is none).
+ * - `storage`: AsyncStorage's first contents, `{ key: text }`.
+ */
+export async function openApp({
+  size = 'phone',
+  scale = 1,
+  projects = {},
+  engine = true,
+  storage = {},
+} = {}) {
+  const [webFolder, executablePath] = await Promise.all([buildWeb(), setUpBrowser()]);
+  const roots = rootsIn(temporaryFolder());
+  const getProgram = engine
+    ? () => setUpEngine({ pictures: engine === true, maxFps: 30 })
+    : undefined;
+  const browser = await chromium.launch({ executablePath, args: BROWSER_ARGS });
+  const host = await startHost({ port: 0, webFolder, roots, getProgram });
+  const close = () => Promise.all([browser.close(), host.close()]);
+
+  try {
+    for (const [name, source] of Object.entries(projects))
+      await addProject(host.files, name, source);
+    const localStorage = Object.entries(storage).map(([name, value]) => ({ name, value }));
+    const page = await browser.newPage({
+      viewport: SIZES[size] ?? size,
+      deviceScaleFactor: scale,
+      hasTouch: true,
+      isMobile: true,
+      permissions: ['clipboard-read', 'clipboard-write'],
+      storageState: {
+        cookies: [],
+        origins: [{ origin: new URL(host.address).origin, localStorage }],
+      },
+    });
+    page.setDefaultTimeout(45000);
+
+    const errors = [];
+    page.on('pageerror', (error) => {
+      errors.push(error.stack ?? error.message);
+      console.error('Uncaught in the page:', errors.at(-1));
+    });
+    page.on('console', (line) => line.type() === 'error' && errors.push(line.text()));
+    await page.goto(host.address);
+
+    return {
+      ...(await createTouch(page)),
+      page,
+      host,
+      roots,
+      files: host.files,
+      /** Uncaught exceptions and console errors so far. */
+      errors,
+      close,
+      readText: (appPath) => fs.readFileSync(host.files.enginePath(appPath), 'utf8'),
+      resize: (to) => page.setViewportSize(SIZES[to] ?? to),
+      waitForEnginePicture: () => page.getByTestId('engine-picture').waitFor(),
+      /** The whole screen's pixels, as `decodePicture` gives them. */
+      picture: async () => decodePicture(await page.screenshot({ scale: 'css' })),
+      async screenshot(name) {
+        const file = path.join(SCREENSHOTS, `${name}.png`);
+        await page.screenshot({ path: file });
+        return file;
+      },
+    };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}
