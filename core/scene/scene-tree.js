@@ -69,6 +69,18 @@ class SceneNode {
     return owner === ROOT_PATH || this.tree.index.editables.has(owner);
   }
 
+  /** Whether the dock lists it: it is editable, or this file has something at or under it. */
+  get shown() {
+    if (this.section || this.editable) return true;
+    const { children, implied, editables } = this.tree.index;
+    if (children.has(this.path) || implied.has(this.path)) return true;
+    return (!this.anchor.parent || editables.has(this.anchor.path)) && this.base.shown;
+  }
+
+  get depth() {
+    return this.parent ? this.parent.depth + 1 : 0;
+  }
+
   get scriptPath() {
     const found = this.stored('script');
     return found ? found.tree.resourcePath(found.value) : null;
@@ -189,10 +201,11 @@ function findNode(tree, id) {
   return parent?.children.find((child) => child.section === section);
 }
 
-/** A node and all below it, parents first. */
-export function descendants(top) {
+/** A node and all below it, parents first. A branch that `enter` refuses is left out. */
+export function descendants(top, enter = () => true) {
   const nodes = [];
   const visit = (node) => {
+    if (!enter(node)) return;
     nodes.push(node);
     node.children.forEach(visit);
   };
