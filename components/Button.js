@@ -1,4 +1,4 @@
-import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
+import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
 import { colors, dark, opacity, radius, sizes, space } from '../global/theme';
 import Icon from './Icon';
 import Label from './Label';
@@ -13,7 +13,17 @@ const KINDS = {
   dark: { ground: dark.glass, ink: dark.text, border: dark.border },
 };
 
-export default function Button({ label, icon, kind = 'primary', busy, disabled, style, ...props }) {
+/** `slim` draws a lower face inside the same 44-high target, for use in a bar or a row. */
+export default function Button({
+  label,
+  icon,
+  kind = 'primary',
+  slim,
+  busy,
+  disabled,
+  style,
+  ...props
+}) {
   const { ground, ink, border = ground, icon: usualIcon } = KINDS[kind];
   const shownIcon = icon ?? usualIcon;
   return (
@@ -24,15 +34,17 @@ export default function Button({ label, icon, kind = 'primary', busy, disabled, 
       disabled={Boolean(disabled || busy)}
       style={({ pressed }) => [
         styles.button,
-        { backgroundColor: ground, borderColor: border },
         pressed && styles.pressed,
         disabled && styles.disabled,
         style,
       ]}
       {...props}
     >
+      <View
+        style={[styles.face, slim && styles.slim, { backgroundColor: ground, borderColor: border }]}
+      />
       {busy && <ActivityIndicator color={ink} />}
-      {!busy && shownIcon && <Icon name={shownIcon} size={20} color={ink} />}
+      {!busy && shownIcon && <Icon name={shownIcon} size={20} color={ink} style={styles.icon} />}
       <Label style={[styles.label, { color: ink }]}>{label}</Label>
     </Pressable>
   );
@@ -47,10 +59,12 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: space.md,
-    borderRadius: radius.base,
-    borderWidth: 1,
+    userSelect: 'none',
   },
-  label: { flexShrink: 1, fontWeight: 'bold', userSelect: 'none' },
+  face: { ...StyleSheet.absoluteFillObject, borderRadius: radius.base, borderWidth: 1 },
+  slim: { marginVertical: 5 },
+  icon: { marginLeft: -2 },
+  label: { flexShrink: 1, fontWeight: 'bold' },
   pressed: { opacity: opacity.pressed },
   disabled: { opacity: opacity.disabled },
 });

@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet, Text, View } from 'react-native';
-import { space, tones, type } from '../global/theme';
+import { space, type } from '../global/theme';
 import Button from './Button';
-import Icon from './Icon';
+import Disc from './Disc';
 
 /** `actions` are Button props; the first is the main one. `compact` fits a narrow dock. */
 export default function EmptyState({
@@ -13,17 +13,13 @@ export default function EmptyState({
   compact,
   style,
 }) {
-  const { color, ground, icon: toneIcon } = tones[tone];
-  const disc = compact ? 44 : 72;
   return (
     <ScrollView
       style={style}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, compact && styles.compact]}
     >
-      <View style={[styles.disc, { width: disc, height: disc, backgroundColor: ground }]}>
-        <Icon name={icon ?? toneIcon} size={disc * 0.55} color={color} />
-      </View>
+      <Disc icon={icon} tone={tone} size={compact ? 44 : 72} />
       {title ? (
         <Text style={[compact ? type.strong : type.heading, styles.words]}>{title}</Text>
       ) : null}
@@ -55,7 +51,6 @@ const styles = StyleSheet.create({
     padding: space.lg,
   },
   compact: { padding: space.sm },
-  disc: { alignItems: 'center', justifyContent: 'center', borderRadius: 36 },
   words: { maxWidth: 380, textAlign: 'center' },
   actions: {
     alignSelf: 'stretch',

@@ -143,6 +143,14 @@ export const opacity = { pressed: 0.7, disabled: 0.38 };
 export const shadow = { boxShadow: '0 2px 4px rgba(0, 0, 0, 0.1)' };
 export const fonts = { mono: 'JetBrainsMono_400Regular' };
 
+export const card = {
+  borderWidth: 1,
+  borderColor: colors.border,
+  borderRadius: radius.base,
+  overflow: 'hidden',
+  backgroundColor: colors.surface,
+};
+
 export const type = {
   title: { fontSize: 20, fontWeight: 'bold', color: colors.heading },
   heading: { fontSize: 18, fontWeight: 'bold', color: colors.heading },

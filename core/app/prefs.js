@@ -28,12 +28,9 @@ export function createPrefs({ storage }) {
       const value = store.getState()[pref.key];
       return value !== undefined && pref.schema.safeParse(value).success ? value : pref.fallback;
     },
-    /** It takes effect at once. A full disk is no reason to interrupt the user over it. */
     set(pref, value) {
       store.setState({ [pref.key]: pref.schema.parse(value) });
-      return stored
-        .write(store.getState())
-        .catch((error) => console.warn(`Preferences were not saved: ${error.message}`));
+      return stored.keep(store.getState());
     },
   };
 }

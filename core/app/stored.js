@@ -16,6 +16,13 @@ export function createStored(storage, { key, version, schema }) {
         return undefined;
       }
     },
-    write: async (data) => storage.setItem(key, JSON.stringify({ version, data })),
+    /** A full disk must not stop what the user is doing, such as deleting a project to free it. */
+    async keep(data) {
+      try {
+        await storage.setItem(key, JSON.stringify({ version, data }));
+      } catch (error) {
+        console.warn(`The ${key} could not be stored: ${error.message}`);
+      }
+    },
   };
 }

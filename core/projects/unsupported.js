@@ -1,0 +1,52 @@
+import { COMPATIBILITY, RENDERER_KEY, rendererName } from './project-summary.js';
+
+/** The version of the engine inside the phone app. */
+export const ENGINE_VERSION = '4.5';
+
+const NAMED_FILES = 3;
+
+const FILE_RULES = [
+  { pattern: /\.cs$/i, says: 'C# (.NET) scripts will not run' },
+  { pattern: /\.(gdextension|gdnlib)$/i, says: 'Native extensions will not load' },
+  { pattern: /^addons\/.+\/plugin\.cfg$/i, says: 'Editor plugins are kept, but never run here' },
+  { pattern: /\.(blend|dae)$/i, says: 'These models will not show until exported as glTF' },
+];
+
+function nameSome(paths) {
+  const more = paths.length - NAMED_FILES;
+  return paths.slice(0, NAMED_FILES).join(', ') + (more > 0 ? ` and ${more} more` : '');
+}
+
+function isNewerThanEngine(version) {
+  const [major, minor] = version.split('.').map(Number);
+  const [ourMajor, ourMinor] = ENGINE_VERSION.split('.').map(Number);
+  return major === ourMajor ? minor > ourMinor : major > ourMajor;
+}
+
+export const warningsAboutFiles = (paths) =>
+  FILE_RULES.flatMap(({ pattern, says }) => {
+    const matches = paths.filter((path) => pattern.test(path));
+    return matches.length > 0 ? `${says}: ${nameSome(matches)}` : [];
+  });
+
+export function warningsAboutSettings({ problem, renderer, features }) {
+  if (problem) return [problem];
+  const version = features.find((feature) => /^\d+\.\d+$/.test(feature));
+  return [
+    renderer !== COMPATIBILITY &&
+      `The renderer was switched from ${rendererName(renderer)} to Compatibility, so some effects may look different.`,
+    version &&
+      isNewerThanEngine(version) &&
+      `Made with Godot ${version}. The engine on phones is ${ENGINE_VERSION}, so newer features may not run.`,
+  ].filter(Boolean);
+}
+
+/** The one change that import makes. A key that overrides the renderer for phones follows it. */
+export async function switchRenderer(settings) {
+  if (settings.problem || settings.renderer === COMPATIBILITY) return;
+  const override = `${RENDERER_KEY}.mobile`;
+  await settings.write({
+    [RENDERER_KEY]: COMPATIBILITY,
+    ...(settings.has(override) && { [override]: COMPATIBILITY }),
+  });
+}
