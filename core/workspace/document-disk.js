@@ -137,6 +137,8 @@ export function createDocumentDisk(workspace, { entries, update }) {
     load,
     unsavedWith,
     dirtyPaths,
+    /** Runs a task between saves. It must not wait for another call that reads or writes. */
+    inTurn,
     save: (path) => inTurn(() => saveFiles(unsavedWith(path))),
     saveAll: () => inTurn(() => saveFiles(dirtyPaths())),
     reload: (path) => inTurn(() => reload(path)),
