@@ -2,16 +2,11 @@ import { createHash } from 'node:crypto';
 import path from 'node:path';
 import { USER_CACHE } from './setup/cache.js';
 import { setUpPackages } from './setup/packages.js';
-import { progress, REPOSITORY } from './setup/programs.js';
+import { exitOnSignals, fail, progress, REPOSITORY } from './setup/programs.js';
 import { buildWeb } from './setup/web-build.js';
 
 // The browser keeps the project index per port, so the port does not wander.
 const DEFAULT_PORT = 8090;
-
-function fail(message) {
-  console.error(message);
-  process.exit(1);
-}
 
 const port = Number(process.env.PORT || DEFAULT_PORT);
 if (!Number.isInteger(port) || port < 0 || port > 65535) {
@@ -23,8 +18,7 @@ const projects = process.env.PROJECTS_DIR
   : path.join(REPOSITORY, 'Projects');
 const hidden = path.join(USER_CACHE, 'hosts', createHash('sha1').update(projects).digest('hex'));
 
-for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => process.exit());
-
+exitOnSignals();
 setUpPackages();
 const { rootsIn } = await import('../host/node-adapters.js');
 const { startHost } = await import('../host/server.js');

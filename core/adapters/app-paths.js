@@ -16,7 +16,7 @@ export function splitAppPath(appPath) {
 
 export const parentOf = (appPath) => appPath.slice(0, appPath.lastIndexOf('/'));
 
-const folded = (appPath) => appPath.normalize('NFC').toLowerCase();
+export const folded = (appPath) => appPath.normalize('NFC').toLowerCase();
 
 /** Whether the paths differ, yet name one file on a disk that is blind to case and composition. */
 export const isRespelling = (from, to) => from !== to && folded(from) === folded(to);

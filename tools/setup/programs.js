@@ -1,5 +1,6 @@
 import { execFile } from 'node:child_process';
 import fs from 'node:fs';
+import os from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
@@ -7,6 +8,18 @@ export const REPOSITORY = path.resolve(import.meta.dirname, '../..');
 
 /** Set-up reports on stderr, so that a command's own output stays fit for a pipe. */
 export const progress = (text) => console.error(`• ${text}`);
+
+export function fail(message) {
+  console.error(message);
+  process.exit(1);
+}
+
+/** A signal would end Node without running the 'exit' listeners that end its child processes. */
+export function exitOnSignals() {
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
+    process.on(signal, () => process.exit(128 + os.constants.signals[signal]));
+  }
+}
 
 /** Runs a program to its end and gives its output. A failure's message holds its stderr. */
 export async function capture(file, args, options) {
