@@ -1,5 +1,6 @@
+import { Image } from 'expo-image';
 import { useState } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, fileColors, radius } from '../global/theme';
 import Icon from './Icon';
 
@@ -27,7 +28,8 @@ export default function Thumbnail({ kind, uri, version, size = 28 }) {
         <Image
           key={key}
           source={{ uri }}
-          resizeMode="contain"
+          cachePolicy="none"
+          contentFit="contain"
           style={styles.picture}
           onError={() => setFailed(key)}
         />

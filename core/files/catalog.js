@@ -9,8 +9,8 @@ import { createUsage } from './usage.js';
 
 /**
  * Every file of the project. In the store, `entries` maps a path to `{ path, kind, sizeBytes,
- * modifiedAt, ignored, uid, scriptClass, resourceType }`, sidecars included, and `folders` to
- * `{ path, kind, ignored, children }`. Both fill as the first scan goes; UIDs come with `ready`.
+ * modifiedAt, ignored, uid, scriptClass, resourceType, isTool }`, sidecars included, and `folders`
+ * to `{ path, kind, ignored, children }`. Both fill as the first scan goes; UIDs come with `ready`.
  */
 export function createCatalog(workspace) {
   const { files } = workspace;
@@ -104,11 +104,11 @@ export function createCatalog(workspace) {
     await publish(entries, folders);
   }
 
-  async function whenLinked() {
+  /** Resolves when the references of these files, or else of all files, have been read. */
+  async function whenLinked(paths) {
     await whenReady();
-    const done = inTurn(() => index.link(store.getState().entries));
-    inTurn(index.save);
-    return done;
+    const chosen = () => paths?.map(catalog.get).filter(Boolean);
+    return inTurn(() => index.link(chosen() ?? store.getState().entries.values()));
   }
 
   const catalog = {
@@ -130,6 +130,8 @@ export function createCatalog(workspace) {
     item: (path) => catalog.get(path) ?? store.getState().folders.get(path),
     /** The path of the file that `{ uid, path }` names, or null. A known UID wins. */
     resolve: (reference) => lookup.resolve(reference),
+    /** A `resolve` that goes on answering for the files as they are now. */
+    resolver: () => lookup.resolve,
     scriptClasses: () => store.getState().scriptClasses,
     /** Why a file could not be read, if it could not. */
     problemOf: (path) => index.get(path)?.problem,

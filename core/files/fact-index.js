@@ -83,7 +83,7 @@ export function createFactIndex({ services, project, files }, slicer) {
     /** Reads the references of the files that have not told them yet. */
     async link(entries) {
       const unread = [];
-      await slicer.each(entries.values(), (entry) => {
+      await slicer.each(entries, (entry) => {
         if (!records.get(entry.path)?.references && canRefer(entry.path)) unread.push(entry);
       });
       await slicer.eachAsync(unread, async (entry) =>

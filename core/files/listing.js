@@ -15,12 +15,14 @@ export function withIdentity(entry, index) {
   if (entry.kind === 'sidecar') return entry;
   const own = index.get(entry.path);
   const sidecar = index.get(`${entry.path}.import`) ?? index.get(`${entry.path}.uid`);
-  const uid = own?.uid ?? sidecar?.uid ?? null;
-  const scriptClass = own?.scriptClass ?? null;
-  const resourceType = own?.resourceType ?? sidecar?.resourceType;
-  const isSame =
-    entry.uid === uid && entry.scriptClass === scriptClass && entry.resourceType === resourceType;
-  return isSame ? entry : { ...entry, uid, scriptClass, resourceType };
+  const identity = {
+    uid: own?.uid ?? sidecar?.uid ?? null,
+    scriptClass: own?.scriptClass ?? null,
+    resourceType: own?.resourceType ?? sidecar?.resourceType,
+    isTool: own?.script?.isTool,
+  };
+  for (const key in identity) if (identity[key] !== entry[key]) return { ...entry, ...identity };
+  return entry;
 }
 
 /** Finds the files that references name. `add` takes each of `entries` once. */

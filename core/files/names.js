@@ -1,4 +1,4 @@
-import { isRespelling } from '../adapters/app-paths.js';
+import { folded } from '../adapters/app-paths.js';
 import { UserError } from '../errors.js';
 import { extensionOf, fileName, joinPath, stemOf } from '../projects/res-paths.js';
 import { kindOf } from './kinds.js';
@@ -25,11 +25,11 @@ export function nameProblem(name) {
   return undefined;
 }
 
-export const isSameName = (a, b) => a === b || isRespelling(a, b);
-
 /** What already has this name in the folder, on a disk that is blind to case too. */
-export const clashOf = (catalog, folder, name) =>
-  catalog.item(folder)?.children.find((child) => isSameName(fileName(child), name));
+export function clashOf(catalog, folder, name) {
+  const wanted = folded(joinPath(folder, name));
+  return catalog.item(folder)?.children?.find((child) => folded(child) === wanted);
+}
 
 /** Why `name` will not do in `folder`, if it will not. `own` is the file being renamed. */
 export function placeProblem(catalog, folder, name, own) {

@@ -5,6 +5,19 @@ import { joinPath, ROOT } from '../projects/res-paths.js';
 const isIgnored = (path, items) =>
   path !== ROOT && items.some(({ name }) => name === '.gdignore' || name === 'project.godot');
 
+// Apple's disks list an accented name decomposed, yet find it either way. Giving it composed, as
+// people type it and scenes name it, keeps one file from having two paths.
+async function listComposed(files, folder) {
+  const items = await files.list(folder);
+  const decomposed = items.filter(({ name }) => name !== name.normalize());
+  const names = new Set(decomposed.length > 0 ? items.map(({ name }) => name) : []);
+  const alone = decomposed.filter(({ name }) => !names.has(name.normalize()));
+  if (alone.length > 0 && (await files.stat(joinPath(folder, alone[0].name.normalize())))) {
+    for (const item of alone) item.name = item.name.normalize();
+  }
+  return items;
+}
+
 /**
  * Lists the project level by level, leaving out dot files as Godot does.
  * `onFolder({ path, kind, ignored, children })`, `onFile(path, stat, ignored)`, `onLevel()`.
@@ -14,7 +27,7 @@ export async function scanProject(files, slicer, { onFolder, onFile, onLevel }) 
   for (let depth = 0; level.length > 0 && depth < MAX_DEPTH; depth++) {
     const below = [];
     await slicer.eachAsync(level, async ({ path, ignored: inherited }) => {
-      const items = await files.list(path);
+      const items = await listComposed(files, path);
       const ignored = inherited || isIgnored(path, items);
       const children = [];
       await slicer.each(items, (item) => {

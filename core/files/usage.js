@@ -49,7 +49,7 @@ export function createUsage({ workspace, catalog, index, slicer, whenLinked }) {
   return {
     /** What a file uses: `[{ path, uid, missing }]`. A missing one is named as the file names it. */
     async uses(path) {
-      await whenLinked();
+      await whenLinked([path, `${path}.import`]);
       const own = (await unsavedReferences()).get(path) ?? index.get(path)?.references ?? [];
       const used = new Map();
       for (const reference of [...own, ...(index.get(`${path}.import`)?.references ?? [])]) {
