@@ -48,6 +48,9 @@ func _log_error(
 	var severity := "warning" if error_type == ERROR_TYPE_WARNING else "error"
 	if _repeats_parse_error(file, message, error_type):
 		return
+	# The engine's note that it is going down is not the game's last error.
+	if code.begins_with("FATAL:"):
+		severity = "warning"
 	var named := _place.search(message)
 	if file.begins_with("res://"):
 		add_error(file, line, message, severity)

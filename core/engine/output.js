@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { ROOT } from '../projects/res-paths.js';
 
 export const MAX_LINES = 1000;
 export const MAX_ERRORS = 300;
@@ -6,6 +7,13 @@ export const MAX_ERRORS = 300;
 // The engine words a parse error the same way when checking and when running, but for its prefix.
 const keyOf = ({ file, line, message }) =>
   `${file}:${line}:${message.replace(/^Parse Error: /, '')}`;
+
+/** Such as `player/player.gd:12`; '' where the error names no file. */
+export const placeOf = ({ file, line }) =>
+  file ? file.replace(ROOT, '') + (line ? `:${line}` : '') : '';
+
+export const describeError = (error) =>
+  error.file ? `${error.message} (${placeOf(error)})` : error.message;
 
 function toRow({ sessionId = null, file = '', line = 0, message, severity = 'error', count = 1 }) {
   return { key: keyOf({ file, line, message }), sessionId, file, line, message, severity, count };
@@ -67,6 +75,8 @@ export function createOutput(workspace) {
       record({ sessionId, ...error });
       publishErrors();
     },
+
+    has: (error) => reported.has(keyOf(error)),
 
     /** Replaces the errors found in `file` as it is typed. */
     setProblems(file, errors) {

@@ -1,0 +1,94 @@
+extends ResourceFormatLoader
+## Answers the game's loads of files that Godot's editor would have imported.
+
+const CsvTranslations := preload("../media/csv_translations.gd")
+const Media := preload("../media/media.gd")
+
+const NOT_IMPORTED := ["keep", "skip"]
+const TRANSLATION := "csv_translation"
+
+
+func _get_recognized_extensions() -> PackedStringArray:
+	var extensions := PackedStringArray()
+	for group: Array in Media.IMPORTER_EXTENSIONS.values():
+		extensions.append_array(group)
+	return extensions
+
+
+func _recognize_path(path: String, _type: StringName) -> bool:
+	return not _importer_of(path).is_empty()
+
+
+func _exists(_path: String) -> bool:
+	return true
+
+
+func _get_resource_type(path: String) -> String:
+	var importer := _importer_of(path)
+	if importer == TRANSLATION:
+		return "Translation"
+	return Media.type_of(importer) if importer else ""
+
+
+func _get_resource_uid(path: String) -> int:
+	var uid: Variant = GameEditorRuntime.config.content.uids.find_key(path)
+	return ResourceUID.text_to_id(uid) if uid else ResourceUID.INVALID_ID
+
+
+func _load(path: String, _original: String, _use_threads: bool, _cache_mode: int) -> Variant:
+	var importer := _importer_of(path)
+	if importer == TRANSLATION:
+		var translation := CsvTranslations.read(path, _params_of(CsvTranslations.table_of(path)))
+		if translation:
+			return translation
+		return ERR_FILE_NOT_FOUND
+	var on_disk: String = GameEditorRuntime.config.content.spellings.get(path, path)
+	var options := {"importer": importer, "params": _params_of(path)}
+	var resource := Media.load_source(on_disk, options, _load_linked)
+	return resource if resource else _stand_in(Media.type_of(importer))
+
+
+func _load_linked(path: String) -> Resource:
+	if path.begins_with("uid://") and not ResourceUID.has_id(ResourceUID.text_to_id(path)):
+		return null
+	return load(path) if ResourceLoader.exists(path) else null
+
+
+## "" for a file that the engine loads by itself, or that is not there.
+func _importer_of(path: String) -> String:
+	if not path.begins_with("res://"):
+		return ""
+	if path.ends_with(".translation"):
+		return TRANSLATION if FileAccess.file_exists(CsvTranslations.table_of(path)) else ""
+	if not FileAccess.file_exists(path):
+		return ""
+	if not FileAccess.file_exists(path + ".import"):
+		return Media.default_importer(path)
+	# Read as text, since parsing the options loads the resources that they name.
+	var fields := FileAccess.get_file_as_string(path + ".import").split('\nimporter="', true, 1)
+	var importer := fields[1].get_slice('"', 0) if fields.size() > 1 else Media.default_importer(path)
+	return "" if importer in NOT_IMPORTED or importer == TRANSLATION else importer
+
+
+func _params_of(path: String) -> Dictionary:
+	var file := ConfigFile.new()
+	if file.load(path + ".import") != OK or not file.has_section("params"):
+		return ProjectSettings.get_setting("importer_defaults/" + Media.default_importer(path), {})
+	var params := {}
+	for key in file.get_section_keys("params"):
+		params[key] = file.get_value("params", key)
+	return params
+
+
+## One unreadable file would else fail every scene that names it. It is in the Errors panel.
+func _stand_in(type: String) -> Resource:
+	if type == "PackedScene":
+		var scene := PackedScene.new()
+		var root := Node3D.new()
+		root.name = "Unreadable"
+		scene.pack(root)
+		root.free()
+		return scene
+	if ClassDB.is_parent_class(type, "AudioStream"):
+		return AudioStreamWAV.new()
+	return ClassDB.instantiate(type)
