@@ -20,7 +20,7 @@ const noteIn = (files) =>
   createStoredFile(files, { path: NOTE_FILE, version: 1, schema: noteSchema });
 
 export const leaveCrashNote = (files, project) =>
-  noteIn(files).write({ projectId: project.id, projectName: project.name });
+  noteIn(files).keep({ projectId: project.id, projectName: project.name });
 
 export const removeCrashNote = (files) => files.remove(NOTE_FILE);
 

@@ -85,7 +85,7 @@ function createProjectPacks(workspace) {
     await readInto(copies, entries, options);
     await files.write(basePath, encodePack(copies));
     const listed = Array.from(packed, ([path, { stamp, facts }]) => [path, stamp, facts]);
-    await storedIndex.write({ userFolder: options.userFolder, files: listed });
+    await storedIndex.keep({ userFolder: options.userFolder, files: listed });
   }
 
   function noteRemovals(entries) {
