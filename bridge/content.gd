@@ -1,10 +1,14 @@
 extends Object
 ## Puts the project's files under res://.
 
+## What was mounted last.
+static var mounted := {"uids": {}, "spellings": {}}
 
-## `content` is `{ packs, largeFiles, uids }` from the app. Mounting again brings in what changed.
+
+## `content` is `{ packs, largeFiles, uids, spellings }`. Mounting again brings in what changed.
 static func mount(content: Dictionary) -> void:
 	GameEditorRuntime.project_mounted = true
+	mounted = content
 	for pack: String in content.packs:
 		_mount_pack(pack)
 	for large: Dictionary in content.largeFiles:

@@ -1,6 +1,7 @@
 extends ResourceFormatLoader
 ## Answers the game's loads of files that Godot's editor would have imported.
 
+const Content := preload("../content.gd")
 const CsvTranslations := preload("../media/csv_translations.gd")
 const Media := preload("../media/media.gd")
 
@@ -31,7 +32,7 @@ func _get_resource_type(path: String) -> String:
 
 
 func _get_resource_uid(path: String) -> int:
-	var uid: Variant = GameEditorRuntime.config.content.uids.find_key(path)
+	var uid: Variant = Content.mounted.uids.find_key(path)
 	return ResourceUID.text_to_id(uid) if uid else ResourceUID.INVALID_ID
 
 
@@ -42,7 +43,7 @@ func _load(path: String, _original: String, _use_threads: bool, _cache_mode: int
 		if translation:
 			return translation
 		return ERR_FILE_NOT_FOUND
-	var on_disk: String = GameEditorRuntime.config.content.spellings.get(path, path)
+	var on_disk: String = Content.mounted.spellings.get(path, path)
 	var options := {"importer": importer, "params": _params_of(path)}
 	var resource := Media.load_source(on_disk, options, _load_linked)
 	return resource if resource else _stand_in(Media.type_of(importer))
