@@ -31,6 +31,7 @@ export const USAGE = {
   group: 1 << 6,
   category: 1 << 7,
   subgroup: 1 << 8,
+  storeIfNull: 1 << 13,
   array: 1 << 18,
   readOnly: 1 << 28,
 };

@@ -1,0 +1,37 @@
+import { createScriptTypes } from './exports/script-types.js';
+import { createSources } from './sources.js';
+import { nodeSubject } from './subject.js';
+import { changesOf } from './write.js';
+
+/**
+ * Reads and sets nodes' properties under the names that the inspector shows. A resource in a value
+ * is a link, `{ type: 'Resource', value: path }`. A key that a node lacks gives undefined.
+ */
+export function createProperties(workspace) {
+  const sources = createSources(workspace);
+  const subjectOf = (node) => nodeSubject(workspace, node);
+
+  return {
+    sources,
+    scripts: createScriptTypes(workspace, sources),
+    valueOf: (node, key) => subjectOf(node).value(key),
+    /** From the instanced scene, the script or the class. */
+    defaultOf: (node, key) => subjectOf(node).defaultValue(key),
+
+    /**
+     * Sets `[{ node, key, value }]` in one undo step; no value reverts. A node may be from an
+     * earlier version of its scene, as during a drag. `options` are those of `documents.commit`.
+     */
+    set(edits, options) {
+      const current = edits.flatMap(({ node, ...edit }) => {
+        const now = workspace.scenes.tree(node.tree.path)?.node(node.id);
+        return now ? { ...edit, subject: subjectOf(now) } : [];
+      });
+      workspace.documents.commit({
+        label: 'Set property',
+        ...options,
+        changes: changesOf(current),
+      });
+    },
+  };
+}
