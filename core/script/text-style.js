@@ -1,9 +1,9 @@
 import { createStatementReader } from './statements.js';
 
-/** One level of a file's indentation: a tab or some spaces. A file with none gets Godot's tab. */
-export function detectIndent(text) {
+/** One level of a file's indentation: a tab or some spaces. A file with none gets `usual`. */
+export function detectIndent(text, usual = '\t') {
   const spaces = /^ +(?=[^\s*])/m.exec(text)?.[0];
-  if (!spaces) return '\t';
+  if (!spaces) return text.includes('\n\t') ? '\t' : usual;
   // Strings, comments and bracketed lists may be laid out freely, so a block's first line decides.
   const reader = createStatementReader(text);
   for (let statement = reader.read(); statement; statement = reader.read()) {

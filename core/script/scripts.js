@@ -1,0 +1,62 @@
+import { newUid } from '../formats/uid.js';
+import { watchForErrors } from './check.js';
+import { createCopiedText } from './editing/copied-text.js';
+import { createEditor } from './editing/editor.js';
+import { GDSCRIPT } from './languages.js';
+import { createAssistant } from './symbols/assistant.js';
+import { createProjectSymbols } from './symbols/project-symbols.js';
+import { scriptTemplate } from './templates.js';
+
+/** The editors behind the open text tabs, and new scripts. */
+export function createScripts(workspace) {
+  const { catalog, classes, documents, files, tabs } = workspace;
+  const symbols = createProjectSymbols(workspace);
+  const copiedText = createCopiedText();
+  const opened = new Map();
+
+  function open(path) {
+    const editor = createEditor({ workspace, path, copiedText });
+    if (editor.language !== GDSCRIPT) return { editor };
+    editor.assistant = createAssistant(editor, symbols);
+    return { editor, stopChecking: watchForErrors(workspace, editor) };
+  }
+
+  function closeAllBut(paths) {
+    for (const [path, { editor, stopChecking }] of opened) {
+      if (paths.includes(path)) continue;
+      opened.delete(path);
+      editor.dispose();
+      stopChecking?.();
+    }
+  }
+
+  const unsubscribe = tabs.store.subscribe(({ texts }) => closeAllBut(texts));
+
+  return {
+    symbols,
+
+    /** The editor of an open tab. A GDScript one also has an `assistant`. */
+    editorFor(path) {
+      if (!opened.has(path)) opened.set(path, open(path));
+      return opened.get(path).editor;
+    },
+
+    /**
+     * Writes a script that extends `base`, a class name or a script's path, and gives its UID. One
+     * that extends another script starts empty, since a template would override what it inherits.
+     */
+    async create(path, base = 'Node') {
+      await documents.create(path, scriptTemplate(base, classes.lineageOf(base)));
+      const uid = newUid();
+      await files.write(`${path}.uid`, `${uid}\n`);
+      await catalog.noteWritten(`${path}.uid`);
+      return uid;
+    },
+
+    dispose() {
+      unsubscribe();
+      closeAllBut([]);
+      return symbols.whenRead(() => null);
+    },
+  };
+}
