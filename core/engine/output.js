@@ -4,9 +4,10 @@ import { ROOT } from '../projects/res-paths.js';
 export const MAX_LINES = 1000;
 export const MAX_ERRORS = 300;
 
+const PARSE_ERROR = /^Parse Error: /;
+
 // The engine words a parse error the same way when checking and when running, but for its prefix.
-const keyOf = ({ file, line, message }) =>
-  `${file}:${line}:${message.replace(/^Parse Error: /, '')}`;
+const keyOf = ({ file, line, message }) => `${file}:${line}:${message.replace(PARSE_ERROR, '')}`;
 
 /** Such as `player/player.gd:12`; '' where the error names no file. */
 export const placeOf = ({ file, line }) =>
@@ -14,6 +15,12 @@ export const placeOf = ({ file, line }) =>
 
 export const describeError = (error) =>
   error.file ? `${error.message} (${placeOf(error)})` : error.message;
+
+export const isParseError = ({ message }) => PARSE_ERROR.test(message);
+
+/** One run's errors in the store's state, without its warnings. */
+export const errorsOfRun = ({ errors }, id) =>
+  errors.filter(({ sessionId, severity }) => sessionId === id && severity === 'error');
 
 function toRow({ sessionId = null, file = '', line = 0, message, severity = 'error', count = 1 }) {
   return { key: keyOf({ file, line, message }), sessionId, file, line, message, severity, count };

@@ -6,6 +6,7 @@ import { findMainScene } from '../workspace/last-tabs.js';
 import { lastErrorOf, leaveCrashNote, readErrorTrail, removeCrashNote } from './crash-note.js';
 import { ERROR_TRAIL_FILE } from './engine-paths.js';
 import { createGameInput } from './game-input.js';
+import { errorsOfRun } from './output.js';
 import { writePlayPack } from './play-pack.js';
 import { NO_CONTROLS } from './touch-plan.js';
 
@@ -80,10 +81,7 @@ export function createRun(workspace) {
 
   function onStarted({ failure }) {
     if (failure) {
-      const { errors } = output.store.getState();
-      const own = errors.filter(
-        (error) => error.sessionId === session().id && error.severity === 'error',
-      );
+      const own = errorsOfRun(output.store.getState(), session().id);
       end(() => ({ reason: failure, lastError: own.find(({ file }) => file) ?? lastErrorOf(own) }));
       return;
     }
@@ -137,6 +135,15 @@ export function createRun(workspace) {
     }).then(() => ending);
   }
 
+  async function restart() {
+    if (!launch) return;
+    const { args } = launch;
+    abandonLaunch();
+    output.clear();
+    update({ state: 'starting' });
+    await begin(args);
+  }
+
   async function goQuiet() {
     let timer;
     const patience = new Promise((resolve) => (timer = setTimeout(resolve, QUIET_PATIENCE_MS)));
@@ -183,6 +190,7 @@ export function createRun(workspace) {
         throw new UserError('Running a project runs its code. Open it as trusted first.');
       }
       const id = services.newId();
+      isInBackground = false;
       output.clear();
       output.setSession(id);
       const startedAt = new Date().toISOString();
@@ -193,6 +201,7 @@ export function createRun(workspace) {
       await begin(args);
     },
 
+    restart,
     stop: () => end(),
     dispose: () => end(),
 
@@ -200,12 +209,7 @@ export function createRun(workspace) {
     async setDebugFlag(flag, isOn) {
       const others = session().debugFlags.filter((other) => other !== flag);
       update({ debugFlags: isOn ? [...others, flag] : others });
-      if (!launch || !needsRestart(flag)) return;
-      const { args } = launch;
-      abandonLaunch();
-      output.clear();
-      update({ state: 'starting' });
-      await begin(args);
+      if (needsRestart(flag)) await restart();
     },
 
     /** In the background the game is silent and runs no frames. */

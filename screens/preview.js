@@ -1,0 +1,107 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { AppState, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { useDialogs } from '../components/use-dialogs';
+import { errorsOfRun, isParseError } from '../core/engine/output';
+import { isLive } from '../core/engine/run';
+import { NO_CONTROLS } from '../core/engine/touch-plan';
+import OutputDock from '../docks/output/OutputDock';
+import { useWorkspace } from '../global/hooks';
+import { card, space } from '../global/theme';
+import EngineHole from '../viewport/EngineHole';
+import PreviewBar from '../viewport/preview/PreviewBar';
+import RunFailure from '../viewport/preview/RunFailure';
+import RunProgress from '../viewport/preview/RunProgress';
+import ExtraButtons from '../viewport/touch-controls/ExtraButtons';
+import TouchSurface from '../viewport/touch-controls/TouchSurface';
+
+// The panel ends above the stick, so that the game can be played while it is read.
+const STICK_ROOM = 136;
+
+/** A layer that follows `byDefault` until the user shows or hides it. */
+function useLayer(byDefault) {
+  const [choice, setChoice] = useState(null);
+  const isShown = choice ?? byDefault;
+  return { isShown, toggle: () => setChoice(!isShown) };
+}
+
+export default function PreviewScreen({ navigation }) {
+  const workspace = useWorkspace();
+  const dialogs = useDialogs();
+  const { run, services, project } = workspace;
+  const session = useStore(run.store, (state) => state.session);
+  const planned = useStore(run.store, (state) => state.controls);
+  const controls = useLayer(!useStore(run.store, (state) => state.hasOwnControls));
+  // A script that does not compile does nothing, which would look like a game that ignores you.
+  const output = useLayer(
+    useStore(workspace.output.store, (state) => errorsOfRun(state, session.id).some(isParseError)),
+  );
+
+  usePreventRemove(isLive(session), run.stop);
+
+  useEffect(() => {
+    if (session.state === 'ended') navigation.goBack();
+  }, [navigation, session.state]);
+
+  useEffect(() => {
+    const follow = (state) => dialogs.attempt(() => run.setBackground(state !== 'active'));
+    const listener = AppState.addEventListener('change', follow);
+    return () => listener.remove();
+  }, [dialogs, run]);
+
+  if (session.state === 'failed') {
+    const { scenePath, debugFlags } = session;
+    const actions = [
+      { label: 'Back to Editor', onPress: () => navigation.goBack() },
+      { label: 'Run Again', icon: 'play', onPress: () => run.start({ scenePath, debugFlags }) },
+    ];
+    return (
+      <RunFailure session={session} actions={actions}>
+        <OutputDock onOpened={() => navigation.goBack()} />
+      </RunFailure>
+    );
+  }
+
+  const isRunning = session.state === 'running';
+  const shown = controls.isShown ? planned : NO_CONTROLS;
+  return (
+    <EngineHole engineSession={services.engineSession}>
+      <StatusBar hidden />
+      {isRunning ? (
+        <TouchSurface input={run.input} controls={shown} />
+      ) : (
+        <RunProgress
+          message={session.state === 'starting' ? `Starting ${project.name}…` : 'Stopping…'}
+        />
+      )}
+      <SafeAreaView style={styles.layer}>
+        <View style={styles.chrome}>
+          <View style={styles.layer}>
+            {output.isShown && (
+              <View style={styles.output}>
+                <OutputDock onOpened={run.stop} />
+              </View>
+            )}
+          </View>
+          <PreviewBar session={session} output={output} controls={controls} />
+          {isRunning && <ExtraButtons input={run.input} extras={shown.extras} />}
+        </View>
+      </SafeAreaView>
+    </EngineHole>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { flex: 1, pointerEvents: 'box-none' },
+  chrome: {
+    flex: 1,
+    flexDirection: 'row',
+    gap: space.sm,
+    margin: space.sm,
+    pointerEvents: 'box-none',
+  },
+  output: { ...card, flex: 1, maxWidth: 460, maxHeight: 360, marginBottom: STICK_ROOM },
+});
