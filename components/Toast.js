@@ -7,13 +7,17 @@ import { useDialogRoom } from './use-dialog-room';
 
 const SHOWN_MS = 3000;
 const SHOWN_WITH_ACTION_MS = 7000;
+const MS_PER_LETTER = 60;
 
 export default function Toast({ message, icon, action, onDone }) {
   const { padding } = useDialogRoom();
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
-    const timer = setTimeout(onDone, action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
+    const timer = setTimeout(
+      onDone,
+      Math.max(action ? SHOWN_WITH_ACTION_MS : SHOWN_MS, message.length * MS_PER_LETTER),
+    );
     return () => clearTimeout(timer);
   }, [message, action, onDone]);
 

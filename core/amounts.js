@@ -11,3 +11,7 @@ export function formatBytes(bytes) {
   const amount = bytes / 1024 ** power;
   return `${Number(amount.toFixed(amount < 10 ? 1 : 0))} ${UNITS[power - 1]}`;
 }
+
+/** Such as "a, b, c and 4 more". */
+export const nameSome = (names, most = 3) =>
+  names.slice(0, most).join(', ') + (names.length > most ? ` and ${names.length - most} more` : '');

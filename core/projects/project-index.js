@@ -138,6 +138,10 @@ export function createProjectIndex({ files, storage, newId }) {
     refresh: () =>
       inTurn(scan).catch((error) => store.setState({ status: 'failed', error: error.message })),
 
+    /** Records `lastOpenedAt`, `opening` or `sizeBytes`, if the project is still listed. */
+    note: (id, fields) =>
+      inTurn(() => publish(all().map((one) => (one.id === id ? { ...one, ...fields } : one)))),
+
     /** Moves a finished folder into Projects in one step, under a free name. */
     adopt: (draftFolder, folderName, facts) =>
       change(async () => {

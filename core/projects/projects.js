@@ -67,6 +67,7 @@ export function createProjects(adapters) {
     store: index.store,
     get: index.get,
     refresh: index.refresh,
+    note: index.note,
     newProblems,
     renameProblem,
 
@@ -92,7 +93,5 @@ export function createProjects(adapters) {
     rename: (id, name) => index.update(id, (project) => rename(project, name)),
     remove: (id) => index.update(id, remove),
     trust: (id) => index.update(id, () => ({ trusted: true })),
-    /** Records `lastOpenedAt`, `opening` or `sizeBytes`, and gives the project as it now is. */
-    note: (id, fields) => index.update(id, () => fields),
   };
 }

@@ -1,9 +1,8 @@
+import { nameSome } from '../amounts.js';
 import { COMPATIBILITY, RENDERER_KEY, rendererName } from './project-summary.js';
 
 /** The version of the engine inside the phone app. */
 export const ENGINE_VERSION = '4.5';
-
-const NAMED_FILES = 3;
 
 const FILE_RULES = [
   { pattern: /\.cs$/i, says: 'C# (.NET) scripts will not run' },
@@ -11,11 +10,6 @@ const FILE_RULES = [
   { pattern: /^addons\/.+\/plugin\.cfg$/i, says: 'Editor plugins are kept, but never run here' },
   { pattern: /\.(blend|dae)$/i, says: 'These models will not show until exported as glTF' },
 ];
-
-function nameSome(paths) {
-  const more = paths.length - NAMED_FILES;
-  return paths.slice(0, NAMED_FILES).join(', ') + (more > 0 ? ` and ${more} more` : '');
-}
 
 function isNewerThanEngine(version) {
   const [major, minor] = version.split('.').map(Number);
