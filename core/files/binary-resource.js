@@ -3,7 +3,7 @@ import { UserError } from '../errors.js';
 import { uidFromNumber, uidToNumber } from '../formats/uid.js';
 import { MIB } from '../limits.js';
 import { decodeText } from '../projects/project-files.js';
-import { joinBytes, uint32, viewOf } from './bytes.js';
+import { joinBytes, toBytes, uint32, viewOf } from './bytes.js';
 
 const PLAIN = 0x43525352; // RSRC
 const COMPRESSED = 0x43435352; // RSCC
@@ -114,7 +114,7 @@ export function writeBinaryResource(bytes, path, { uid, externals }) {
 
   replaceUid(tables.uid, uid);
   tables.externals.forEach((old, index) => {
-    const text = new TextEncoder().encode(`${externals[index].path}\0`);
+    const text = toBytes(`${externals[index].path}\0`);
     replace(old.path, joinBytes([uint32(text.length), text]));
     replaceUid(old.uid, externals[index].uid);
   });

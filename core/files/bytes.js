@@ -20,3 +20,10 @@ const utf8 = new TextDecoder('utf-8', { ignoreBOM: true });
 
 /** For looking into a file, never for writing it back: bytes that are not UTF-8 are replaced. */
 export const looseText = (bytes) => utf8.decode(bytes);
+
+export const toBytes = (data) => (typeof data === 'string' ? new TextEncoder().encode(data) : data);
+
+export const sameBytes = (a, b) => a.length === b.length && a.every((byte, at) => byte === b[at]);
+
+/** Bytes as one character each, which is how formats mark themselves. */
+export const signature = (bytes, from, to) => String.fromCharCode(...bytes.subarray(from, to));

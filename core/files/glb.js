@@ -1,5 +1,5 @@
 import { UserError } from '../errors.js';
-import { joinBytes, uint32, viewOf } from './bytes.js';
+import { joinBytes, toBytes, uint32, viewOf } from './bytes.js';
 
 const MAGIC = 0x46546c67; // glTF
 const JSON_AT = 20;
@@ -15,7 +15,7 @@ export function glbJsonEnd(bytes, path) {
 export const glbJson = (bytes, path) => bytes.subarray(JSON_AT, glbJsonEnd(bytes, path));
 
 export function withGlbJson(bytes, path, text) {
-  const json = new TextEncoder().encode(`${text}   `);
+  const json = toBytes(`${text}   `);
   const padded = json.subarray(0, json.length & ~3);
   const rest = bytes.subarray(glbJsonEnd(bytes, path));
   const sizes = [JSON_AT + padded.length + rest.length, padded.length].map(uint32);

@@ -1,6 +1,6 @@
 import { folded } from '../adapters/app-paths.js';
 import { UserError } from '../errors.js';
-import { extensionOf, fileName, joinPath, stemOf } from '../projects/res-paths.js';
+import { extensionOf, fileName, folderOf, joinPath, stemOf } from '../projects/res-paths.js';
 import { kindOf } from './kinds.js';
 
 // Disks allow 255 bytes, and a sidecar adds its ending.
@@ -70,4 +70,11 @@ export function freeName(name, isTaken, isFolder = false) {
     free = base + String(number).padStart(digits.length, '0') + name.slice(stem.length);
   }
   return free;
+}
+
+/** A path beside `path` that nothing has. */
+export function freePathBeside(catalog, path, isAlsoTaken = () => false) {
+  const folder = folderOf(path);
+  const isTaken = (name) => clashOf(catalog, folder, name) || isAlsoTaken(joinPath(folder, name));
+  return joinPath(folder, freeName(fileName(path), isTaken, !catalog.get(path)));
 }

@@ -71,6 +71,12 @@ export function createUsage({ workspace, catalog, index, slicer, whenLinked }) {
       return [...new Set(users.map(ownerOf))].filter(isOutside).sort();
     },
 
+    /** The references in a file's saved content. */
+    async savedReferences(path) {
+      if (!index.get(path)?.references) await whenLinked([path]);
+      return index.get(path)?.references ?? [];
+    },
+
     /** The files, sidecars too, whose saved content refers to any of these files or folders. */
     async savedReferrers(paths) {
       await whenLinked();

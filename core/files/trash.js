@@ -1,0 +1,112 @@
+import { z } from 'zod';
+import { UserError } from '../errors.js';
+import { fileName, folderOf, isWithin, ROOT } from '../projects/res-paths.js';
+import { looseText } from './bytes.js';
+import { filesOf, withSidecars } from './groups.js';
+import { strayMoves } from './move.js';
+import { clashOf } from './names.js';
+
+const VERSION = 1;
+export const KEPT_DAYS = 30;
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+// `paths` is what the user deleted. `parts` adds the sidecars, and part n lies under the name n.
+const NOTE = z.object({
+  version: z.literal(VERSION),
+  deletedAt: z.number(),
+  sizeBytes: z.number(),
+  paths: z.array(z.string().startsWith(ROOT)),
+  parts: z.array(z.string().startsWith(ROOT)),
+});
+
+/** Deleted files wait here, out of the project, until they are restored or grow old. */
+export function createTrash(workspace, change) {
+  const { catalog, documents, tabs, project } = workspace;
+  const { files } = workspace.services;
+  const folder = `Private/projects/${project.id}/trash`;
+  // By deletion: what brings back the documents and tabs that this session had open.
+  const reopeners = new Map();
+
+  function closeDocuments(parts) {
+    const { scenes, texts } = tabs.store.getState();
+    const open = [...documents.store.getState().entries.keys()];
+    return open
+      .filter((path) => parts.some((part) => isWithin(path, part)))
+      .map((path) => {
+        tabs.close(path);
+        const putBack = documents.forget(path);
+        return () => {
+          const { mode } = tabs.store.getState();
+          putBack();
+          if (scenes.includes(path)) tabs.showScene(path);
+          if (texts.includes(path)) tabs.showText(path);
+          tabs.setMode(mode);
+        };
+      });
+  }
+
+  async function read(id) {
+    try {
+      const text = looseText(await files.readBytes(`${folder}/${id}/note.json`));
+      return [{ ...NOTE.parse(JSON.parse(text)), id }];
+    } catch (error) {
+      console.warn(`The deleted files in ${folder}/${id} cannot be listed: ${error.message}`);
+      return [];
+    }
+  }
+
+  /** `[{ id, paths, deletedAt, sizeBytes }]`, the newest first. */
+  async function list() {
+    const items = (await files.stat(folder)) ? await files.list(folder) : [];
+    const notes = await Promise.all(items.map(({ name }) => read(name)));
+    return notes.flat().sort((a, b) => b.deletedAt - a.deletedAt);
+  }
+
+  return {
+    list,
+    empty: () => files.remove(folder),
+
+    async dropOld(now = Date.now()) {
+      for (const { id, deletedAt } of await list()) {
+        if (now - deletedAt > KEPT_DAYS * DAY_MS) await files.remove(`${folder}/${id}`);
+      }
+    },
+
+    async put(paths) {
+      const id = workspace.services.newId();
+      const group = withSidecars(
+        catalog,
+        paths.map((path) => [path, path]),
+      ).map(([path]) => path);
+      const parts = group.filter(catalog.item);
+      const entries = parts.flatMap((part) => filesOf(catalog, part));
+      const sizeBytes = entries.reduce((sum, entry) => sum + entry.sizeBytes, 0);
+      const note = { version: VERSION, deletedAt: Date.now(), sizeBytes, paths, parts };
+      const staged = change.scratch();
+      await files.write(`${staged}/note.json`, JSON.stringify(note));
+      await documents.inTurn(async () => {
+        const moves = parts.map((part, index) => [part, `${folder}/${id}/${index}`]);
+        await change.apply({ moves: [[staged, `${folder}/${id}`], ...moves] });
+        reopeners.set(id, closeDocuments(group));
+      });
+      await catalog.refresh();
+      await workspace.journal.flush();
+      return id;
+    },
+
+    async restore(id) {
+      const [note] = await read(id);
+      if (!note) throw new UserError('These files are no longer among the recently deleted.');
+      const clash = note.paths.find((path) => clashOf(catalog, folderOf(path), fileName(path)));
+      if (clash) throw new UserError(`There is a new ${clash}. Rename it, then restore again.`);
+      const moves = note.parts.map((part, index) => [`${folder}/${id}/${index}`, part]);
+      const emptied = [`${folder}/${id}`, change.scratch()];
+      await change.apply({ moves: [...strayMoves(catalog, change, moves), ...moves, emptied] });
+      reopeners.get(id)?.forEach((reopen) => reopen());
+      reopeners.delete(id);
+      await catalog.refresh(note.parts);
+      await documents.checkDisk();
+      return note.paths;
+    },
+  };
+}
