@@ -19,4 +19,4 @@ func show_win() -> void:
 
 
 func _on_play_again_pressed() -> void:
-	get_tree().reload_current_scene()
+	get_tree().reload_current_scene.call_deferred()
