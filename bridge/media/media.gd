@@ -65,7 +65,7 @@ static func load_source(path: String, options: Dictionary, load_linked := Callab
 	var linker := load_linked if load_linked.is_valid() else _load_plain_image
 	var source := Source.new(path, options.get("params", {}), linker)
 	if not Source.exists(path):
-		return source.fail("This file is missing.")
+		return source.fail("This file is missing. Add it to the project again.")
 	if not READERS.has(importer):
 		return source.fail(_describe_unreadable(importer))
 	var reader: GDScript = load("res://.godot/bridge/media".path_join(READERS[importer][0]))

@@ -61,7 +61,12 @@ func linked(reference: Variant) -> Resource:
 
 ## A model's options for one of its "nodes", "meshes", "materials" or "animations".
 func part(group: String, name: String) -> Dictionary:
-	return option("_subresources", {}).get(group, {}).get(name, {})
+	var options: Dictionary = option("_subresources", {}).get(group, {}).get(name, {})
+	# Some versions of Godot write null for an option at its default.
+	for key: String in options.keys():
+		if options[key] == null:
+			options.erase(key)
+	return options
 
 
 ## The file that stands in for a part of a model, where `feature` is on and the file is there.

@@ -20,8 +20,8 @@ func _recognize_path(path: String, _type: StringName) -> bool:
 	return not _importer_of(path).is_empty()
 
 
-func _exists(_path: String) -> bool:
-	return true
+func _exists(path: String) -> bool:
+	return FileAccess.file_exists(path) or _importer_of(path) == TRANSLATION
 
 
 func _get_resource_type(path: String) -> String:
@@ -61,10 +61,8 @@ func _importer_of(path: String) -> String:
 		return ""
 	if path.ends_with(".translation"):
 		return TRANSLATION if FileAccess.file_exists(CsvTranslations.table_of(path)) else ""
-	if not FileAccess.file_exists(path):
-		return ""
 	if not FileAccess.file_exists(path + ".import"):
-		return Media.default_importer(path)
+		return Media.default_importer(path) if FileAccess.file_exists(path) else ""
 	# Read as text, since parsing the options loads the resources that they name.
 	var fields := FileAccess.get_file_as_string(path + ".import").split('\nimporter="', true, 1)
 	var importer := fields[1].get_slice('"', 0) if fields.size() > 1 else Media.default_importer(path)

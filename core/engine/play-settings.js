@@ -13,6 +13,7 @@ const PREVIEW_SETTINGS = {
   'display/window/size/transparent': false,
   'display/window/handheld/orientation': EITHER_LANDSCAPE,
   'display/mouse_cursor/custom_image': '',
+  'rendering/vrs/mode': 0,
   'input_devices/pointing/emulate_touch_from_mouse': true,
 };
 
