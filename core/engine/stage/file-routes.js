@@ -1,0 +1,31 @@
+// How each kind of project file reaches the stage.
+import { isTextResource, kindOf } from '../../files/kinds.js';
+import { readScriptHeader } from '../../script/header.js';
+import { tokenize } from '../../script/tokenize.js';
+import { isMedia } from '../import-options.js';
+
+/**
+ * - 'document' and 'shader': built from the app's own parse.
+ * - 'medium': decoded by the bridge from the project folder.
+ * - 'silence': the stage makes no sound, so an empty stream stands in.
+ * - 'packed': loaded by the engine itself, which only a trusted project allows.
+ * - 'missing', 'withheld' (by Recovery) and 'unused' (the game's own scripts): it stays away.
+ */
+export function routeOf({ catalog, trusted }, path) {
+  const entry = catalog.get(path);
+  if (!entry) return 'missing';
+  if (isTextResource(path)) return 'document';
+  if (kindOf(path) === 'shader') return 'shader';
+  if (kindOf(path) === 'audio') return 'silence';
+  if (isMedia(path)) return 'medium';
+  if (path.endsWith('.cs') || (kindOf(path) === 'script' && !entry.isTool)) return 'unused';
+  return trusted ? 'packed' : 'withheld';
+}
+
+/** A @tool script runs on the stage, unless it names a class that only Godot's editor has. */
+export function isStageScript(classes, text) {
+  if (!readScriptHeader(text).isTool) return false;
+  const isEditorName = ({ kind, start, end }) =>
+    kind === 'name' && classes.isEditorClass(text.slice(start, end));
+  return !text.includes('Editor') || !tokenize(text).some(isEditorName);
+}

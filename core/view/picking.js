@@ -1,0 +1,70 @@
+// What is under a finger. A hit is `{ node, isScenery }`.
+import { splitNodePath } from '../scene/node-paths.js';
+import { REACH } from './handles.js';
+import { centerOf, distance, distanceToLine, isInPolygon, sizeOf } from './points.js';
+
+/** How far beside a small thing a finger may land and still mean it. */
+const NEAR = 12;
+/** Something that spans more of the view than this is dragged only once it is selected. */
+const SCENERY_SHARE = 0.7;
+
+/** The query that the stage's `pick` takes for a point of the screen. */
+export const queryAt = (view, point) =>
+  view.mode === '2d'
+    ? { point: view.toWorld(point), reach: NEAR / view.scaleAt() }
+    : view.rayAt(point);
+
+/** The node that a tap on `path` means: its instance, or its group. Null if that is locked. */
+function selectable(reader, tree, path) {
+  let node = tree.nodeAt(path);
+  for (let above = path; !node; node = tree.nodeAt(above)) [above] = splitNodePath(above);
+  while (!node.editable) node = node.parent;
+  for (let above = node; above; above = above.parent) if (reader.isGrouped(above)) node = above;
+  return reader.isLocked(node) ? null : node;
+}
+
+function touchesLines({ lines, role }, view, point) {
+  const isFilled = view.mode === '2d' && role !== 'camera' && role !== 'path';
+  return lines
+    .flatMap(view.project)
+    .some((line) => distanceToLine(point, line) <= NEAR || (isFilled && isInPolygon(point, line)));
+}
+
+/** Front to back, each node once. `drawn` is the stage's answer for the same point. */
+export function hitsAt({ tree, view, marks }, reader, point, drawn) {
+  const isLarge = (center, length) =>
+    length * view.scaleAt(center) > SCENERY_SHARE * Math.min(...view.size);
+  const gapTo = (at) => (view.toScreen(at) ? distance(view.toScreen(at), point) : Infinity);
+  const markers = marks
+    .filter((mark) => mark.isMarker && gapTo(mark.origin) <= REACH)
+    .sort((a, b) => gapTo(a.origin) - gapTo(b.origin));
+  const figures = marks
+    .filter((mark) => gapTo(mark.center) <= mark.radius * view.scaleAt(mark.center) * 2 + NEAR)
+    .filter((mark) => touchesLines(mark, view, point))
+    .sort((a, b) => a.radius - b.radius)
+    .map(({ path, center, radius }) => ({ path, isScenery: isLarge(center, radius * 2) }));
+  const pictures = drawn.map(({ path, box, faint }) => {
+    const isScenery = !box || isLarge(centerOf(box), Math.max(...sizeOf(box)));
+    return { path, faint, isScenery };
+  });
+
+  // Only what lies before the first backdrop outranks the shapes that are drawn over that.
+  const solid = pictures.filter(({ faint }) => !faint);
+  const backdrop = solid.findIndex(({ isScenery }) => isScenery);
+  const ranked = [
+    ...markers.filter(({ origin, path }) => gapTo(origin) <= NEAR && path !== '.'),
+    ...(backdrop < 0 || view.mode === '3d' ? solid : solid.slice(0, backdrop)),
+    ...figures.filter(({ isScenery }) => !isScenery),
+    ...markers.filter(({ path }) => path !== '.'),
+    ...solid,
+    ...figures,
+    ...pictures,
+    ...markers,
+  ];
+  const hits = new Map();
+  for (const { path, isScenery = false } of ranked) {
+    const node = selectable(reader, tree, path);
+    if (node && !hits.has(node)) hits.set(node, { node, isScenery });
+  }
+  return [...hits.values()];
+}

@@ -1,0 +1,24 @@
+import { gameWindowOf } from '../engine/stage/stage-settings.js';
+import { PROJECT_FILE } from '../projects/res-paths.js';
+
+const MODE_BASES = { '2d': 'CanvasItem', '3d': 'Node3D' };
+const NUMBERS = new Set(['int', 'float']);
+
+/** What the viewport asks of a workspace's nodes. */
+export function createSceneReader({ classes, documents }) {
+  return {
+    windowSize: () => gameWindowOf(documents.get(PROJECT_FILE)),
+    isInMode: (node, mode) => classes.inherits(node.type, MODE_BASES[mode]),
+    isLocked: (node) => Boolean(node.stored('metadata/_edit_lock_')?.value.value),
+    isGrouped: (node) => Boolean(node.stored('metadata/_edit_group_')?.value.value),
+    valueOf: (node, key) => orDefault(node.stored(key)?.value, classes.defaultOf(node.type, key)),
+  };
+}
+
+/** The engine ignores a value of the wrong type, and so do we. */
+export function orDefault(stored, usual) {
+  if (!stored || !usual || stored.type === usual.type) return stored ?? usual;
+  return NUMBERS.has(stored.type) && NUMBERS.has(usual.type)
+    ? { type: usual.type, value: Number(stored.value) }
+    : usual;
+}

@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import Icon from '../components/Icon';
+import Label from '../components/Label';
+import { useWorkspace } from '../global/hooks';
+import { dark, space } from '../global/theme';
+
+/** The scene tree has the buttons for these states; the viewport only says why it is empty. */
+export default function NoScene() {
+  const workspace = useWorkspace();
+  const opening = useStore(workspace.store, (state) => state.opening);
+  const error = useStore(workspace.scenes.store, (state) => state.error);
+  const reason = error?.message ?? 'Open or make a scene to see it here.';
+  return (
+    <View style={styles.page}>
+      <Icon name={error ? 'alert-outline' : 'movie-open-outline'} size={44} color={dark.caption} />
+      <Label numberOfLines={4} style={styles.text}>
+        {opening ? 'Opening…' : reason}
+      </Label>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: {
+    ...StyleSheet.absoluteFillObject,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    padding: space.xl,
+    backgroundColor: dark.ground,
+  },
+  text: { color: dark.caption, textAlign: 'center' },
+});

@@ -1,0 +1,68 @@
+import { Canvas, Path } from '@shopify/react-native-skia';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import Label from '../components/Label';
+import { dark, overlay, radius, space } from '../global/theme';
+
+const HANDLE_COLORS = { ...overlay.axes, free: overlay.gizmoFree, active: overlay.gizmoActive };
+
+const stroke = (role, color, strokeWidth, opacity = 1) => ({
+  role,
+  paint: { color, strokeWidth, opacity, style: 'stroke', strokeJoin: 'round', strokeCap: 'round' },
+});
+const fill = (role, color) => ({ role, paint: { color } });
+
+// Back to front. Each role is one path.
+const LAYERS = [
+  stroke('grid', overlay.grid, 1),
+  stroke('gridMajor', overlay.gridMajor, 1),
+  ...Object.entries(overlay.axes).map(([axis, color]) => stroke(`axis ${axis}`, color, 1, 0.7)),
+  stroke('window', overlay.window, 1.5),
+  fill('collisionFill', overlay.collisionFill),
+  stroke('faintCollision', overlay.collision, 1, 0.3),
+  stroke('collision', overlay.collision, 1.25),
+  stroke('halo', overlay.halo, 4),
+  ...['path', 'camera', 'light', 'marker', 'placeholder', 'selection'].map((role) =>
+    stroke(role, overlay[role], 1.5),
+  ),
+  fill('compass', dark.glass),
+  ...Object.entries(HANDLE_COLORS).flatMap(([name, color]) => [
+    stroke(`gizmo ${name}`, color, 2.5),
+    stroke(`knob ${name}`, overlay.halo, 2.5),
+    fill(`knob ${name}`, color),
+  ]),
+];
+
+/** The grid, shapes, markers, outlines and handles, over the engine's picture. */
+export default function Overlay({ viewport }) {
+  useStore(viewport.store);
+  const { paths, labels } = viewport.draw();
+  return (
+    <View style={styles.layer}>
+      <Canvas style={styles.layer}>
+        {LAYERS.map(
+          ({ role, paint }, index) =>
+            paths[role] && <Path key={index} path={paths[role]} {...paint} />,
+        )}
+      </Canvas>
+      {labels.map(({ key, text, at: [left, top] }) => (
+        <Label key={key} style={[styles.label, { left, top }]}>
+          {text}
+        </Label>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { ...StyleSheet.absoluteFillObject, pointerEvents: 'none' },
+  label: {
+    position: 'absolute',
+    margin: space.sm,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.small,
+    backgroundColor: dark.glass,
+    color: dark.warning,
+    fontSize: 12,
+  },
+});

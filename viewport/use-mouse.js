@@ -1,0 +1,2 @@
+/** On a phone a mouse acts as a finger, and needs nothing of its own. */
+export function useMouse() {}
