@@ -11,7 +11,7 @@ const SUBTITLE_WEIGHT = 0.6;
 
 const rowLayout = (_, index) => ({ length: sizes.row, offset: sizes.row * index, index });
 
-function search(items, query) {
+function fuzzySearch(items, query) {
   const scoreFn = ([title, subtitle]) => Math.max(title.score, subtitle.score * SUBTITLE_WEIGHT);
   return fuzzysort.go(query, items, { keys: ['title', 'subtitle'], scoreFn }).map(({ obj }) => obj);
 }
@@ -19,12 +19,14 @@ function search(items, query) {
 /**
  * A long list with fuzzy search; `onClose` gets the item picked, or nothing. An item is
  * `{ title, subtitle?, icon?, iconColor?, selected?, disabled? }` plus whatever the caller needs.
- * `browseItems` are shown in place of `items` until something is typed.
+ * `browseItems` are shown in place of `items` until something is typed. `search(query)` replaces
+ * the built-in matching.
  */
 export default function PickerDialog({
   title,
   items,
   browseItems = items,
+  search,
   searchLabel,
   emptyMessage = 'There is nothing to choose from yet.',
   autoFocus,
@@ -34,10 +36,10 @@ export default function PickerDialog({
 }) {
   const [text, setText] = useState('');
   const query = text.trim();
-  const shown = useMemo(
-    () => (query ? search(items, query) : browseItems),
-    [items, browseItems, query],
-  );
+  const shown = useMemo(() => {
+    if (!query) return browseItems;
+    return search ? search(query) : fuzzySearch(items, query);
+  }, [items, browseItems, search, query]);
 
   function pickBest() {
     const best = query && shown.find((item) => !item.disabled);
