@@ -1,6 +1,5 @@
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
-import { sizes } from '../global/theme';
 import { useScrollLock } from './use-scroll-lock';
 
 export const HOLD_MS = 350;
@@ -32,15 +31,21 @@ export function useRowDrag(frame, props) {
   useScrollLock(viewRef, isLifted);
 
   const gesture = useMemo(() => {
-    function aim() {
-      const { rows, drag } = latest.current;
-      const now = session.current;
+    function hit({ x, y }) {
+      const { rows, columns, rowHeight } = latest.current;
       const { width, height, offset } = frame.current;
-      const { x, y } = now.point;
-      const position = (clamp(y, 0, height - 1) + offset) / sizes.row;
-      const index = x < 0 || x > width ? -1 : Math.min(Math.floor(position), rows.length);
-      const row = index < 0 ? undefined : rows.at(index);
-      const zone = row ? zoneAt(position % 1) : 'end';
+      if (x < 0 || x >= width) return { index: -1 };
+      const line = (clamp(y, 0, height - 1) + offset) / rowHeight;
+      const cell = Math.floor(line) * columns + Math.floor((x / width) * columns);
+      const index = clamp(cell, 0, rows.length);
+      const row = rows.at(index);
+      return { index, row, zone: row ? zoneAt(line % 1) : 'end' };
+    }
+
+    function aim() {
+      const { drag } = latest.current;
+      const now = session.current;
+      const { index, row, zone } = hit(now.point);
       const drop = index < 0 ? null : drag.dropAt(now.row, row, zone);
       now.target = drop && { index, zone, ...drop };
 
@@ -62,7 +67,8 @@ export function useRowDrag(frame, props) {
       const { width, height, offset, scrollTo } = frame.current;
       if (!moved || point.x < 0 || point.x > width) return;
       const push = clamp(point.y - clamp(point.y, EDGE, height - EDGE), -2 * EDGE, 2 * EDGE);
-      const end = Math.max(0, (latest.current.rows.length + 1) * sizes.row - height);
+      const { rows, columns, rowHeight } = latest.current;
+      const end = Math.max(0, (Math.ceil(rows.length / columns) + 1) * rowHeight - height);
       if (push) scrollTo(clamp(offset + push * EDGE_SPEED, 0, end));
       aim();
     }
@@ -75,7 +81,7 @@ export function useRowDrag(frame, props) {
       .activateAfterLongPress(HOLD_MS)
       .onBegin(() => (lifted.current = false))
       .onStart(({ x, y }) => {
-        const row = latest.current.rows.at(Math.floor((y + frame.current.offset) / sizes.row));
+        const { row } = hit({ x, y });
         if (!row) return;
         const point = { x, y };
         session.current = { row, start: point, point, timer: setInterval(tick, TICK_MS) };

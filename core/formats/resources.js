@@ -132,9 +132,10 @@ export function settleResources(before, after) {
 
 /**
  * Carries values and sections from the file `sourcePath` into `target`, with the resources that
- * they use. Each built-in resource is copied once. Read the result from `document` afterwards.
+ * they use. Each built-in resource is copied once, through `adjust`, unless `shares` says that the
+ * target has it. Read the result from `document` afterwards.
  */
-export function createResourceCopier(source, sourcePath, target) {
+export function createResourceCopier(source, sourcePath, target, { shares, adjust } = {}) {
   const copies = new Map();
   const copier = {
     document: target,
@@ -144,13 +145,13 @@ export function createResourceCopier(source, sourcePath, target) {
 
   function carry(value) {
     const section = isReference(value) && resourcesOf(source)[value.type].get(value.value);
-    if (!section) return value;
+    if (!section || shares?.(value)) return value;
     if (!copies.has(section)) {
       // Marked first, so that a resource that names itself ends.
       copies.set(section, value);
       const copy = value.type === 'SubResource' && copier.section(section);
       const added = copy
-        ? insertSubResource(copier.document, copy)
+        ? insertSubResource(copier.document, adjust?.(copy) ?? copy)
         : addExternal(copier.document, externalTarget(section, sourcePath));
       copier.document = added.document;
       copies.set(section, added.value);

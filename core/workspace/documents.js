@@ -39,9 +39,9 @@ export function createDocuments(workspace, now = Date.now) {
     publish(next, next.get(path)?.document !== old?.document);
   }
 
-  function transactionFor(paths, { label, mergeKey, mergeWindow = MERGE_WINDOW_MS }) {
-    if (gesture)
-      return Object.assign(gesture, { paths: [...new Set([...gesture.paths, ...paths])] });
+  function transactionFor(paths, { label, mergeKey, mergeWindow = MERGE_WINDOW_MS, amends }) {
+    const open = gesture ?? entryOf(amends)?.past.at(-1).transaction;
+    if (open) return Object.assign(open, { paths: [...new Set([...open.paths, ...paths])] });
     const entry = entryOf(paths[0]);
     const last = entry.past.at(-1)?.transaction;
     const merges =
@@ -110,7 +110,8 @@ export function createDocuments(workspace, now = Date.now) {
 
     /**
      * The one door for edits. `changes` maps loaded paths to their next documents, and `selection`
-     * is for the first of them. Quick edits with the same `mergeKey` make one undo step.
+     * is for the first of them. Quick edits with the same `mergeKey` make one undo step, and
+     * one that `amends` a path joins the last step of that file.
      */
     commit({ changes, selection, ...options }) {
       apply(changes, options, (focus) => (selection ? { ...focus, selection } : focus));

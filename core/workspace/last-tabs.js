@@ -1,8 +1,7 @@
 import { z } from 'zod';
-import { createStored } from '../app/stored.js';
+import { createStoredFile } from '../app/stored-file.js';
 import { getSetting } from '../formats/settings.js';
 import { isUid } from '../formats/uid.js';
-import { decodeText } from '../projects/project-files.js';
 import { PROJECT_FILE } from '../projects/res-paths.js';
 
 const DELAY_MS = 2000;
@@ -18,12 +17,6 @@ const Layout = z.object({
   mode: z.enum(['2d', '3d', 'script']),
 });
 
-const fileStorage = (files) => ({
-  getItem: async (path) =>
-    (await files.stat(path)) && decodeText(await files.readBytes(path), path),
-  setItem: (path, text) => files.write(path, text),
-});
-
 /** The path of the project's main scene, or null where it names none that exists. */
 export async function findMainScene({ catalog, documents, files }) {
   const named = getSetting(await documents.load(PROJECT_FILE), 'application/run/main_scene')?.value;
@@ -36,8 +29,8 @@ export async function findMainScene({ catalog, documents, files }) {
 /** Opens what was open last time, or else the main scene, and keeps track from there. */
 export function createLastTabs(workspace) {
   const { documents, project, scenes, services, tabs } = workspace;
-  const key = `Private/projects/${project.id}/tabs.json`;
-  const stored = createStored(fileStorage(services.files), { key, version: 1, schema: Layout });
+  const file = `Private/projects/${project.id}/tabs.json`;
+  const stored = createStoredFile(services.files, { path: file, version: 1, schema: Layout });
   let subscriptions = [];
   let timer = null;
 
@@ -52,9 +45,7 @@ export function createLastTabs(workspace) {
     clearTimeout(timer);
     timer = null;
     const { scenes: open, texts, scenePath, textPath, mode } = tabs.store.getState();
-    return stored
-      .write({ scenes: open.map(describeScene), texts, scenePath, textPath, mode })
-      .catch((error) => console.warn(`The open tabs were not stored: ${error.message}`));
+    return stored.keep({ scenes: open.map(describeScene), texts, scenePath, textPath, mode });
   }
 
   async function restoreScene({ path, selection, folds, camera }) {

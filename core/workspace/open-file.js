@@ -6,7 +6,7 @@ import { MAX_SCRIPT_BYTES, MIB } from '../limits.js';
 import { extensionOf, fileName } from '../projects/res-paths.js';
 import { splitBuiltIn } from './document-text.js';
 
-const MODES = { '2d': '2d', control: '2d', '3d': '3d' };
+const MODES = { node2d: '2d', control: '2d', node3d: '3d' };
 
 /** '2d' or '3d'. A plain root with both a world and an interface under it is a 3D scene. */
 function modeOf(classes, node) {

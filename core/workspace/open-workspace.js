@@ -1,9 +1,13 @@
 import { createStore } from 'zustand/vanilla';
 import { createOutput } from '../engine/output.js';
+import { createRun } from '../engine/run.js';
 import { createCatalog } from '../files/catalog.js';
+import { createProperties } from '../inspector/properties.js';
 import { createProjectFiles } from '../projects/project-files.js';
 import { PROJECT_FILE } from '../projects/res-paths.js';
+import { createSceneOps } from '../scene/scene-ops.js';
 import { createScenes } from '../scene/scenes.js';
+import { createScripts } from '../script/scripts.js';
 import { createDocuments } from './documents.js';
 import { createJournal } from './journal.js';
 import { createLastTabs } from './last-tabs.js';
@@ -18,8 +22,12 @@ const PARTS = {
   journal: createJournal,
   tabs: createTabs,
   scenes: createScenes,
+  properties: createProperties,
+  sceneOps: createSceneOps,
   lastTabs: createLastTabs,
   output: createOutput,
+  scripts: createScripts,
+  run: createRun,
 };
 
 /**

@@ -1,0 +1,48 @@
+import { classLook } from '../classes/class-look.js';
+import { kindOf } from '../files/kinds.js';
+import { variant } from '../formats/variant.js';
+import { extensionOf, fileName } from '../projects/res-paths.js';
+import { refuse } from './edit-rules.js';
+
+const IMAGE_NODES = { node2d: 'Sprite2D', node3d: 'Sprite3D', control: 'TextureRect' };
+const SOUND_NODES = { node2d: 'AudioStreamPlayer2D', node3d: 'AudioStreamPlayer3D' };
+const CONTROL_SIZE = variant('float', 40);
+
+/** What Godot stores on a new node, so that a Control has a size to be seen and held by. */
+export function startingProps(classes, type, parent) {
+  if (!classes.inherits(type, 'Control')) return [];
+  if (classes.inherits(parent?.type, 'Container')) return [['layout_mode', variant('int', 2)]];
+  return [
+    ['offset_right', CONTROL_SIZE],
+    ['offset_bottom', CONTROL_SIZE],
+  ];
+}
+
+/**
+ * The node that shows or plays a file under `parent`: `{ resourceType, type, key }`, without the
+ * last two for an instance. `mode` decides under a parent that is neither 2D nor 3D.
+ */
+export function nodeForFile(classes, path, parent, mode) {
+  const { family } = classLook(classes, parent?.type);
+  const kind = kindOf(path);
+  if (kind === 'image') {
+    return {
+      resourceType: 'Texture2D',
+      type: IMAGE_NODES[family] ?? IMAGE_NODES[`node${mode}`] ?? 'Sprite2D',
+      key: 'texture',
+    };
+  }
+  if (kind === 'audio') {
+    return {
+      resourceType: 'AudioStream',
+      type: SOUND_NODES[family] ?? 'AudioStreamPlayer',
+      key: 'stream',
+    };
+  }
+  if (extensionOf(path) === 'obj')
+    return { resourceType: 'ArrayMesh', type: 'MeshInstance3D', key: 'mesh' };
+  if (kind !== 'scene' && kind !== 'model') {
+    refuse(`${fileName(path)} is not an image, a sound, a model or a scene, so it makes no node.`);
+  }
+  return { resourceType: 'PackedScene' };
+}

@@ -1,0 +1,87 @@
+import { mapSections } from '../formats/document.js';
+import { getProp, mapSection, sectionText, setAttrs, setProp } from '../formats/section.js';
+import { mapVariant, variant, visitVariant } from '../formats/variant.js';
+import { nodeKeysOf, withNodeKeys } from './instance-edits.js';
+import { followPath, sectionPath } from './node-paths.js';
+import { withPaths } from './node-sections.js';
+
+const PARENT = variant('NodePath', '..');
+
+/** The property that names the node from which an animating or replicating node's paths start. */
+function startKeyOf(classes, type) {
+  if (classes.inherits(type, 'AnimationMixer')) return 'root_node';
+  return classes.inherits(type, 'MultiplayerSynchronizer') ? 'root_path' : null;
+}
+
+/** The path from which the tracks of a node's animations and its other resources start. */
+export function trackStartOf(classes, node) {
+  const key = startKeyOf(classes, node.type);
+  return key ? followPath(node.path, (node.stored(key)?.value ?? PARENT).value) : node.path;
+}
+
+/** Gives a function for `mapVariant` that repairs the NodePaths written from one node. */
+export const pathRepairer = (relocation, from) => (value) => {
+  const text = value.type === 'NodePath' && relocation.mapNodePath(value.value, from);
+  return !text || text === value.value ? value : variant('NodePath', text);
+};
+
+/** `[key, value]` for what a scene's root stores about nodes outside that scene. */
+function outwardValues(root) {
+  return [...(root?.properties ?? [])].filter(([, whole]) => {
+    let outward = false;
+    visitVariant(
+      whole,
+      (part) => (outward ||= part.type === 'NodePath' && part.value.startsWith('..')),
+    );
+    return outward;
+  });
+}
+
+const exportsNode = (node, key) =>
+  !!node && (nodeKeysOf(node.section).includes(key) || exportsNode(node.base, key));
+
+/** The scene with its nodes, connections and NodePaths where the relocation puts them. */
+export function repairNodes(classes, relocation, document) {
+  const { tree, moves, mapPath } = relocation;
+  const movedNames = new Set([...moves.keys()].map((path) => tree.nodeAt(path)?.name));
+  const outward = new Map(
+    [...tree.instances].map(([id, to]) => [id, outwardValues(to.tree?.root)]),
+  );
+
+  function repairValues(section) {
+    const node = tree.nodeAt(sectionPath(section));
+    const own = pathRepairer(relocation, node.path);
+    const tracks = pathRepairer(relocation, trackStartOf(classes, node));
+    let next = mapSection(section, 'NodePath', (value, key) =>
+      (key === 'root_motion_track' ? tracks : own)(value),
+    );
+
+    // A value that this file does not store may have to be stored from now on.
+    const startKey = startKeyOf(classes, node.type);
+    const unstored = [
+      ...(outward.get(section.attrs.instance?.value) ?? []),
+      ...(startKey && !node.foreign && !node.stored(startKey) ? [[startKey, PARENT]] : []),
+    ];
+    for (const [key, value] of unstored) {
+      const repaired = mapVariant(value, own);
+      if (repaired === value || getProp(section, key)) continue;
+      next = setProp(next, key, repaired);
+      if (exportsNode(node.base, key)) next = withNodeKeys(next, [...nodeKeysOf(next), key]);
+    }
+    return next;
+  }
+
+  return mapSections(document, (section) => {
+    if (section.tag !== 'node') return withPaths(section, mapPath);
+    const { name, parent, instance } = section.attrs;
+    const isPlain =
+      parent !== undefined &&
+      !movedNames.has(name) &&
+      !(instance && outward.get(instance.value).length > 0) &&
+      !sectionText(section).includes('NodePath');
+    if (!isPlain) return withPaths(repairValues(section), mapPath);
+    // Most nodes of a large scene only follow their parent.
+    const moved = mapPath(parent);
+    return moved === parent ? section : setAttrs(section, { parent: moved });
+  });
+}
