@@ -13,7 +13,7 @@ import { shownChildren } from './rows.js';
  * `{ scriptRepairs() }`, which looks for scripts that still use the old paths.
  */
 export function createMoveOps(workspace, { fresh, commit, inOneStep }) {
-  const { classes, documents, scenes } = workspace;
+  const { classes, documents } = workspace;
   const prepareRepair = createProjectRepair(workspace);
 
   async function relocate(label, nodes, plan, then) {

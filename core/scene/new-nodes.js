@@ -19,30 +19,27 @@ export function startingProps(classes, type, parent) {
 }
 
 /**
- * The node that shows or plays a file under `parent`: `{ resourceType, type, key }`, without the
- * last two for an instance. `mode` decides under a parent that is neither 2D nor 3D.
+ * The node that shows or plays a file under `parent`: `{ type, key }`, or `{}` for an
+ * instance. `mode` decides under a parent that is neither 2D nor 3D.
  */
 export function nodeForFile(classes, path, parent, mode) {
   const { family } = classLook(classes, parent?.type);
   const kind = kindOf(path);
   if (kind === 'image') {
     return {
-      resourceType: 'Texture2D',
       type: IMAGE_NODES[family] ?? IMAGE_NODES[`node${mode}`] ?? 'Sprite2D',
       key: 'texture',
     };
   }
   if (kind === 'audio') {
     return {
-      resourceType: 'AudioStream',
       type: SOUND_NODES[family] ?? 'AudioStreamPlayer',
       key: 'stream',
     };
   }
-  if (extensionOf(path) === 'obj')
-    return { resourceType: 'ArrayMesh', type: 'MeshInstance3D', key: 'mesh' };
+  if (extensionOf(path) === 'obj') return { type: 'MeshInstance3D', key: 'mesh' };
   if (kind !== 'scene' && kind !== 'model') {
     refuse(`${fileName(path)} is not an image, a sound, a model or a scene, so it makes no node.`);
   }
-  return { resourceType: 'PackedScene' };
+  return {};
 }

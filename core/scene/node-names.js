@@ -36,10 +36,3 @@ export const nodeNameFor = (path) =>
   stemOf(path)
     .replace(FORBIDDEN, '_')
     .replace(/(?:^[\s_-]*|[\s_-]+)(.?)/g, (_, letter) => letter.toUpperCase()) || 'Node';
-
-/** `BigCoin2D` gives `big_coin_2d`. */
-export const fileStemFor = (name) =>
-  name
-    .replace(/([a-z])([A-Z\d])/g, '$1_$2')
-    .replace(/[\s\\*?<>|]+/g, '_')
-    .toLowerCase();

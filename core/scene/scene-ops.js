@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { formatOf, printDocument } from '../formats/document.js';
 import { addExternal } from '../formats/resources.js';
 import { NIL, variant } from '../formats/variant.js';
+import { externalFor } from '../inspector/file-types.js';
 import { fileName } from '../projects/res-paths.js';
 import { globalTransform, placeChanges } from '../view/transforms.js';
 import { pasteBranches } from './copy-branch.js';
@@ -40,8 +41,7 @@ export function createSceneOps(workspace) {
     }
   }
 
-  const refer = (document, type, path) =>
-    addExternal(document, { type, path, uid: catalog.get(path)?.uid });
+  const refer = (document, path) => addExternal(document, externalFor(workspace, path));
 
   function placeUnder(parentId) {
     const { tree, selection } = scenes.store.getState();
@@ -87,7 +87,7 @@ export function createSceneOps(workspace) {
 
   const setScript = (nodes, path) =>
     storeOn(path ? 'Attach Script' : 'Detach Script', nodes, 'script', NIL, (document) =>
-      path ? refer(document, 'Script', path) : { document, value: NIL },
+      path ? refer(document, path) : { document, value: NIL },
     );
 
   function paste(label, tops, place) {
@@ -133,7 +133,7 @@ export function createSceneOps(workspace) {
     /** Adds an engine class, or the `class_name` of `script`, under the selected node. */
     add({ type, name = type, script }, { parentId } = {}) {
       const { tree, parent } = placeUnder(parentId);
-      const { document, value } = script ? refer(tree.document, 'Script', script) : tree;
+      const { document, value } = script ? refer(tree.document, script) : tree;
       const props = [...startingProps(classes, type, parent), ['script', value]];
       commit('Add Node', tree, addNode(tree, document, { parent }, { name, type, props }));
     },
@@ -143,13 +143,8 @@ export function createSceneOps(workspace) {
       if (formatOf(path) === 'resource') await scenes.load(path);
       const { tree, parent } = placeUnder(parentId);
       refuse(documents.get(path)?.error?.message ?? scenes.cycleProblem(tree.path, path));
-      const { resourceType, type, key } = nodeForFile(
-        classes,
-        path,
-        parent,
-        tabs.store.getState().mode,
-      );
-      const { document, value } = refer(tree.document, resourceType, path);
+      const { type, key } = nodeForFile(classes, path, parent, tabs.store.getState().mode);
+      const { document, value } = refer(tree.document, path);
       const node = type
         ? { type, props: [...startingProps(classes, type, parent), [key, value]] }
         : { instance: value };
