@@ -21,7 +21,7 @@ export const GROUP_KEY = 'metadata/_edit_group_';
 
 /** Every edit of a scene's structure, each as one undo step. `store` is `{ clipboard }`. */
 export function createSceneOps(workspace) {
-  const { catalog, classes, documents, scenes, tabs } = workspace;
+  const { classes, documents, scenes, tabs } = workspace;
   const store = createStore(() => ({ clipboard: [] }));
 
   /** The node as it is now: dialogs and loading leave time for other edits. */
