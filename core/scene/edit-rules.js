@@ -28,6 +28,10 @@ export function requirePlain(node, done) {
   refuse(`${what}, so it cannot be ${done}. Make it local first.`);
 }
 
+export function requireSavable(node) {
+  [requireBranch, requirePlain].forEach((check) => check(node, 'saved as a scene of its own'));
+}
+
 /** That `parent` may take children, and has room below it for these branches. */
 export function requireParent(parent, branches = []) {
   if (!parent.editable) {

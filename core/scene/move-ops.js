@@ -70,10 +70,13 @@ export function createMoveOps(workspace, { fresh, commit, inOneStep }) {
     makeRoot: (node) => relocate('Make Root', [node], planMakeRoot),
 
     /** A node that is still named after its class takes the new class's name. */
-    async changeType(node, type) {
-      const retype = ([now]) =>
-        commit('Change Type', fresh(now).tree, changeType(classes, fresh(now), type));
-      if (node.name.replace(/\d+$/, '') !== node.type || node.foreign) return retype([node]);
+    async changeType(node, { type, script }) {
+      function retype() {
+        commit('Change Type', fresh(node).tree, changeType(classes, fresh(node), type));
+        if (script) workspace.sceneOps.setScript([node], script);
+      }
+      if (node.name.replace(/\d+$/, '') !== node.type || node.foreign)
+        return inOneStep('Change Type', retype);
       const nameOf = ({ parent }) => (parent ? createNamer(parent)(type) : type);
       return relocate('Change Type', [node], (now) => planRename(now, nameOf(now)), retype);
     },

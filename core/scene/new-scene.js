@@ -20,12 +20,14 @@ export const emptyScene = () =>
 export const withProps = (section, entries) =>
   entries.reduce((next, [key, value]) => setProp(next, key, value), section);
 
-export function newSceneText({ name, type }) {
-  const document = emptyScene();
-  const root = newSection(document, 'node', { name, type });
-  return printDocument(
-    insertSections(document, [withProps(root, type === 'Control' ? FULL_RECT : [])]),
-  );
+/** `script` is the `{ path, uid }` of a script for the root. */
+export function newSceneText({ name, type, script }) {
+  const empty = emptyScene();
+  const added =
+    script && addExternal(empty, { type: 'Script', path: script.path, uid: script.uid });
+  const props = [...(type === 'Control' ? FULL_RECT : []), ['script', added?.value]];
+  const root = withProps(newSection(empty, 'node', { name, type }), props);
+  return printDocument(insertSections(added?.document ?? empty, [root]));
 }
 
 /** `base` is the `{ path, uid }` of the scene or model to inherit. */

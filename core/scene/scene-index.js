@@ -26,6 +26,7 @@ function buildIndex({ sections }) {
     instanceIds: new Set(),
     editables: new Set(),
     connections: [],
+    senders: new Set(),
   };
   let previous = null;
   let siblings = null;
@@ -34,6 +35,7 @@ function buildIndex({ sections }) {
     const { tag, attrs } = section;
     if (tag !== 'node') {
       if (tag === 'connection') index.connections.push(section);
+      if (tag === 'connection') index.senders.add(writtenPath(attrs.from));
       if (tag === 'editable') index.editables.add(writtenPath(attrs.path));
       continue;
     }

@@ -6,7 +6,7 @@ import { externalFor } from '../inspector/file-types.js';
 import { fileName } from '../projects/res-paths.js';
 import { globalTransform, placeChanges } from '../view/transforms.js';
 import { pasteBranches } from './copy-branch.js';
-import { refuse, requireBranch, requireOwn, requirePlain, topmost } from './edit-rules.js';
+import { refuse, requireBranch, requireOwn, requireSavable, topmost } from './edit-rules.js';
 import { branchAsScene, makeLocal, replaceByInstance } from './instance-edits.js';
 import { createMoveOps } from './move-ops.js';
 import { nodeForFile, startingProps } from './new-nodes.js';
@@ -204,8 +204,7 @@ export function createSceneOps(workspace) {
 
     /** Undo brings the branch back, and leaves the new file. */
     async saveBranch(node, path) {
-      requireBranch(node, 'saved as a scene of its own');
-      requirePlain(node, 'saved as a scene of its own');
+      requireSavable(node);
       const scene = branchAsScene(fresh(node));
       await documents.create(path, printDocument(scene));
       edit('Save Branch as Scene', replaceByInstance)(node, {

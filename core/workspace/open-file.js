@@ -33,6 +33,13 @@ async function openScene({ classes, scenes, tabs }, path) {
   tabs.setMode(root ? modeOf(classes, root) : '2d');
 }
 
+/** Closes a scene's tabs. The scene that comes forward gets the view that suits it. */
+export async function closeScene(workspace, path) {
+  workspace.tabs.close(path);
+  const { scenePath, mode } = workspace.tabs.store.getState();
+  if (scenePath && mode !== 'script') await openScene(workspace, scenePath);
+}
+
 /** Shows a file where it belongs: a scene tab, the inspector or the script editor. */
 export async function openFile(workspace, path, { line, asText } = {}) {
   const [file, builtIn] = splitBuiltIn(path);

@@ -11,7 +11,7 @@ import { createScripts } from '../script/scripts.js';
 import { createDocuments } from './documents.js';
 import { createJournal } from './journal.js';
 import { createLastTabs } from './last-tabs.js';
-import { openFile } from './open-file.js';
+import { closeScene, openFile } from './open-file.js';
 import { createTabs } from './tabs.js';
 
 // A part is made from the workspace, and may use the parts above it at once. Its `prepare` is
@@ -47,6 +47,7 @@ export async function openWorkspace({ services, project, recovery = false, parts
     files: createProjectFiles(services.files, project.folderPath),
     classes: services.classes,
     open: (path, options) => openFile(workspace, path, options),
+    closeScene: (path) => closeScene(workspace, path),
     notify: (message) =>
       store.setState((s) => ({ notices: [...new Set([...s.notices, message])] })),
     clearNotices: () => store.setState({ notices: [] }),
