@@ -1,0 +1,73 @@
+import { createStore } from 'zustand/vanilla';
+import { UserError } from '../errors.js';
+import { createInTurn } from '../in-turn.js';
+import { openWorkspace } from '../workspace/open-workspace.js';
+import { LAST_PROJECT_ID } from './prefs.js';
+
+function sizeOf({ catalog }) {
+  const { entries, ready } = catalog.store.getState();
+  const sizeBytes = [...entries.values()].reduce((sum, entry) => sum + entry.sizeBytes, 0);
+  return ready ? { sizeBytes } : {};
+}
+
+/** Holds the one open project. `store` is `{ workspace, openCount }`. */
+export function createEditor(services) {
+  const { projects, prefs } = services;
+  const store = createStore(() => ({ workspace: null, openCount: 0 }));
+  const inTurn = createInTurn();
+
+  async function release(workspace) {
+    await workspace.close();
+    // An engine that hung while opening leaves the mark, so that the next open offers Recovery.
+    const hung = services.engineSession.store.getState().status === 'stuck';
+    await projects.note(workspace.project.id, {
+      ...sizeOf(workspace),
+      ...(!hung && { opening: false }),
+    });
+  }
+
+  async function clearMarkOnceDrawn(workspace) {
+    await workspace.opened;
+    await workspace.stage?.whenSettled();
+    if (store.getState().workspace !== workspace) return;
+    await projects.note(workspace.project.id, { opening: false });
+  }
+
+  async function open(id, recovery) {
+    const { workspace: previous, openCount } = store.getState();
+    const project = await projects.recheck(id);
+    if (!project.canOpen) throw new UserError(project.problem);
+    try {
+      if (previous) await release(previous);
+      const opening = project.trusted && !recovery;
+      await projects.note(id, { lastOpenedAt: new Date().toISOString(), opening });
+      const workspace = await openWorkspace({ services, project, recovery: !opening });
+      store.setState({ workspace, openCount: openCount + 1 });
+      prefs.set(LAST_PROJECT_ID, id);
+      clearMarkOnceDrawn(workspace);
+      return workspace;
+    } catch (error) {
+      store.setState({ workspace: null });
+      await projects.note(id, { opening: false });
+      throw error;
+    }
+  }
+
+  return {
+    store,
+
+    /** A project that is not trusted opens in Recovery, whatever is asked. */
+    open: (id, { recovery = false } = {}) => inTurn(() => open(id, recovery)),
+
+    /** Enters or leaves Recovery. Unsaved edits come along, through the journal. */
+    reopen: ({ recovery }) => inTurn(() => open(store.getState().workspace.project.id, recovery)),
+
+    /** Unsaved edits stay in the journal: save or discard them first. */
+    close: () =>
+      inTurn(async () => {
+        const { workspace } = store.getState();
+        store.setState({ workspace: null });
+        if (workspace) await release(workspace);
+      }),
+  };
+}

@@ -1,0 +1,3 @@
+import { createTestStore } from './test-store';
+
+export const billing = createTestStore();

@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Icon from '../../components/Icon';
+import { colors, radius, sizes } from '../../global/theme';
+
+const DRAG_SLOP = 6;
+const STEP = 32;
+const ACTIONS = [
+  { name: 'activate' },
+  { name: 'widen', label: 'Widen' },
+  { name: 'narrow', label: 'Narrow' },
+];
+
+/** The handle on a dock's inner edge: a drag resizes the dock, and a tap collapses or restores it. */
+export default function DockGrip({ side, name, shown, sizing, onShow }) {
+  const [held, setHeld] = useState(false);
+  const growth = ({ translationX }) => (side === 'left' ? translationX : -translationX);
+
+  const pan = Gesture.Pan()
+    .withTestId(`${side}-grip`)
+    .runOnJS(true)
+    .minDistance(DRAG_SLOP)
+    .onBegin(() => setHeld(true))
+    .onStart(() => onShow(true))
+    .onUpdate((event) => sizing.drag(growth(event)))
+    .onEnd((event, lifted) => sizing.drop(lifted ? growth(event) : 0))
+    .onFinalize(() => setHeld(false));
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .onEnd((_, lifted) => lifted && onShow(!shown));
+
+  function act({ nativeEvent: { actionName } }) {
+    if (actionName === 'activate') onShow(!shown);
+    else sizing.drop(actionName === 'widen' ? STEP : -STEP);
+  }
+
+  return (
+    <GestureDetector gesture={Gesture.Race(pan, tap)}>
+      <View
+        accessible
+        role="button"
+        aria-label={`${shown ? 'Hide' : 'Show'} ${name}`}
+        accessibilityHint="Drag to resize"
+        accessibilityActions={ACTIONS}
+        onAccessibilityAction={act}
+        style={[styles.target, { [side]: 0 }]}
+      >
+        <View style={[styles.tab, styles[side], held && styles.held]}>
+          <Icon
+            name={(side === 'left') === shown ? 'chevron-left' : 'chevron-right'}
+            size={16}
+            color={held ? colors.onFill : colors.heading}
+          />
+        </View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    position: 'absolute',
+    top: '50%',
+    width: sizes.target,
+    height: sizes.target,
+  },
+  tab: {
+    position: 'absolute',
+    width: 16,
+    height: '100%',
+    justifyContent: 'center',
+    backgroundColor: colors.surface,
+  },
+  left: { left: -1, borderTopRightRadius: radius.base, borderBottomRightRadius: radius.base },
+  right: { right: -1, borderTopLeftRadius: radius.base, borderBottomLeftRadius: radius.base },
+  held: { backgroundColor: colors.accent },
+});

@@ -1,0 +1,151 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import Notice from '../../components/Notice';
+import { useDialogs } from '../../components/use-dialogs';
+import { useKeyboardHeight } from '../../components/use-keyboard-height';
+import { isTablet } from '../../core/app/dock-layout';
+import OutputDock from '../../docks/output/OutputDock';
+import { useWorkspace } from '../../global/hooks';
+import { colors } from '../../global/theme';
+import {
+  FileLayer,
+  QuickOpenButton,
+  InspectorDock,
+  SceneTabs,
+  ScriptDock,
+  Viewport,
+} from './docks';
+import TopBar from '../../navigation/TopBar';
+import DockGrip from './DockGrip';
+import LeftDock from './LeftDock';
+import { useDockWidth } from './use-dock-width';
+import { useEditorMenu } from './use-editor-menu';
+import { usePanels } from './use-panels';
+
+// Made once, so that React skips them while a dock is dragged wider.
+const SCENE_VIEW = (
+  <>
+    <SceneTabs />
+    <Viewport />
+  </>
+);
+const SCRIPT_VIEW = <ScriptDock />;
+const INSPECTOR = <InspectorDock />;
+const OUTPUT = <OutputDock />;
+const FILE_LAYER = <FileLayer />;
+
+export default function EditorLayout({ runner }) {
+  const workspace = useWorkspace();
+  const dialogs = useDialogs();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const tablet = isTablet(useWindowDimensions());
+  const inScript = useStore(workspace.tabs.store, (state) => state.mode === 'script');
+  const typing = useStore(workspace.tabs.store, (state) => state.typing);
+  const notices = useStore(workspace.store, (state) => state.notices);
+  const { shown, set } = usePanels();
+  const [left, right] = [useDockWidth('left'), useDockWidth('right')];
+  const showMenu = useEditorMenu(runner, () => set('right', true));
+
+  // A keyboard that a dialog raised leaves the editor behind it as it is.
+  const underDialog = useStore(dialogs.store, (state) => state.stack.length > 0);
+  const keyboardHeight = useKeyboardHeight();
+  const keyboard = underDialog ? 0 : keyboardHeight;
+  const codeAlone = typing && !tablet;
+  const barAway = codeAlone || (keyboard > 0 && !tablet);
+
+  useEffect(() => {
+    if (notices.length === 0) return;
+    dialogs.toast(notices.join('\n'), { icon: 'information-outline' });
+    workspace.clearNotices();
+  }, [notices, dialogs, workspace]);
+
+  // Borders paint the unsafe edges, and leave the middle clear for the engine's picture.
+  const edges = {
+    borderTopWidth: insets.top,
+    borderLeftWidth: insets.left,
+    borderRightWidth: insets.right,
+    borderBottomWidth: Math.max(insets.bottom, keyboard),
+  };
+  const dock = (side, { width }) =>
+    shown[side] && !codeAlone ? [styles.dock, styles[side], { width }] : styles.away;
+
+  return (
+    <View style={styles.fill}>
+      <View style={[styles.frame, edges]}>
+        <View style={barAway && styles.away}>
+          <TopBar
+            outputShown={shown.output}
+            onToggleOutput={() => set('output', !shown.output)}
+            onBack={navigation.goBack}
+            onRun={() => runner.run()}
+            onStop={() => dialogs.attempt(workspace.run.stop)}
+            onMenu={showMenu}
+          >
+            <QuickOpenButton />
+          </TopBar>
+          {workspace.recovery && (
+            <Notice
+              tone="warning"
+              icon="shield-outline"
+              message="Recovery: tool scripts and plugins are turned off."
+              numberOfLines={1}
+              style={styles.banner}
+            />
+          )}
+        </View>
+        <View style={styles.body}>
+          <View testID="left-dock" style={dock('left', left)}>
+            <LeftDock stacked={tablet} />
+          </View>
+          <View style={styles.fill}>
+            <View style={styles.fill}>
+              <View style={styles.clipped}>{inScript ? SCRIPT_VIEW : SCENE_VIEW}</View>
+              {!codeAlone && (
+                <>
+                  <DockGrip
+                    side="left"
+                    name="scene and files"
+                    shown={shown.left}
+                    sizing={left}
+                    onShow={(on) => set('left', on)}
+                  />
+                  <DockGrip
+                    side="right"
+                    name="inspector"
+                    shown={shown.right}
+                    sizing={right}
+                    onShow={(on) => set('right', on)}
+                  />
+                </>
+              )}
+            </View>
+            {shown.output && (
+              <View style={typing ? styles.away : [styles.dock, styles.output]}>{OUTPUT}</View>
+            )}
+          </View>
+          <View testID="right-dock" style={dock('right', right)}>
+            {INSPECTOR}
+          </View>
+        </View>
+      </View>
+      {FILE_LAYER}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1, minWidth: 0 },
+  clipped: { flex: 1, overflow: 'hidden' },
+  away: { display: 'none' },
+  frame: { flex: 1, borderColor: colors.surface },
+  banner: { height: 24, borderRadius: 0, paddingLeft: 15 },
+  body: { flex: 1, flexDirection: 'row' },
+  dock: { overflow: 'hidden', borderColor: colors.divider, backgroundColor: colors.surface },
+  left: { borderRightWidth: 1 },
+  right: { borderLeftWidth: 1 },
+  output: { height: '44%', maxHeight: 240, borderTopWidth: 1 },
+});

@@ -1,0 +1,34 @@
+import { memo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import PillTabs from '../../components/PillTabs';
+import { colors, space } from '../../global/theme';
+import { FilesDock, SceneTreeDock } from './docks';
+
+const TABS = [
+  { value: 'scene', label: 'Scene' },
+  { value: 'files', label: 'Files' },
+];
+
+/** The scene tree and the files: stacked where there is height for both, else as two tabs. */
+export default memo(function LeftDock({ stacked }) {
+  const [tab, setTab] = useState('scene');
+  const paneStyle = (name) => (stacked || tab === name ? styles.pane : styles.away);
+  return (
+    <>
+      {!stacked && <PillTabs fill tabs={TABS} value={tab} onChange={setTab} style={styles.tabs} />}
+      <View style={paneStyle('scene')}>
+        <SceneTreeDock />
+      </View>
+      <View style={[paneStyle('files'), stacked && styles.below]}>
+        <FilesDock />
+      </View>
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  tabs: { marginHorizontal: 6 },
+  pane: { flex: 1, overflow: 'hidden' },
+  away: { display: 'none' },
+  below: { borderTopWidth: space.xs, borderColor: colors.divider },
+});

@@ -1,0 +1,23 @@
+// export { default as FileLayer } from '../../docks/files/FileLayer';
+export const FileLayer = () => null;
+
+// export { default as QuickOpenButton } from '../../docks/files/QuickOpenButton';
+export const QuickOpenButton = () => null;
+
+// export { default as FilesDock } from '../../docks/files/FilesDock';
+export const FilesDock = () => null;
+
+// export { default as InspectorDock } from '../../docks/inspector/InspectorDock';
+export const InspectorDock = () => null;
+
+// export { default as SceneTabs } from '../../docks/scene-tree/SceneTabs';
+export const SceneTabs = () => null;
+
+// export { default as SceneTreeDock } from '../../docks/scene-tree/SceneTreeDock';
+export const SceneTreeDock = () => null;
+
+// export { default as ScriptDock } from '../../docks/script/ScriptDock';
+export const ScriptDock = () => null;
+
+// export { default as Viewport } from '../../viewport/Viewport';
+export const Viewport = () => null;

@@ -1,0 +1,80 @@
+import dayjs from 'dayjs';
+import { ActivityIndicator, Pressable, StyleSheet, Text, View } from 'react-native';
+import Badge from '../../components/Badge';
+import Disc from '../../components/Disc';
+import IconButton from '../../components/IconButton';
+import { rendererName } from '../../core/projects/project-summary';
+import { card, colors, sizes, space, type } from '../../global/theme';
+
+function describeOpened(time) {
+  if (!time) return 'Not opened yet';
+  const opened = dayjs(time);
+  return opened.format(
+    opened.isSame(dayjs(), 'day') ? '[Opened today,] HH:mm' : '[Opened] D MMM YYYY',
+  );
+}
+
+export default function ProjectCard({ project, busy, onOpen, onMenu }) {
+  const { name, problem, renderer, trusted, lastOpenedAt } = project;
+  const opened = describeOpened(lastOpenedAt);
+  return (
+    <View style={styles.card}>
+      <Pressable
+        role="button"
+        aria-label={`Open ${name}`}
+        accessibilityHint={problem ?? opened}
+        aria-busy={busy}
+        onPress={onOpen}
+        onLongPress={onMenu}
+        style={({ pressed }) => [styles.main, pressed && styles.pressed]}
+      >
+        {problem ? <Disc tone="error" /> : <Disc icon="gamepad-variant" color={colors.accent} />}
+        <View style={styles.words}>
+          <Text numberOfLines={1} style={type.subheading}>
+            {name}
+          </Text>
+          {problem ? (
+            <Text numberOfLines={3} style={styles.problem}>
+              {problem}
+            </Text>
+          ) : (
+            <View style={styles.facts}>
+              <Text style={type.caption}>{opened}</Text>
+              <Badge label={rendererName(renderer)} />
+              {!trusted && <Badge tone="warning" icon="shield-alert-outline" label="Untrusted" />}
+            </View>
+          )}
+        </View>
+        {busy && <ActivityIndicator color={colors.accent} />}
+      </Pressable>
+      <IconButton
+        icon="dots-vertical"
+        label={`Actions for ${name}`}
+        style={styles.menu}
+        onPress={onMenu}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { ...card, justifyContent: 'center', userSelect: 'none' },
+  main: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.md,
+    paddingRight: sizes.target + space.xs,
+  },
+  pressed: { backgroundColor: colors.pressed },
+  words: { flex: 1, gap: space.xs },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+    rowGap: space.xs,
+  },
+  problem: { ...type.caption, color: colors.error },
+  menu: { position: 'absolute', right: space.xs },
+});
