@@ -92,6 +92,8 @@ export const syntax = {
   invalid: '#ff8f87',
   lineNumber: '#7d98a3',
   caret: '#ffffff',
+  // Android takes transparent black for no colour at all, and then draws the text.
+  unseen: '#ffffff00',
   currentLine: 'rgba(255, 255, 255, 0.06)',
   selection: 'rgba(111, 191, 255, 0.35)',
   match: 'rgba(255, 209, 102, 0.28)',

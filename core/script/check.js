@@ -2,32 +2,45 @@ import { lint } from './lint.js';
 
 const PAUSE_MS = 500;
 
+const isUp = (stageState) => stageState?.status === 'running';
+
+/** Our engine has no editor in it, and would call each of the editor's classes an error. */
+const namesEditorClass = (classes, text) =>
+  [...new Set(text.match(/\b[A-Z]\w+/g))].some(classes.isEditorClass);
+
 /**
- * Lists a GDScript editor's errors after each pause in typing. They are Godot's own where a
- * trusted project's stage is running, and otherwise those that the tokens show.
+ * A GDScript buffer's errors, as `[{ line, message }]`: Godot's own where a trusted project's stage
+ * is running, and otherwise those that the tokens show.
  */
+export async function findErrors({ classes, stage, trusted }, { buffer, path }) {
+  const canAsk = trusted && isUp(stage?.store.getState());
+  if (!canAsk || namesEditorClass(classes, buffer.text)) return lint(buffer);
+  const lastLine = buffer.lineAt(buffer.text.trimEnd().length) + 1;
+  // A stage that stops meanwhile says why in the viewport.
+  const errors = await stage
+    .request('check-script', { path, source: buffer.text })
+    .catch(() => null);
+  if (!errors) return lint(buffer);
+
+  // Godot notices an open string or bracket at the end of the file; the tokens show where it began.
+  const unclosed = errors.some(({ line }) => line > lastLine) ? lint(buffer) : [];
+  if (unclosed.length > 0) return unclosed;
+  return errors.map(({ line, message }) => ({
+    line: Math.min(line, lastLine),
+    message: message.replace(/^Parse Error: /, '').replaceAll('.gdc', '.gd'),
+  }));
+}
+
+/** Keeps an editor's errors in the list, finding them after each pause in typing. */
 export function watchForErrors(workspace, editor) {
-  const { engineSession } = workspace.services;
-  const { buffer, path } = editor;
+  const { path } = editor;
   let timer = null;
   let round = 0;
-
-  const isStageUp = ({ mode, status }) => mode === 'stage' && status === 'running';
-
-  async function findErrors() {
-    if (!workspace.trusted || !isStageUp(engineSession.store.getState())) return lint(buffer);
-    try {
-      return await workspace.stage.request('check-script', { path, source: buffer.text });
-    } catch {
-      // The stage stopped or gave way to a run; it shows its own failures.
-      return lint(buffer);
-    }
-  }
 
   async function check() {
     const own = round;
     editor.assistant.prepare();
-    const errors = await findErrors();
+    const errors = await findErrors(workspace, editor);
     if (own === round) workspace.output.setProblems(path, errors);
   }
 
@@ -43,9 +56,7 @@ export function watchForErrors(workspace, editor) {
 
   const subscriptions = [
     editor.store.subscribe((now, before) => now.text !== before.text && checkSoon()),
-    engineSession.store.subscribe(
-      (now, before) => isStageUp(now) && !isStageUp(before) && checkSoon(),
-    ),
+    workspace.stage?.store.subscribe((now, before) => isUp(now) && !isUp(before) && checkSoon()),
     // A file that was saved, added or moved may be one that this script uses.
     workspace.catalog.store.subscribe(checkSoon),
   ];
@@ -53,7 +64,7 @@ export function watchForErrors(workspace, editor) {
 
   return function stop() {
     cancel();
-    subscriptions.forEach((unsubscribe) => unsubscribe());
+    subscriptions.forEach((unsubscribe) => unsubscribe?.());
     workspace.output.setProblems(path, []);
   };
 }

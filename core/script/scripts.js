@@ -1,4 +1,6 @@
+import { createStore } from 'zustand/vanilla';
 import { newUid } from '../formats/uid.js';
+import { fileOf } from '../workspace/document-text.js';
 import { watchForErrors } from './check.js';
 import { createCopiedText } from './editing/copied-text.js';
 import { createEditor } from './editing/editor.js';
@@ -7,9 +9,13 @@ import { createAssistant } from './symbols/assistant.js';
 import { createProjectSymbols } from './symbols/project-symbols.js';
 import { scriptTemplate } from './templates.js';
 
-/** The editors behind the open text tabs, and new scripts. */
+/**
+ * The editors behind the open text tabs, and new scripts. `store` counts presses of the Run key,
+ * for the top bar to act on.
+ */
 export function createScripts(workspace) {
   const { catalog, classes, documents, files, tabs } = workspace;
+  const store = createStore(() => ({ runRequests: 0 }));
   const symbols = createProjectSymbols(workspace);
   const copiedText = createCopiedText();
   const opened = new Map();
@@ -33,7 +39,13 @@ export function createScripts(workspace) {
   const unsubscribe = tabs.store.subscribe(({ texts }) => closeAllBut(texts));
 
   return {
+    store,
     symbols,
+    askToRun: () => store.setState(({ runRequests }) => ({ runRequests: runRequests + 1 })),
+
+    /** False for a file that was deleted, or a built-in script that left its scene. */
+    exists: (path) =>
+      !!documents.get(path) && (fileOf(path) === path || documents.text(path) !== undefined),
 
     /** The editor of an open tab. A GDScript one also has an `assistant`. */
     editorFor(path) {

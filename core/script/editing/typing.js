@@ -1,6 +1,7 @@
 import { GDSCRIPT, PLAIN } from '../languages.js';
 import { isStringToken, splitLiteral } from '../strings.js';
 import { isInString, isNameCharacter } from '../tokenize.js';
+import { diffText } from './text-diff.js';
 
 const CLOSERS = new Map(['()', '[]', '{}', '""', "''"].map((pair) => [...pair]));
 const OPENERS = new Map([...CLOSERS].map(([opener, closer]) => [closer, opener]));
@@ -119,4 +120,11 @@ export function assistTyping(editor, typedEdit) {
   if (edit.insert === '\n') return breakLine(editor, edit);
   const isPaired = CLOSERS.has(edit.insert) || OPENERS.has(edit.insert);
   return isPaired && editor.language !== PLAIN ? typePunctuation(editor, edit) : withCaret(edit);
+}
+
+/** The next text of a plain field, with a curly quote that was just typed made straight. */
+export function straightQuotes(before, after) {
+  const { from, to, insert } = diffText(before, after);
+  const typed = SUBSTITUTIONS.find(([old, put]) => old === '' && put === insert)?.[2] ?? insert;
+  return before.slice(0, from) + typed + before.slice(to);
 }

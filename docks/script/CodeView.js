@@ -1,0 +1,164 @@
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
+import { useStore } from 'zustand';
+import { offsetAt, positionOf, wordAround } from '../../core/script/editing/caret-moves';
+import { caretAt } from '../../core/script/editing/typing';
+import { sizes, space } from '../../global/theme';
+import CodeInput from './CodeInput';
+import CodeLine from './CodeLine';
+import CodeMarks from './CodeMarks';
+import Gutter from './Gutter';
+import { useIsType, useProblems } from './use-code-facts';
+import { useCodeMetrics } from './use-code-metrics';
+import { useCodeScroll } from './use-code-scroll';
+
+const SAMPLE = '0'.repeat(30);
+const LONG_LINE = 300;
+// Room after the longest line, so that the input never wraps and an error has space for its words.
+const SPARE_COLUMNS = 40;
+const COLUMNS_AROUND_CARET = 4;
+
+/**
+ * The code: coloured lines near the screen, under a text input that holds the lines near the
+ * caret. Until it has the focus the input takes no touches, so that a flick only scrolls.
+ */
+export default function CodeView({ editor, matches, focused, onTap, inputProps }) {
+  const { buffer } = editor;
+  const { selection, input, columns } = useStore(editor.store);
+  const problems = useProblems(editor.path);
+  const isType = useIsType(editor.language);
+  const scroll = useCodeScroll(editor.path);
+  const font = useCodeMetrics();
+  const [letterWidth, setLetterWidth] = useState(font.fontSize * 0.6);
+  const metrics = useMemo(() => ({ ...font, letterWidth, inset: space.sm }), [font, letterWidth]);
+  const { lineHeight, inset } = metrics;
+  const [firstSelection] = useState(selection);
+  const touch = useRef(null);
+  const shown = useRef(null);
+
+  const lineCount = buffer.lineCount();
+  const height = lineCount * lineHeight + 2 * sizes.target;
+  const last = Math.min(lineCount - 1, Math.ceil(scroll.drawn.bottom / lineHeight));
+  const first = Math.min(last, Math.max(0, Math.floor(scroll.drawn.top / lineHeight)));
+  const lines = Array.from({ length: last - first + 1 }, (_, index) => buffer.line(first + index));
+  const drawnColumns = {
+    fromColumn: Math.max(0, Math.floor(scroll.drawn.left / letterWidth)),
+    toColumn: Math.ceil(scroll.drawn.right / letterWidth),
+  };
+
+  // The caret is brought into view when it moves, and when the keyboard takes room from it.
+  useEffect(() => {
+    if (scroll.width === 0 || scroll.height === 0) return;
+    const before = shown.current;
+    shown.current = { selection, height: scroll.height, lineHeight };
+    if (!before) scroll.restore();
+    const hasMoved = before
+      ? before.selection !== selection || before.lineHeight !== lineHeight
+      : !scroll.wasKept || selection !== firstSelection;
+    if (!hasMoved && !(focused && before?.height !== scroll.height)) return;
+
+    const movedEnd = before?.selection.end === selection.end ? selection.start : selection.end;
+    const { line, column } = positionOf(buffer, movedEnd);
+    const [left, right] = [-1, 1].map(
+      (side) => inset + (column + side * COLUMNS_AROUND_CARET) * letterWidth,
+    );
+    // The room below the line is for the completion chips.
+    const bottom = (line + 1) * lineHeight + sizes.target;
+    scroll.show({ left, right, top: line * lineHeight, bottom }, height);
+  });
+
+  function pick(selectionAt) {
+    const { locationX, locationY } = touch.current;
+    const position = {
+      line: Math.floor(locationY / lineHeight),
+      column: (locationX - inset) / letterWidth,
+    };
+    editor.select(selectionAt(offsetAt(buffer, position)));
+    onTap();
+  }
+
+  return (
+    <ScrollView
+      {...scroll.down}
+      testID="code-view"
+      contentContainerStyle={[styles.page, { minHeight: height }]}
+    >
+      <Gutter
+        {...{ first, last, problems, metrics }}
+        current={buffer.lineAt(selection.end)}
+        digits={String(lineCount).length}
+      />
+      <ScrollView
+        {...scroll.across}
+        horizontal
+        style={styles.fill}
+        contentContainerStyle={styles.grow}
+      >
+        <View style={[styles.grow, { width: inset + (columns + SPARE_COLUMNS) * letterWidth }]}>
+          <CodeMarks {...{ buffer, first, last, selection, problems, matches, metrics }} />
+          <View
+            aria-hidden
+            testID="code-lines"
+            style={[styles.layer, { top: first * lineHeight, left: inset }]}
+          >
+            {lines.map((line, index) => (
+              <CodeLine
+                key={line.id}
+                {...{ line, isType, metrics }}
+                {...(line.text.length > LONG_LINE && drawnColumns)}
+                problem={problems.get(first + index + 1)}
+              />
+            ))}
+          </View>
+          <Text
+            aria-hidden
+            allowFontScaling={false}
+            style={[font.textStyle, styles.sample]}
+            onLayout={({ nativeEvent: { layout } }) =>
+              layout.width > 0 && setLetterWidth(layout.width / SAMPLE.length)
+            }
+          >
+            {SAMPLE}
+          </Text>
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            testID="code-ground"
+            style={[StyleSheet.absoluteFill, styles.ground]}
+            onPressIn={({ nativeEvent: { locationX, locationY } }) =>
+              (touch.current = { locationX, locationY })
+            }
+            onPress={() => pick(caretAt)}
+            onLongPress={() => pick((offset) => wordAround(buffer, offset))}
+          />
+          <View
+            style={[
+              styles.layer,
+              {
+                top: input.firstLine * lineHeight,
+                height: input.lineCount * lineHeight + space.sm,
+              },
+              !focused && styles.untouchable,
+            ]}
+          >
+            <CodeInput
+              {...{ editor, input }}
+              style={[font.textStyle, { paddingLeft: inset }]}
+              {...inputProps}
+            />
+          </View>
+        </View>
+      </ScrollView>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flexGrow: 1, flexDirection: 'row' },
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  layer: { position: 'absolute', left: 0, right: 0 },
+  sample: { position: 'absolute', opacity: 0 },
+  ground: { cursor: 'auto', userSelect: 'none' },
+  untouchable: { pointerEvents: 'none' },
+});
