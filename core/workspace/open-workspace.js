@@ -1,7 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 import { createOutput } from '../engine/output.js';
 import { createRun } from '../engine/run.js';
+import { createStage } from '../engine/stage/stage.js';
 import { createCatalog } from '../files/catalog.js';
+import { createFileOps } from '../files/file-ops.js';
 import { createProperties } from '../inspector/properties.js';
 import { createProjectFiles } from '../projects/project-files.js';
 import { PROJECT_FILE } from '../projects/res-paths.js';
@@ -24,9 +26,11 @@ const PARTS = {
   scenes: createScenes,
   properties: createProperties,
   sceneOps: createSceneOps,
+  fileOps: createFileOps,
   lastTabs: createLastTabs,
   output: createOutput,
   scripts: createScripts,
+  stage: createStage,
   run: createRun,
 };
 
