@@ -15,6 +15,7 @@ import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import {
   draftName,
+  FOLDER_FACTS,
   isDraft,
   isRespelling,
   outsideError,
@@ -23,12 +24,12 @@ import {
 } from '../core/adapters/app-paths.js';
 import { fileError } from '../core/adapters/file-errors.js';
 import { UserError } from '../core/errors.js';
+import { createInTurn } from '../core/in-turn.js';
 
 function describe(file) {
   const stats = statSync(file, { throwIfNoEntry: false });
-  if (!stats || !(stats.isFile() || stats.isDirectory())) return null;
-  const isFolder = stats.isDirectory();
-  return { isFolder, size: isFolder ? 0 : stats.size, modifiedAt: stats.mtimeMs };
+  if (stats?.isDirectory()) return FOLDER_FACTS;
+  return stats?.isFile() ? { isFolder: false, size: stats.size, modifiedAt: stats.mtimeMs } : null;
 }
 
 /** Turns the system's errors into ones that name the app path, which is the first argument. */
@@ -56,6 +57,7 @@ async function replace(target, fill) {
 
 /** The files adapter on this computer's disk. `folders` is `{ Projects, Private, Cache }`. */
 export function createDiskFiles(folders) {
+  const inTurn = createInTurn();
   const roots = {};
   for (const [name, folder] of Object.entries(folders)) {
     mkdirSync(folder, { recursive: true });
@@ -160,8 +162,8 @@ export function createDiskFiles(folders) {
 
   return {
     readBytes: explained(readBytes),
-    write: explained(write),
-    append: explained((appPath, data) => fs.appendFile(locateNew(appPath), data)),
+    write: explained((appPath, data) => inTurn(() => write(appPath, data))),
+    append: explained((appPath, data) => inTurn(() => fs.appendFile(locateNew(appPath), data))),
     list: explained(list),
     stat: explained((appPath) => {
       const file = locate(appPath);

@@ -10,6 +10,7 @@ import { fileError } from '../core/adapters/file-errors.js';
 import {
   damagedZipError,
   entriesToZip,
+  makeNew,
   refuseIfCancelled,
   refuseOversize,
   totalSize,
@@ -23,14 +24,16 @@ const nameOf = ({ generalPurposeBitFlag, fileNameRaw, extraFields }) =>
     ? String(fileNameRaw)
     : yauzl.getFileNameLowLevel(generalPurposeBitFlag, fileNameRaw, extraFields, false);
 
-const readRecords = (archive) =>
+export const readRecords = (archive) =>
   new Promise((resolve, reject) => {
     const records = [];
     archive.on('entry', (record) => records.push(record));
     archive.on('end', () => resolve(records)).on('error', reject);
   });
 
-const entryOf = (record) => zipEntry(nameOf(record), record.uncompressedSize);
+const entryOf = (record) => zipEntry(nameOf(record), record.uncompressedSize, record.isEncrypted());
+
+export const isLink = ({ externalFileAttributes }) => externalFileAttributes >>> 28 === 0o12;
 
 /** The zip adapter over `createDiskFiles`. */
 export function createDiskZip(files) {
@@ -51,17 +54,6 @@ export function createDiskZip(files) {
     }
   }
 
-  /** Runs `fill`, which makes the new file or folder `appPath`. A failure leaves nothing there. */
-  async function makeNew(appPath, fill) {
-    if (await files.stat(appPath)) throw fileError('EEXIST', appPath);
-    try {
-      await fill();
-    } catch (error) {
-      await files.remove(appPath);
-      throw error.syscall ? fileError(error.code, appPath, error) : error;
-    }
-  }
-
   async function writeStream(appPath) {
     await files.makeFolder(parentOf(appPath));
     return createWriteStream(files.enginePath(appPath));
@@ -72,7 +64,7 @@ export function createDiskZip(files) {
     refuseOversize(totalBytes, maxBytes);
     await files.makeFolder(toFolder);
     let bytes = 0;
-    for (const record of records) {
+    for (const record of records.filter((each) => !isLink(each))) {
       refuseIfCancelled(signal);
       const { path, isFolder } = entryOf(record);
       const check = async function* (chunks) {
@@ -117,11 +109,11 @@ export function createDiskZip(files) {
       withArchive(zipPath, (records) => records.map(entryOf).filter((entry) => entry.path)),
     extract: (zipPath, toFolder, options = {}) =>
       withArchive(zipPath, (records, open) =>
-        makeNew(toFolder, () => unpack(records, open, toFolder, options)),
+        makeNew(files, toFolder, () => unpack(records, open, toFolder, options)),
       ),
     async create(folder, zipPath, { exclude, onProgress } = {}) {
       const entries = await entriesToZip(files, folder, exclude);
-      await makeNew(zipPath, () => pack(folder, entries, zipPath, onProgress));
+      await makeNew(files, zipPath, () => pack(folder, entries, zipPath, onProgress));
     },
   };
 }

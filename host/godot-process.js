@@ -5,10 +5,10 @@ import fs from 'node:fs';
 import net from 'node:net';
 import os from 'node:os';
 import path from 'node:path';
+import { RENDERER_ARGS } from '../core/adapters/engine-args.js';
 import { createPacketReader, encodePacket, PACKET } from './relay-packets.js';
 
 const RELAY = path.join(import.meta.dirname, 'relay.gd');
-const RENDERER = ['--rendering-driver', 'opengl3', '--rendering-method', 'gl_compatibility'];
 
 const cleanUps = new Set();
 process.on('exit', () => cleanUps.forEach((cleanUp) => cleanUp()));
@@ -59,7 +59,7 @@ export async function launchGodot({ program, pack, args, size, dataFolder, onPac
     '--resolution',
     `${size.width}x${size.height}`,
   ];
-  const child = spawn(file, [...leading, ...RENDERER, ...window, ...args], {
+  const child = spawn(file, [...leading, ...RENDERER_ARGS, ...window, ...args], {
     cwd: folder,
     stdio: ['ignore', 'pipe', 'pipe'],
     env: {

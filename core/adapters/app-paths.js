@@ -3,6 +3,9 @@ import { UserError } from '../errors.js';
 // Projects shows in the device's file browser. Private is kept and hidden. Cache may be emptied.
 export const APP_ROOTS = ['Projects', 'Private', 'Cache'];
 
+/** All that `stat` and `list` say of a folder: a phone would walk it to learn its size or date. */
+export const FOLDER_FACTS = Object.freeze({ isFolder: true, size: 0, modifiedAt: 0 });
+
 export const outsideError = (appPath) => new UserError(`${appPath} is outside the app's folders.`);
 
 /** `[root, ...names]` of an app path such as `Projects/Game/main.tscn`. */

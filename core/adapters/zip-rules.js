@@ -1,8 +1,11 @@
 import { UserError } from '../errors.js';
 import { MAX_IMPORT_BYTES, MIB } from '../limits.js';
+import { fileError } from './file-errors.js';
 
 /** An entry as `{ path, size, isFolder }`, with forward slashes and none at either end. */
-export function zipEntry(storedName, size) {
+export function zipEntry(storedName, size, isEncrypted) {
+  if (isEncrypted)
+    throw new UserError('The ZIP has a password. Unpack it first, then import the folder.');
   const name = storedName.replaceAll('\\', '/');
   const parts = name.split('/').filter((part) => part !== '' && part !== '.');
   if (parts.includes('..') || /^(\/.|[a-z]:\/)|\0/i.test(name)) {
@@ -27,6 +30,17 @@ export const damagedZipError = (cause) =>
 // React Native's AbortSignal has no throwIfAborted.
 export function refuseIfCancelled(signal) {
   if (signal?.aborted) throw Object.assign(new Error('Cancelled.'), { name: 'AbortError' });
+}
+
+/** Runs `fill`, which makes the new file or folder `appPath`. A failure leaves nothing there. */
+export async function makeNew(files, appPath, fill) {
+  if (await files.stat(appPath)) throw fileError('EEXIST', appPath);
+  try {
+    await fill();
+  } catch (error) {
+    await files.remove(appPath);
+    throw error.syscall ? fileError(error.code, appPath, error) : error;
+  }
 }
 
 /** The entries that a ZIP of `folder` holds. `exclude(path)` leaves out a file or a whole folder. */

@@ -1,0 +1,39 @@
+const { withMainActivity, withProjectBuildGradle } = require('expo/config-plugins');
+const { prebuiltFiles } = require('@borndotcom/react-native-godot/package.json');
+
+// The engine's C++ bindings are built with this NDK, and need its runtime library.
+const NDK_VERSION = '28.1.13356709';
+const { version } = prebuiltFiles.find(({ name }) => name === 'libgodot-android');
+const MAVEN_FOLDER = `$rootDir/../node_modules/@borndotcom/react-native-godot/android/libs/libgodot-android/${version}`;
+
+const GRADLE_LINES = `ext.ndkVersion = "${NDK_VERSION}"
+
+allprojects {
+  repositories {
+    maven { url = uri("${MAVEN_FOLDER}") }
+  }
+}
+
+`;
+
+// React Native loads the library too, but on another thread and perhaps after this call.
+const ACTIVITY_LINES = `    System.loadLibrary("rtngodot")
+    com.rtngodot.RTNLibGodot.getInstance().init(this)
+`;
+
+/** A mod that puts `lines` where `place` matches, once however often prebuild runs. */
+const insert = (lines, place) => (config) => {
+  const file = config.modResults;
+  if (!place.test(file.contents)) {
+    throw new Error(`The engine cannot be set up: nothing in ${file.path} matches ${place}.`);
+  }
+  if (!file.contents.includes(lines)) file.contents = file.contents.replace(place, () => lines);
+  return config;
+};
+
+/** What the embedded Godot needs of the Android project. On iOS its pod is enough. */
+module.exports = function withGodotEngine(config) {
+  const gradle = insert(GRADLE_LINES, /(?=apply plugin: "expo-root-project")/);
+  const activity = insert(ACTIVITY_LINES, /(?<=super\.onCreate\(\w+\)\r?\n)/);
+  return withMainActivity(withProjectBuildGradle(config, gradle), activity);
+};
