@@ -16,8 +16,7 @@ export const SceneTabs = () => null;
 // export { default as SceneTreeDock } from '../../docks/scene-tree/SceneTreeDock';
 export const SceneTreeDock = () => null;
 
-// export { default as ScriptDock } from '../../docks/script/ScriptDock';
-export const ScriptDock = () => null;
+export { default as ScriptDock } from '../../docks/script/ScriptDock';
 
 // export { default as Viewport } from '../../viewport/Viewport';
 export const Viewport = () => null;
