@@ -8,7 +8,7 @@ import { ERROR_TRAIL_FILE } from './engine-paths.js';
 import { createGameInput } from './game-input.js';
 import { errorsOfRun } from './output.js';
 import { writePlayPack } from './play-pack.js';
-import { NO_CONTROLS } from './touch-plan.js';
+import { NO_CONTROLS, planControls } from './touch-plan.js';
 
 // The engine takes these only as it starts.
 const DEBUG_ARGS = { collisions: '--debug-collisions', navigation: '--debug-navigation' };
@@ -91,12 +91,13 @@ export function createRun(workspace) {
       followAppState().catch((error) => output.report({ message: error.message }));
   }
 
-  function listen() {
+  function listen(scriptFacts) {
     const handlers = {
       started: onStarted,
       quit: () => end(),
       exit: ({ crashed }) => end(crashed ? describeCrash : undefined),
       fps: ({ fps }) => store.setState({ fps }),
+      actions: ({ actions }) => store.setState({ controls: planControls(actions, scriptFacts) }),
       'own-controls': () => store.setState({ hasOwnControls: true }),
     };
     const stops = Object.entries(handlers).map(([type, handler]) =>
@@ -115,15 +116,14 @@ export function createRun(workspace) {
 
   async function boot(own) {
     // The engine that is there leaves while the pack is made, and none of its messages reach us.
-    const [{ packPath, controls }] = await Promise.all([preparePack(), engineSession.stop()]);
+    const [{ packPath, scriptFacts }] = await Promise.all([preparePack(), engineSession.stop()]);
     await inTurn(
       () =>
         launch === own &&
         Promise.all([files.remove(ERROR_TRAIL_FILE), leaveCrashNote(files, project)]),
     );
     if (launch !== own) return;
-    store.setState({ controls });
-    own.stopListening = listen();
+    own.stopListening = listen(scriptFacts);
     const args = [...session().debugFlags.flatMap((flag) => DEBUG_ARGS[flag] ?? []), ...own.args];
     await engineSession.start({ mode: 'play', packPath, args });
   }

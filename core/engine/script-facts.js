@@ -33,7 +33,7 @@ export function readScriptFacts(source) {
   return {
     names: usesInput ? captures(text, NAME_LITERAL) : [],
     vectors: usesInput ? Array.from(text.matchAll(VECTOR_CALL), (match) => match.slice(1)) : [],
-    keys: captures(text, /\bKEY_([A-Z\d]+)\b/g),
+    keys: captures(text, /[^\w"']KEY_(?!NONE)([A-Z\d]+)\b/g),
     reads: readsFiles ? captures(text, /["'](res:\/\/[^"'\n]+)["']/g) : [],
   };
 }
