@@ -31,7 +31,7 @@ export function encodeTable(records) {
     const place = index >= 0 && index <= MAX_INDEX ? index + 1 : 0;
     nodes.push(
       at === 0 ? -1 : ID_IS_PATH | parents.of(parent),
-      at === 0 ? -1 : 0,
+      at === 0 || !type ? -1 : 0,
       type && scene < 0 ? names.of(type) : TYPE_INSTANTIATED,
       names.of(name) | (place << NAME_INDEX_BITS),
       at === 0 ? -1 : scene,

@@ -103,9 +103,10 @@ export function createSectionEncoder({ workspace, userFolder }, path, document, 
     hasGameScript(section) &&
     !classes.propertyOf(type ?? nodeOf(section)?.type, key);
 
-  const propsOf = (section, type) =>
+  const propsOf = (section, type, nodeKeys = []) =>
     section.props.flatMap((prop) =>
-      prop.raw.includes('ExtResource') && isGameVariable(section, type, prop.key)
+      (prop.raw.includes('ExtResource') || nodeKeys.includes(prop.key)) &&
+      isGameVariable(section, type, prop.key)
         ? []
         : pair(type ?? '', prop.key, propValue(section, prop)),
     );
@@ -141,7 +142,7 @@ export function createSectionEncoder({ workspace, userFolder }, path, document, 
         index: Number(index?.value ?? index),
         type: !declares || mayBuild(type, 'Node') ? type : standInType(classes, nodeOf(section)),
         instance: scene,
-        props: propsOf(section, type),
+        props: propsOf(section, type, textsOf(nodeKeys)),
         nodeKeys: textsOf(nodeKeys),
         groups: textsOf(groups),
       };
