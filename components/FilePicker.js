@@ -1,9 +1,7 @@
 import PickerDialog from './PickerDialog';
 import Thumbnail from './Thumbnail';
 
-const renderThumbnail = ({ kind, uri, modifiedAt }) => (
-  <Thumbnail kind={kind} uri={uri} version={modifiedAt} size={36} />
-);
+const renderThumbnail = (item) => <Thumbnail {...item.thumbnail()} size={36} />;
 
 /** `items` come from `fileChoices`; `onClose` gets the path picked, or nothing. */
 export default function FilePicker({ onClose, ...props }) {

@@ -63,12 +63,13 @@ export function createFileBrowser({ catalog }) {
     store,
     dispose,
     search,
+    filesOfKind,
 
-    /** The catalog's items in the order shown. A search or a filter looks in every folder. */
-    items({ folder, unfolded, query, kind }, { layout, sort }) {
-      if (query.trim()) return search(query, kind);
+    /** The items of one `folder`, or else of the tree. A search or a filter looks everywhere. */
+    items({ folder, unfolded, query, kind, sort }) {
+      if (query) return search(query, kind);
       if (kind) return cached(`${sort} ${kind}`, () => sortItems(filesOfKind(kind), sort));
-      if (layout === 'grid') return childrenOf(folder, sort);
+      if (folder) return childrenOf(folder, sort);
       const open = new Set(unfolded);
       const below = (path) =>
         childrenOf(path, sort).flatMap((item) =>
@@ -79,6 +80,7 @@ export function createFileBrowser({ catalog }) {
 
     setQuery: (query) => set({ query }),
     setKind: (kind) => set({ kind }),
+    showAll: () => set({ query: '', kind: null }),
     enter: (folder) => set({ folder, selection: [], query: '', kind: null }),
     focus: (path) => set({ selection: [path], folder: folderFor(path) }),
     unfold: (path) => set(({ unfolded }) => ({ unfolded: [...new Set([...unfolded, path])] })),

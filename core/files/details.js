@@ -3,6 +3,7 @@ import { MIB } from '../limits.js';
 import { extensionOf, fileName } from '../projects/res-paths.js';
 import { looseText, signature, viewOf } from './bytes.js';
 import { glbJson, readGlbHead } from './glb.js';
+import { formatProblem, HEAD_BYTES } from './media-checks.js';
 import { SOUND_READERS } from './sound-details.js';
 
 // A larger text model would hold the thread for too long, only to count its parts.
@@ -79,10 +80,15 @@ async function describe(files, { path, sizeBytes }) {
   return extension === 'obj' ? describeObj(await files.readBytes(path)) : {};
 }
 
-/** What a sound, font or model holds, as `{ label: text }`. Other files give nothing. */
+/**
+ * `{ facts }`, what a sound, font or model holds as `{ label: text }`, or else `{ advice }` if the
+ * preview cannot load the file.
+ */
 export async function readDetails(files, entry) {
+  if (entry.kind === 'folder') return {};
+  const head = await files.readBytes(entry.path, { offset: 0, length: HEAD_BYTES });
   try {
-    return await describe(files, entry);
+    return formatProblem(entry.path, head) ?? { facts: await describe(files, entry) };
   } catch (cause) {
     if (cause instanceof UserError) throw cause;
     const format = extensionOf(entry.path).toUpperCase();

@@ -1,7 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { UserError } from '../errors.js';
 import { setSetting } from '../formats/settings.js';
-import { newUid } from '../formats/uid.js';
 import { variant } from '../formats/variant.js';
 import { createInTurn } from '../in-turn.js';
 import { MAIN_SCENE_KEY } from '../projects/project-summary.js';
@@ -14,7 +13,8 @@ import { checkSources, createPathMap, outermost } from './groups.js';
 import { kindOf } from './kinds.js';
 import { moveFiles } from './move.js';
 import { checkedPath, freePathBeside } from './names.js';
-import { firstConflict, noticeOutsideChanges } from './outside.js';
+import { writeUidFile } from './new-files.js';
+import { firstConflict, noticeOutsideChanges, settleConflict } from './outside.js';
 import { repairReference } from './repair.js';
 import { createTrash } from './trash.js';
 
@@ -93,6 +93,15 @@ export function createFileOps(workspace) {
     dispose: () => inTurn(browser.dispose),
     checkOutside: () => inTurn(() => noticeOutsideChanges(workspace)),
 
+    /** Ends a conflict with the disk. `keep` is 'edits', 'disk', or 'both' to put the edits in a copy. */
+    async settle(path, keep) {
+      if (keep === 'both') {
+        const [copy] = await duplicate([path]);
+        workspace.notify(`Your edits are in ${fileName(copy)}.`);
+      }
+      await inTurn(() => settleConflict(workspace, path, keep === 'edits'));
+    },
+
     rename: (path, name) => move([[path, joinPath(folderOf(path), name)]]),
     moveTo: (paths, folder) =>
       move(outermost(paths).map((path) => [path, joinPath(folder, fileName(path))])),
@@ -118,9 +127,7 @@ export function createFileOps(workspace) {
 
     async createFile(path, text) {
       await documents.create(checkedPath(catalog, folderOf(path), fileName(path)), text);
-      if (kindOf(path) !== 'shader') return;
-      await files.write(`${path}.uid`, `${newUid()}\n`);
-      await catalog.noteWritten(`${path}.uid`);
+      if (kindOf(path) === 'shader') await writeUidFile(workspace, path);
     },
 
     async setMainScene(path) {

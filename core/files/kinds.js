@@ -35,6 +35,24 @@ export const KIND_LABELS = {
   other: 'File',
 };
 
+/** The kinds that the dock can be narrowed to. */
+export const FILTERS = {
+  scene: 'Scenes',
+  script: 'Scripts',
+  image: 'Images',
+  model: 'Models',
+  audio: 'Sounds',
+  font: 'Fonts',
+  shader: 'Shaders',
+  resource: 'Resources',
+  text: 'Text',
+};
+
+export const MEDIA_KINDS = ['image', 'model', 'audio', 'font'];
+
+/** The kinds that make a node when they are added to a scene. */
+export const NODE_KINDS = ['image', 'model', 'audio', 'scene'];
+
 export const SIDECAR_ENDINGS = ['.import', '.uid'];
 
 /** A key of KIND_LABELS, or 'sidecar'. A file with no extension, such as LICENSE, is text. */

@@ -45,10 +45,25 @@ export function checkedPath(catalog, folder, name, own) {
   return joinPath(folder, name);
 }
 
-/** A typed name, with the first of `extensions` added unless it ends in one of them. */
-export function withExtension(typed, ...extensions) {
-  const name = typed.trim();
-  return !name || extensions.includes(extensionOf(name)) ? name : `${name}.${extensions[0]}`;
+const isFreeForm = (name) => ['text', 'other'].includes(kindOf(name));
+
+/** A typed name with `extension` added, unless it has it. Plain text may be given another. */
+export function withExtension(typed, extension) {
+  const name = typed.trim().normalize();
+  const own = extensionOf(name);
+  const isWhole = own === extension || (own && isFreeForm(name) && isFreeForm(`.${extension}`));
+  return !name || !extension || isWhole ? name : `${name}.${extension}`;
+}
+
+/** `{ name, problem }` for what was typed as the new name of `item`, or of its copy. */
+export function checkNewName(catalog, { path, kind }, typed, { isCopy } = {}) {
+  const name = withExtension(typed, kind === 'folder' ? '' : extensionOf(path));
+  const own = extensionOf(typed.trim());
+  const isOtherFormat = own && own !== extensionOf(path) && kindOf(`.${own}`) !== 'other';
+  if (kind !== 'folder' && isOtherFormat && !(isFreeForm(path) && isFreeForm(`.${own}`))) {
+    return { name, problem: `A new name cannot turn this file into a .${own} file.` };
+  }
+  return { name, problem: placeProblem(catalog, folderOf(path), name, !isCopy && path) };
 }
 
 /** The nearest allowed name to one that came from outside. */

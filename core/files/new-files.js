@@ -8,7 +8,6 @@ import { addExternal } from '../formats/resources.js';
 import { newSection, setAttrs, setProp } from '../formats/section.js';
 import { newUid } from '../formats/uid.js';
 import { variant } from '../formats/variant.js';
-import { stemOf } from '../projects/res-paths.js';
 
 export const SHADER_TYPES = {
   canvas_item: { label: '2D', body: 'void fragment() {\n\tCOLOR.rgb *= tint.rgb;\n}' },
@@ -38,8 +37,10 @@ export function newResourceText(type, script) {
   return printDocument(insertSections(document, [body]));
 }
 
-/** The name that Godot gives the root of a new scene: `boss_room.tscn` has `BossRoom`. */
-export function rootNameFor(path) {
-  const words = stemOf(path).split(/[\s_\-.@%]+/);
-  return words.map((word) => word.charAt(0).toUpperCase() + word.slice(1)).join('') || 'Root';
+/** Gives a new script or shader its UID, which lives in a file beside it. */
+export async function writeUidFile({ catalog, files }, path) {
+  const uid = newUid();
+  await files.write(`${path}.uid`, `${uid}\n`);
+  await catalog.noteWritten(`${path}.uid`);
+  return uid;
 }

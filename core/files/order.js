@@ -11,10 +11,17 @@ const naturalKey = (text) =>
 const descending = (number = 0) => String(1e15 - Math.round(number)).padStart(16, '0');
 
 export const SORTS = {
-  name: { label: 'Name', prefix: () => '' },
-  kind: { label: 'Kind', prefix: (item) => `${item.kind} ${extensionOf(item.path)} ` },
-  size: { label: 'Largest', prefix: (item) => descending(item.sizeBytes) },
-  modified: { label: 'Newest', prefix: (item) => descending(item.modifiedAt) },
+  name: 'Name',
+  kind: 'Kind',
+  size: 'Largest first',
+  modified: 'Newest first',
+};
+
+const PREFIXES = {
+  name: () => '',
+  kind: (item) => `${item.kind} ${extensionOf(item.path)} `,
+  size: (item) => descending(item.sizeBytes),
+  modified: (item) => descending(item.modifiedAt),
 };
 
 function sortedBy(items, keyOf) {
@@ -27,7 +34,7 @@ function sortedBy(items, keyOf) {
 export const sortItems = (items, sort = 'name') =>
   sortedBy(items, (item) => {
     const name = naturalKey(fileName(item.path));
-    return item.kind === 'folder' ? `0${name}` : `1${SORTS[sort].prefix(item)}${name}`;
+    return item.kind === 'folder' ? `0${name}` : `1${PREFIXES[sort](item)}${name}`;
   });
 
 export const sortPaths = (paths) => sortedBy(paths, naturalKey);

@@ -17,3 +17,16 @@ export async function noticeOutsideChanges({ catalog, documents, files, notify, 
     documents.forget(path);
   }
 }
+
+export async function settleConflict({ documents, files, tabs }, path, keepsEdits) {
+  const isOnDisk = Boolean(await files.stat(path));
+  if (keepsEdits) {
+    await documents.keepEdits(path);
+    if (!isOnDisk) await documents.save(path);
+  } else if (isOnDisk || path === PROJECT_FILE) {
+    await documents.reload(path);
+  } else {
+    tabs.close(path);
+    documents.forget(path);
+  }
+}

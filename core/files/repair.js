@@ -1,4 +1,4 @@
-import { kindOf, isBinaryResource } from './kinds.js';
+import { isBinaryResource, kindOf, MEDIA_KINDS } from './kinds.js';
 import { rewriteReferences } from './references.js';
 
 /** Makes `user` name the file `replacement` wherever it names the `missing` path or UID. */
@@ -10,7 +10,7 @@ export async function repairReference({ catalog, documents, files }, user, missi
   }
 
   for (const path of [user, `${user}.import`].filter(catalog.get)) {
-    if (isBinaryResource(path) || ['image', 'model', 'audio', 'font'].includes(kindOf(path))) {
+    if (isBinaryResource(path) || MEDIA_KINDS.includes(kindOf(path))) {
       const old = await files.readBytes(path);
       const data = rewriteReferences(path, old, redirect);
       if (data === old) continue;

@@ -47,7 +47,7 @@ export function createUsage({ workspace, catalog, index, slicer, whenLinked }) {
   }
 
   return {
-    /** What a file uses: `[{ path, uid, missing }]`. A missing one is named as the file names it. */
+    /** What a file uses: `[{ path, missing, required }]`. A missing one's path may be a UID. */
     async uses(path) {
       await whenLinked([path, `${path}.import`]);
       const own = (await unsavedReferences()).get(path) ?? index.get(path)?.references ?? [];
@@ -56,7 +56,8 @@ export function createUsage({ workspace, catalog, index, slicer, whenLinked }) {
         const target = catalog.resolve(reference);
         const name = target ?? reference.path ?? reference.uid;
         if (target !== path && (target || namesOneFile(reference))) {
-          used.set(name, { path: name, uid: reference.uid, missing: !target });
+          const required = reference.required || used.get(name)?.required === true;
+          used.set(name, { path: name, missing: !target, required });
         }
       }
       return [...used.values()];

@@ -1,0 +1,44 @@
+import { useCallback } from 'react';
+import Dialog from '../../components/Dialog';
+import Notice from '../../components/Notice';
+import Skeleton from '../../components/Skeleton';
+import { countOf } from '../../core/amounts';
+import { filesOf, outermost } from '../../core/files/groups';
+import { KEPT_DAYS } from '../../core/files/trash';
+import { useWorkspace } from '../../global/hooks';
+import { nameAll } from './describe-item';
+import FileLinks from './FileLinks';
+import { useLoaded } from './use-loaded';
+
+export default function DeleteDialog({ paths, onClose }) {
+  const { catalog } = useWorkspace();
+  const { value: users, error } = useLoaded(
+    useCallback(() => catalog.usedBy(paths), [catalog, paths]),
+  );
+  const { length } = outermost(paths)
+    .flatMap((path) => filesOf(catalog, path))
+    .filter(({ kind }) => kind !== 'sidecar');
+  const them = length > 1 ? `these ${countOf(length, 'file')}` : 'it';
+  const unused = users?.length === 0 ? `No other file names ${them}. ` : '';
+
+  return (
+    <Dialog
+      title={`Delete ${nameAll(paths)}?`}
+      message={`${unused}Recently deleted keeps ${unused && length > 1 ? 'them' : them} for ${KEPT_DAYS} days.`}
+      actions={[
+        { label: 'Cancel', onPress: () => onClose() },
+        { label: 'Delete', kind: 'danger', busy: !users && !error, onPress: () => onClose(true) },
+      ]}
+      onClose={onClose}
+    >
+      {error && <Notice tone="error" message={error.message} />}
+      {!users && !error && <Skeleton rows={1} />}
+      {users?.length > 0 && (
+        <FileLinks
+          title={`Still used by ${countOf(users.length, 'file')}, which may break`}
+          paths={users}
+        />
+      )}
+    </Dialog>
+  );
+}

@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import IconButton from '../../components/IconButton';
+import Label from '../../components/Label';
+import SearchField from '../../components/SearchField';
+import { useWorkspace } from '../../global/hooks';
+import { colors, sizes, space, type } from '../../global/theme';
+
+const ROOMY_WIDTH = 240;
+
+export default function FilesToolbar({ view, width, actions }) {
+  const { browser } = useWorkspace().fileOps;
+  const [searching, setSearching] = useState(false);
+  const { query, selecting, selection } = view;
+  const isRoomy = width >= ROOMY_WIDTH;
+  const showsField = isRoomy || searching || query !== '';
+
+  if (selecting) {
+    return (
+      <View style={styles.bar}>
+        <IconButton icon="close" label="Stop selecting" onPress={browser.stopSelecting} />
+        <Label aria-label={`${selection.length} selected`} style={styles.count}>
+          {width >= 4 * sizes.target ? `${selection.length} selected` : selection.length}
+        </Label>
+        <IconButton
+          icon="dots-vertical"
+          label="Actions for the selected files"
+          disabled={selection.length === 0}
+          onPress={() => actions.showMenu(selection)}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <View style={[styles.bar, showsField && styles.padded]}>
+      {showsField ? (
+        <SearchField
+          label="Find files"
+          autoFocus={searching}
+          {...(!isRoomy && { icon: null })}
+          value={query}
+          style={styles.field}
+          onChangeText={browser.setQuery}
+          onBlur={() => setSearching(false)}
+        />
+      ) : (
+        <IconButton
+          icon="magnify"
+          label="Find files"
+          style={styles.first}
+          onPress={() => setSearching(true)}
+        />
+      )}
+      {(isRoomy || !showsField) && (
+        <>
+          <IconButton
+            icon="plus"
+            label="New or add files"
+            onPress={() => actions.showNewMenu(view.folder)}
+          />
+          <IconButton icon="dots-vertical" label="File options" onPress={actions.showViewMenu} />
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderBottomWidth: 1,
+    borderColor: colors.divider,
+  },
+  padded: { paddingVertical: space.xs },
+  first: { marginRight: 'auto', flexShrink: 1 },
+  field: { flex: 1, marginHorizontal: space.xs },
+  count: { ...type.strong, flex: 1, textAlign: 'center' },
+});
