@@ -1,7 +1,7 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import Icon from '../../components/Icon';
 import Label from '../../components/Label';
-import { holdableProps } from '../../components/TreeRow';
+import { holdableProps } from '../../components/holdable-props';
 import { fileName } from '../../core/projects/res-paths';
 import { colors, radius, space, type } from '../../global/theme';
 import { describeItem } from './describe-item';

@@ -1,11 +1,8 @@
-// export { default as FileLayer } from '../../docks/files/FileLayer';
-export const FileLayer = () => null;
+export { default as FileLayer } from '../../docks/files/FileLayer';
 
-// export { default as QuickOpenButton } from '../../docks/files/QuickOpenButton';
-export const QuickOpenButton = () => null;
+export { default as QuickOpenButton } from '../../docks/files/QuickOpenButton';
 
-// export { default as FilesDock } from '../../docks/files/FilesDock';
-export const FilesDock = () => null;
+export { default as FilesDock } from '../../docks/files/FilesDock';
 
 // export { default as InspectorDock } from '../../docks/inspector/InspectorDock';
 export const InspectorDock = () => null;
