@@ -20,7 +20,7 @@ const scattered = (word, stops) =>
     .join('');
 
 // From the likeliest to the loosest: the name is the query, starts with it, holds it, holds its
-// letters, or the whole path holds the letters of each word.
+// letters; a folder holds the query; the whole path holds the letters of each word.
 function patternsFor(query) {
   const words = query.split(/\s+/);
   const whole = literal(words.join(' '));
@@ -29,6 +29,7 @@ function patternsFor(query) {
     `/${whole}[^/\\t]*`,
     `${whole}[^/\\t]*`,
     `/${scattered(words.join(''), '/\\t')}[^/\\t]*`,
+    `${whole}[^\\t]*`,
     `\\n${words.map((word) => `(?=${scattered(word, '\\t')})`).join('')}[^\\t]*`,
   ].map((pattern) => new RegExp(`${pattern}\\t(\\d+)`, 'g'));
 }
@@ -44,7 +45,10 @@ export function createFileSearch(items) {
   function shortlist(query) {
     lines ??= plain(items.map((item, index) => `\n${inner(item)}\t${index}`).join(''));
     const found = new Set();
-    for (const pattern of patternsFor(plain(query))) {
+    const patterns = patternsFor(plain(query));
+    for (const pattern of patterns) {
+      // Letters strewn over folders are noise beside matching names, unless a folder was meant.
+      if (pattern === patterns.at(-1) && found.size > 0 && !/[\s/]/.test(query)) break;
       for (let match; found.size < MAX_RESULTS && (match = pattern.exec(lines));) {
         found.add(items[match[1]]);
       }

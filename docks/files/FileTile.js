@@ -7,9 +7,9 @@ import { colors, radius, space, type } from '../../global/theme';
 import { describeItem } from './describe-item';
 import FileMark from './FileMark';
 
-export const TILE_WIDTH = 78;
-export const TILE_HEIGHT = 96;
-const PICTURE = 52;
+export const TILE_WIDTH = 70;
+export const TILE_HEIGHT = 88;
+const PICTURE = 48;
 
 export default function FileTile({ item, width, isMain, selected, selecting, onPress, onMenu }) {
   const name = fileName(item.upFrom ?? item.path);
