@@ -83,6 +83,7 @@ export const markEditable = (document, path) =>
 /** Turning it off takes back all that was done inside the instance. */
 export function setEditableChildren(instance, editable) {
   const { document } = instance.tree;
+  if (!instance.parent || !instance.instancePath) refuse(`${instance.name} is not an instance.`);
   if (editable) return { document: markEditable(document, instance.path) };
   const edited = editedChildren(instance);
   const isInside = touchesBranches(edited);

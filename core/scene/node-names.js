@@ -1,4 +1,5 @@
 import { stemOf } from '../projects/res-paths.js';
+import { UNIQUE_KEY, uniqueNameProblem } from './unique-names.js';
 
 const FORBIDDEN = /[.:@/"%]/g;
 
@@ -6,9 +7,9 @@ const FORBIDDEN = /[.:@/"%]/g;
 export function nodeNameProblem(name, node) {
   if (name.trim() === '') return 'Give the node a name.';
   if (name.search(FORBIDDEN) >= 0) return 'A node name cannot hold . : @ / " or %.';
-  const sibling = node?.parent?.child(name.trim());
+  const sibling = node.parent?.child(name.trim());
   if (sibling && sibling !== node) return `${node.parent.name} already has a child with this name.`;
-  return undefined;
+  return node.stored(UNIQUE_KEY)?.value.value ? uniqueNameProblem(node, name.trim()) : undefined;
 }
 
 /** The name, or else the next free one as Godot counts: Coin, Coin2, Coin3. */

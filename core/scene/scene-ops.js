@@ -14,7 +14,7 @@ import { addNode, deleteNodes, setEditableChildren, setGroups } from './node-edi
 import { nodeNameFor } from './node-names.js';
 import { setNodeProperty } from './node-sections.js';
 import { descendants } from './scene-tree.js';
-import { UNIQUE_KEY, uniquePaths } from './unique-names.js';
+import { UNIQUE_KEY, uniqueNameProblem } from './unique-names.js';
 
 export const LOCK_KEY = 'metadata/_edit_lock_';
 export const GROUP_KEY = 'metadata/_edit_group_';
@@ -125,8 +125,7 @@ export function createSceneOps(workspace) {
 
     setUnique(node, on) {
       requireOwn(node, 'given a unique name');
-      const holder = on && uniquePaths(fresh(node).tree.document).get(node.name);
-      refuse(holder && `%${node.name} already means ${holder}. Rename one of the two first.`);
+      refuse(on && uniqueNameProblem(fresh(node), node.name));
       setFlag('Unique Name', UNIQUE_KEY)([node], on);
     },
 
@@ -166,7 +165,9 @@ export function createSceneOps(workspace) {
     paste({ parentId } = {}) {
       const { parent } = placeUnder(parentId);
       if (!parent) refuse('Add a root node first.');
-      paste('Paste', store.getState().clipboard, { parent });
+      const { clipboard } = store.getState();
+      if (clipboard.length === 0) refuse('Copy a node first.');
+      paste('Paste', clipboard, { parent });
     },
 
     /** Copies go right after the last of the siblings that were duplicated together. */

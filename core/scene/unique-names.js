@@ -19,6 +19,12 @@ export function uniquePaths(document) {
   return tables.get(document);
 }
 
+/** Why `%name` cannot mean this node, or undefined. */
+export function uniqueNameProblem(node, name) {
+  const holder = uniquePaths(node.tree.document).get(name) ?? node.path;
+  return holder === node.path ? undefined : `%${name} already means ${holder} in this scene.`;
+}
+
 /** The path that `%name` means to the node at `from`: in its own scene first, then its owner's. */
 export function findUnique(tree, from, name) {
   const node = tree.nodeAt(from);

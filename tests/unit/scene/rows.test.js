@@ -1,0 +1,53 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { dropPlace } from '../../../core/scene/drop-place.js';
+import { statusOf } from '../../../core/scene/node-status.js';
+import { sceneRows, unfoldedTo } from '../../../core/scene/rows.js';
+import { editScene, sceneText } from '../../support/scenes.js';
+
+const PROJECT = {
+  'a.tscn': sceneText(
+    '[ext_resource type="Texture2D" path="res://gone.png" id="1"]',
+    '[node name="A" type="Node2D"]',
+    '[node name="Wall" type="StaticBody2D" parent="."]',
+    '[node name="Face" type="Sprite2D" parent="Wall" groups=["scenery"]]\ntexture = ExtResource("1")',
+    '[node name="Loose" type="CollisionShape2D" parent="."]',
+    '[node name="Rope" type="RopeFromAnExtension" parent="."]',
+  ),
+};
+
+test('rows follow folds, and a filter shows its matches under their parents', async (t) => {
+  const { workspace, tree, at } = await editScene(t, PROJECT, 'a.tscn');
+  const folds = new Set([at('Wall').id]);
+  const rows = (filter) =>
+    sceneRows(workspace.classes, tree(), { folds, filter })
+      .nodes.map((n) => n.name)
+      .join(' ');
+  assert.equal(rows(''), 'A Wall Loose Rope');
+  for (const filter of ['FAC', 'sprite', 'scenery', 'g:scen', 'type:node2d face'])
+    assert.equal(rows(filter), 'A Wall Face', filter);
+  assert.deepEqual([rows('t:physicsbody'), rows('group:face')], ['A Wall', '']);
+  assert.equal(unfoldedTo(folds, at('Wall/Face')).size, 0);
+});
+
+test('the common mistakes are warned of', async (t) => {
+  const { workspace, at } = await editScene(t, PROJECT, 'a.tscn');
+  const warnings = (path) => statusOf(workspace, at(path)).warnings.join(' ');
+  assert.equal(warnings('.'), '');
+  assert.match(warnings('Wall'), /Add a CollisionShape2D/);
+  assert.equal(warnings('Wall/Face'), 'res://gone.png is missing.');
+  assert.match(warnings('Loose'), /no shape.*direct child of an area/);
+  assert.match(warnings('Rope'), /no class RopeFromAnExtension/);
+});
+
+test('a drop under an open parent makes a first child, and none lands within itself', async (t) => {
+  const { at } = await editScene(t, PROJECT, 'a.tscn');
+  const drop = (from, row, zone, folds = []) => {
+    const place = dropPlace([at(from)], row && at(row), zone, new Set(folds));
+    return place && `${place.parent.name} ${place.before?.name}`;
+  };
+  assert.equal(drop('Rope', 'Wall', 'after'), 'Wall Face');
+  assert.equal(drop('Rope', 'Wall', 'after', [at('Wall').id]), 'A Loose');
+  assert.equal(drop('Wall/Face', undefined, 'end'), 'A undefined');
+  assert.equal(drop('Wall', 'Wall/Face', 'before'), null);
+});

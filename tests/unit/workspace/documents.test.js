@@ -1,0 +1,155 @@
+import assert from 'node:assert/strict';
+import fs from 'node:fs';
+import { test } from 'node:test';
+import { MAX_SCENE_BYTES, MAX_SCRIPT_BYTES } from '../../../core/limits.js';
+import { createDocuments } from '../../../core/workspace/documents.js';
+import { fixture, openTestWorkspace } from '../../support/workspace.js';
+
+const [A, B] = ['res://a.txt', 'res://b.txt'];
+const text = (content) => ({ format: 'text', text: content });
+
+async function openTwo(t, options) {
+  const workspace = await openTestWorkspace({ 'a.txt': 'a', 'b.txt': 'b' }, options);
+  t.after(workspace.close);
+  await Promise.all([A, B].map((path) => workspace.documents.load(path)));
+  return { ...workspace, both: () => [A, B].map(workspace.documents.text) };
+}
+
+test('history keeps the last 100 steps', async (t) => {
+  const { documents } = await openTwo(t);
+  for (let step = 1; step <= 105; step++) documents.setText(A, String(step));
+  while (documents.canUndo(A)) documents.undo(A);
+  assert.equal(documents.text(A), '5');
+  while (documents.canRedo(A)) documents.redo(A);
+  assert.equal(documents.text(A), '105');
+});
+
+test('quick edits of one thing merge, but not after a pause or across a save', async (t) => {
+  let now = 0;
+  const { documents } = await openTwo(t, {
+    parts: { documents: (w) => createDocuments(w, () => now) },
+  });
+  const type = (content) => documents.setText(A, content, { mergeKey: 'typing' });
+  ['1', '2'].forEach(type);
+  now = 5000;
+  type('3');
+  await documents.save(A);
+  type('4');
+  const undone = () => (documents.undo(A), [documents.text(A), documents.isDirty(A)]);
+  assert.deepEqual(
+    [undone(), undone(), undone()],
+    [
+      ['3', false],
+      ['2', true],
+      ['a', true],
+    ],
+  );
+});
+
+test('a gesture is one step; cancelled, or ended where it began, it is none', async (t) => {
+  const { documents } = await openTwo(t);
+  function drag(ending, ...contents) {
+    const gesture = documents.startGesture('Drag');
+    contents.forEach((content) => documents.setText(A, content));
+    gesture[ending]();
+  }
+  drag('finish', '1', '2');
+  documents.undo(A);
+  drag('cancel', '3');
+  drag('finish', '4', 'a');
+  assert.deepEqual([documents.isDirty(A), documents.canUndo(A)], [false, false]);
+  documents.redo(A);
+  assert.equal(documents.text(A), '2');
+});
+
+test('an edit across files is undone, saved and discarded as one', async (t) => {
+  const { documents, both, onDisk } = await openTwo(t);
+  documents.commit({ label: 'Both', changes: { [A]: text('A'), [B]: text('B') } });
+  documents.setText(B, 'later');
+  assert.throws(
+    () => documents.undo(A),
+    /“Both” cannot be undone: it also changed b.txt, which has a later edit/,
+  );
+  documents.undo(B);
+  await documents.save(A);
+  assert.deepEqual([A, B].map(onDisk), ['A', 'B']);
+  documents.undo(B);
+  assert.deepEqual(both(), ['a', 'b']);
+  documents.discard(A);
+  assert.deepEqual([both(), documents.dirtyPaths()], [['A', 'B'], []]);
+});
+
+test('a move carries a file’s history along', async (t) => {
+  const { documents } = await openTwo(t);
+  documents.commit({ label: 'Both', changes: { [A]: text('A'), [B]: text('B') } });
+  documents.remap(
+    (path) => path.replace('a.txt', 'c.txt'),
+    (old, path) => (path === B ? text(`${old.text}!`) : old),
+  );
+  documents.undo(B);
+  assert.deepEqual(
+    [['res://c.txt', B].map(documents.text), documents.dirtyPaths()],
+    [['a', 'b!'], []],
+  );
+});
+
+test('a save never overwrites an outside change, and neither version is lost', async (t) => {
+  const { documents, files, both, onDisk } = await openTwo(t);
+  documents.setText(A, 'mine');
+  await Promise.all([A, B].map((path) => files.write(path, 'theirs')));
+  await assert.rejects(documents.saveAll(), /a.txt was changed outside the app/);
+  await documents.checkDisk();
+  assert.deepEqual([both(), onDisk(A)], [['mine', 'theirs'], 'theirs']);
+  await documents.keepEdits(A);
+  await documents.saveAll();
+  documents.undo(A);
+  assert.deepEqual([onDisk(A), documents.text(A)], ['mine', 'theirs']);
+});
+
+test('an edit made while its file is being written stays unsaved', async (t) => {
+  const wrapFiles = (files) => ({
+    ...files,
+    write: (path, data) => (
+      path.endsWith('a.txt') && documents.setText(A, '2'),
+      files.write(path, data)
+    ),
+  });
+  const { documents, onDisk } = await openTwo(t, { wrapFiles });
+  documents.setText(A, '1');
+  await documents.save(A);
+  assert.deepEqual([onDisk(A), documents.isDirty(A)], ['1', true]);
+});
+
+test('text that is not UTF-8, or is past a limit, is refused', async (t) => {
+  const { files, open } = await openTwo(t);
+  await files.write('res://latin.gd', Uint8Array.of(0x23, 0xe9));
+  await assert.rejects(open('res://latin.gd'), /not UTF-8/);
+  for (const [path, limit, message] of [
+    ['res://big.tscn', MAX_SCENE_BYTES, /64 MiB/],
+    ['res://big.gd', MAX_SCRIPT_BYTES, /2 MiB/],
+  ]) {
+    await files.write(path, '');
+    fs.truncateSync(files.enginePath(path), limit + 1);
+    await assert.rejects(open(path), message);
+  }
+});
+
+test('tabs, selection and folds come back on reopening', async (t) => {
+  const first = await openTestWorkspace(fixture('cases/node-paths'));
+  await first.open('res://room.tscn');
+  const { id } = first.scenes.store.getState().tree.nodeAt('Hero');
+  first.scenes.select([id]);
+  first.tabs.setView('res://room.tscn', { folds: new Set([id]) });
+  await first.open('res://room.gd');
+  await first.close();
+
+  const { tabs, scenes, close } = await first.reopen();
+  t.after(close);
+  const { scenes: open, textPath, mode, views } = tabs.store.getState();
+  const [hero] = scenes.selectedNodes();
+  assert.deepEqual(
+    [open, textPath, mode],
+    [['res://world.tscn', 'res://room.tscn'], 'res://room.gd', 'script'],
+  );
+  assert.deepEqual([hero.path, [...views['res://room.tscn'].folds]], ['Hero', [hero.id]]);
+});
