@@ -1,14 +1,10 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { colors, sizes } from '../global/theme';
+import { holdableProps } from './holdable-props';
 import Icon from './Icon';
 import Label from './Label';
-import { HOLD_MS } from './use-row-drag';
 
 const CHEVRON = 18;
-const MENU_ACTION = [{ name: 'longpress', label: 'Show actions' }];
-
-// A hold belongs to the list's gesture. Having this handler keeps it from counting as a tap too.
-const leaveToList = () => {};
 
 /**
  * A row of a TreeList. `folded` is undefined for a row with nothing under it. `detail` is a second
@@ -37,10 +33,7 @@ export default function TreeRow({
         aria-label={title}
         aria-selected={selected}
         accessibilityHint={hint}
-        accessibilityActions={onMenu && MENU_ACTION}
-        onAccessibilityAction={onMenu}
-        delayLongPress={HOLD_MS}
-        onLongPress={leaveToList}
+        {...holdableProps(onMenu)}
         onPress={onPress}
         style={({ pressed }) => [
           styles.main,

@@ -4,6 +4,12 @@ import { newSection, setProp } from '../formats/section.js';
 import { newUid } from '../formats/uid.js';
 import { variant } from '../formats/variant.js';
 
+export const USUAL_ROOTS = [
+  { name: 'Node2D', subtitle: '2D scene' },
+  { name: 'Node3D', subtitle: '3D scene' },
+  { name: 'Control', subtitle: 'User interface' },
+];
+
 // What Godot stores for a Control that fills the window.
 const FULL_RECT = [
   ['layout_mode', variant('int', 3)],

@@ -9,16 +9,11 @@ import { snakeCase } from '../../core/inspector/values/words';
 import { folderOf, ROOT } from '../../core/projects/res-paths';
 import { classChoices } from '../../core/scene/choices';
 import { requireSavable } from '../../core/scene/edit-rules';
-import { newSceneText } from '../../core/scene/new-scene';
+import { newSceneText, USUAL_ROOTS } from '../../core/scene/new-scene';
 import { nodeNameFor } from '../../core/scene/node-names';
 
 const RECENT_TYPES = definePref('recentNodeTypes', z.array(z.string()), []);
 const RECENT_COUNT = 6;
-const USUAL_ROOTS = [
-  { name: 'Node2D', subtitle: '2D scene' },
-  { name: 'Node3D', subtitle: '3D scene' },
-  { name: 'Control', subtitle: 'User interface' },
-];
 
 export async function pickType({ workspace, dialogs }, title, usual = []) {
   const { prefs } = workspace.services;

@@ -7,11 +7,9 @@ export { default as FilesDock } from '../../docks/files/FilesDock';
 // export { default as InspectorDock } from '../../docks/inspector/InspectorDock';
 export const InspectorDock = () => null;
 
-// export { default as SceneTabs } from '../../docks/scene-tree/SceneTabs';
-export const SceneTabs = () => null;
+export { default as SceneTabs } from '../../docks/scene-tree/SceneTabs';
 
-// export { default as SceneTreeDock } from '../../docks/scene-tree/SceneTreeDock';
-export const SceneTreeDock = () => null;
+export { default as SceneTreeDock } from '../../docks/scene-tree/SceneTreeDock';
 
 export { default as ScriptDock } from '../../docks/script/ScriptDock';
 

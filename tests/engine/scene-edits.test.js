@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import fs from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { playFrames } from '../../core/engine/play-frames.js';
 import { UserError } from '../../core/errors.js';
 import { descendants } from '../../core/scene/scene-tree.js';

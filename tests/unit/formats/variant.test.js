@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { parseVariant } from '../../../core/formats/parse-variant.js';
 import { patchVariant } from '../../../core/formats/patch-variant.js';
 import { printVariant } from '../../../core/formats/print-variant.js';
