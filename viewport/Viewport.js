@@ -2,6 +2,7 @@ import { useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
+import { NODE_KINDS } from '../core/files/kinds';
 import { createViewport } from '../core/view/viewport';
 import { useDropTarget } from '../global/drop-targets';
 import { useWorkspace } from '../global/hooks';
@@ -12,8 +13,6 @@ import Overlay from './Overlay';
 import { useMouse } from './use-mouse';
 import ViewportControls from './ViewportControls';
 
-const DROPPED_KINDS = new Set(['image', 'model', 'audio', 'scene']);
-
 /** The open scene: the engine's picture from behind, the overlay on it, and the tools on top. */
 export default function Viewport() {
   const workspace = useWorkspace();
@@ -22,7 +21,7 @@ export default function Viewport() {
   useEffect(() => viewport.attach(), [viewport]);
 
   const { ref, isOver, isOffered } = useDropTarget({
-    accepts: ({ kind }) => hasScene && DROPPED_KINDS.has(kind),
+    accepts: ({ kind }) => hasScene && NODE_KINDS.includes(kind),
     onDrop: ({ path }, { x, y }) => viewport.drop(path, [x, y]),
   });
   useMouse(ref, viewport.cameras);

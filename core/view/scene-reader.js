@@ -1,5 +1,6 @@
 import { gameWindowOf } from '../engine/stage/stage-settings.js';
 import { PROJECT_FILE } from '../projects/res-paths.js';
+import { GROUP_KEY, LOCK_KEY } from '../scene/scene-ops.js';
 
 const MODE_BASES = { '2d': 'CanvasItem', '3d': 'Node3D' };
 const NUMBERS = new Set(['int', 'float']);
@@ -9,8 +10,8 @@ export function createSceneReader({ classes, documents }) {
   return {
     windowSize: () => gameWindowOf(documents.get(PROJECT_FILE)),
     isInMode: (node, mode) => classes.inherits(node.type, MODE_BASES[mode]),
-    isLocked: (node) => Boolean(node.stored('metadata/_edit_lock_')?.value.value),
-    isGrouped: (node) => Boolean(node.stored('metadata/_edit_group_')?.value.value),
+    isLocked: (node) => Boolean(node.stored(LOCK_KEY)?.value.value),
+    isGrouped: (node) => Boolean(node.stored(GROUP_KEY)?.value.value),
     valueOf: (node, key) => orDefault(node.stored(key)?.value, classes.defaultOf(node.type, key)),
   };
 }

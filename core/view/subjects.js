@@ -38,7 +38,7 @@ function shapeSizing(workspace, node) {
 
 function refusalOf({ classes }, reader, { node, placement, parent, read }) {
   if (reader.isLocked(node)) return `${node.name} is locked`;
-  if (!node.editable) return `${node.name} is inside an instance`;
+  if (!node.shown) return `${node.name} is inside an instance`;
   const inContainer = placement === 'control' && classes.inherits(node.parent?.type, 'Container');
   if (inContainer && !read('top_level')) return `${node.parent.name} places its children`;
   return invert(parent) ? null : `A parent of ${node.name} has a scale of 0`;

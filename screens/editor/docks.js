@@ -13,5 +13,4 @@ export { default as SceneTreeDock } from '../../docks/scene-tree/SceneTreeDock';
 
 export { default as ScriptDock } from '../../docks/script/ScriptDock';
 
-// export { default as Viewport } from '../../viewport/Viewport';
-export const Viewport = () => null;
+export { default as Viewport } from '../../viewport/Viewport';
