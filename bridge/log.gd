@@ -8,6 +8,8 @@ const MAX_ERRORS := 100
 const MAX_TEXT := 2000
 const MAX_TRAIL := 200
 const BRIDGE_ROOT := "res://.godot/"
+# A project shared without its .import files gets this harmless warning for every image.
+const FOUND_BY_PATH := " - using text path instead: "
 
 var _lock := Mutex.new()
 var _lines: Array[Dictionary] = []
@@ -46,7 +48,7 @@ func _log_error(
 ) -> void:
 	var message := rationale if rationale else code
 	var severity := "warning" if error_type == ERROR_TYPE_WARNING else "error"
-	if _repeats_parse_error(file, message, error_type):
+	if _repeats_parse_error(file, message, error_type) or message.contains(FOUND_BY_PATH):
 		return
 	# The engine's note that it is going down is not the game's last error.
 	if code.begins_with("FATAL:"):

@@ -21,11 +21,11 @@ import TouchSurface from '../viewport/touch-controls/TouchSurface';
 // The panel ends above the stick, so that the game can be played while it is read.
 const STICK_ROOM = 136;
 
-/** A layer that follows `byDefault` until the user shows or hides it. */
-function useLayer(byDefault) {
+/** Follows `byDefault` until the user chooses. */
+function useSwitch(byDefault) {
   const [choice, setChoice] = useState(null);
-  const isShown = choice ?? byDefault;
-  return { isShown, toggle: () => setChoice(!isShown) };
+  const isOn = choice ?? byDefault;
+  return { isOn, toggle: () => setChoice(!isOn) };
 }
 
 export default function PreviewScreen({ navigation }) {
@@ -34,11 +34,12 @@ export default function PreviewScreen({ navigation }) {
   const { run, services, project } = workspace;
   const session = useStore(run.store, (state) => state.session);
   const planned = useStore(run.store, (state) => state.controls);
-  const controls = useLayer(!useStore(run.store, (state) => state.hasOwnControls));
+  const controls = useSwitch(!useStore(run.store, (state) => state.hasOwnControls));
   // A script that does not compile does nothing, which would look like a game that ignores you.
-  const output = useLayer(
+  const output = useSwitch(
     useStore(workspace.output.store, (state) => errorsOfRun(state, session.id).some(isParseError)),
   );
+  const barAtLeft = useSwitch(false);
 
   usePreventRemove(isLive(session), run.stop);
 
@@ -66,7 +67,7 @@ export default function PreviewScreen({ navigation }) {
   }
 
   const isRunning = session.state === 'running';
-  const shown = controls.isShown ? planned : NO_CONTROLS;
+  const shown = controls.isOn ? planned : NO_CONTROLS;
   return (
     <EngineHole engineSession={services.engineSession}>
       <StatusBar hidden />
@@ -78,15 +79,15 @@ export default function PreviewScreen({ navigation }) {
         />
       )}
       <SafeAreaView style={styles.layer}>
-        <View style={styles.chrome}>
-          <View style={styles.layer}>
-            {output.isShown && (
+        <View style={[styles.chrome, barAtLeft.isOn && styles.mirrored]}>
+          <View style={styles.corner}>
+            {output.isOn && (
               <View style={styles.output}>
                 <OutputDock onOpened={run.stop} />
               </View>
             )}
           </View>
-          <PreviewBar session={session} output={output} controls={controls} />
+          <PreviewBar session={session} output={output} controls={controls} atLeft={barAtLeft} />
           {isRunning && <ExtraButtons input={run.input} extras={shown.extras} />}
         </View>
       </SafeAreaView>
@@ -99,9 +100,12 @@ const styles = StyleSheet.create({
   chrome: {
     flex: 1,
     flexDirection: 'row',
+    justifyContent: 'space-between',
     gap: space.sm,
     margin: space.sm,
     pointerEvents: 'box-none',
   },
-  output: { ...card, flex: 1, maxWidth: 460, maxHeight: 360, marginBottom: STICK_ROOM },
+  mirrored: { flexDirection: 'row-reverse' },
+  corner: { flex: 1, maxWidth: 460, pointerEvents: 'box-none' },
+  output: { ...card, flex: 1, maxHeight: 360, marginBottom: STICK_ROOM },
 });

@@ -28,7 +28,9 @@ static func read_mp3(source: Source) -> Resource:
 
 
 static func read_video(source: Source) -> Resource:
-	var video := VideoStreamTheora.new()
+	if not ClassDB.class_exists("VideoStreamTheora"):
+		return source.fail("This build of the engine plays no video.")
+	var video: VideoStream = ClassDB.instantiate("VideoStreamTheora")
 	video.file = Source.file_of(source.path)
 	return video
 

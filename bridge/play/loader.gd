@@ -7,6 +7,7 @@ const Media := preload("../media/media.gd")
 
 const NOT_IMPORTED := ["keep", "skip"]
 const TRANSLATION := "csv_translation"
+const C_SHARP := "c_sharp"
 
 
 func _get_recognized_extensions() -> PackedStringArray:
@@ -16,8 +17,9 @@ func _get_recognized_extensions() -> PackedStringArray:
 	return extensions
 
 
-func _recognize_path(path: String, _type: StringName) -> bool:
-	return not _importer_of(path).is_empty()
+## A scene asks with a type, and gets a stand-in for a missing file. A script's `load` gets null.
+func _recognize_path(path: String, type: StringName) -> bool:
+	return _importer_of(path) and (type or _exists(path))
 
 
 func _exists(path: String) -> bool:
@@ -43,6 +45,9 @@ func _load(path: String, _original: String, _use_threads: bool, _cache_mode: int
 		if translation:
 			return translation
 		return ERR_FILE_NOT_FOUND
+	if importer == C_SHARP:
+		GameEditorRuntime.report(path, "C# cannot run here. Write this script in GDScript.")
+		return _empty_script()
 	var on_disk: String = Content.mounted.spellings.get(path, path)
 	var options := {"importer": importer, "params": _params_of(path)}
 	var resource := Media.load_source(on_disk, options, _load_linked)
@@ -59,10 +64,12 @@ func _load_linked(path: String) -> Resource:
 func _importer_of(path: String) -> String:
 	if not path.begins_with("res://"):
 		return ""
+	if path.ends_with(".cs"):
+		return C_SHARP
 	if path.ends_with(".translation"):
 		return TRANSLATION if FileAccess.file_exists(CsvTranslations.table_of(path)) else ""
 	if not FileAccess.file_exists(path + ".import"):
-		return Media.default_importer(path) if FileAccess.file_exists(path) else ""
+		return Media.default_importer(path)
 	# Read as text, since parsing the options loads the resources that they name.
 	var fields := FileAccess.get_file_as_string(path + ".import").split('\nimporter="', true, 1)
 	var importer := fields[1].get_slice('"', 0) if fields.size() > 1 else Media.default_importer(path)
@@ -77,6 +84,13 @@ func _params_of(path: String) -> Dictionary:
 	for key in file.get_section_keys("params"):
 		params[key] = file.get_value("params", key)
 	return params
+
+
+func _empty_script() -> GDScript:
+	var script := GDScript.new()
+	script.source_code = "extends Object"
+	script.reload()
+	return script
 
 
 ## One unreadable file would else fail every scene that names it. It is in the Errors panel.

@@ -4,8 +4,9 @@ import { STOP_FILE } from './engine-paths.js';
 
 // A healthy game gets this long to leave by itself, so that a loop that saves on exit runs whole.
 const BREAK_LOOPS_AFTER_MS = 700;
-const STUCK_AFTER_MS = 15000;
-const STUCK = 'The engine does not stop. You can keep editing; restart the app to preview again.';
+const PATIENCE_MS = 20000;
+const STUCK =
+  'The engine has not stopped. You can keep editing, but the preview may need a restart of the app.';
 
 /**
  * The one door to the engine. `store.status` is 'stopped', 'starting', 'running', 'stopping',
@@ -93,7 +94,7 @@ export function createEngineSession(engine, files) {
   }
 
   /** Ends the present engine, then runs `next` unless a later call has taken its place. */
-  function takeTurn(next) {
+  function takeTurn(next, patienceMs = PATIENCE_MS) {
     const turn = ++lastTurn;
     return new Promise((resolve, reject) => {
       const breakLoops = () => files.write(STOP_FILE, '').catch(reject);
@@ -105,7 +106,7 @@ export function createEngineSession(engine, files) {
       let breaking;
       const timers = [
         setTimeout(() => (breaking = breakLoops()), BREAK_LOOPS_AFTER_MS),
-        setTimeout(giveUp, STUCK_AFTER_MS),
+        setTimeout(giveUp, patienceMs),
       ];
       queue = queue
         .then(halt)
@@ -128,10 +129,10 @@ export function createEngineSession(engine, files) {
       return takeTurn(() => boot(options));
     },
 
-    /** With a `mode`, leaves an engine of another mode alone. */
-    async stop(mode) {
+    /** With a `mode`, leaves an engine of another mode alone. Rejects if the engine is stuck. */
+    async stop(mode, patienceMs) {
       if (mode && mode !== wantedMode) return;
-      await takeTurn(() => {});
+      await takeTurn(() => {}, patienceMs);
     },
 
     /** Dropped while no engine runs. */

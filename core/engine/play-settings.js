@@ -3,6 +3,7 @@ import { mapSection } from '../formats/section.js';
 import { getSetting, settingsOf } from '../formats/settings.js';
 import { PROJECT_FILE } from '../projects/res-paths.js';
 import { adaptText } from './pack-copies.js';
+import { gameWindowOf } from './stage/stage-settings.js';
 
 const THEME = 'gui/theme/custom';
 const TRANSLATIONS = 'internationalization/locale/translations';
@@ -30,13 +31,12 @@ function withPathsForUids(document, catalog) {
 
 /** A game for a fixed window, or for an upright phone, is shown whole between bars. */
 function fitToScreen(document) {
-  const setting = (key, fallback) =>
-    getSetting(document, `display/window/${key}`)?.value ?? fallback;
-  const isFixed = !['canvas_items', 'viewport'].includes(setting('stretch/mode'));
-  const isUpright = setting('size/viewport_height', 648) > setting('size/viewport_width', 1152);
+  const mode = getSetting(document, 'display/window/stretch/mode')?.value;
+  const isFixed = !['canvas_items', 'viewport'].includes(mode);
+  const [width, height] = gameWindowOf(document);
   return {
     ...(isFixed && { 'display/window/stretch/mode': 'canvas_items' }),
-    ...((isFixed || isUpright) && { 'display/window/stretch/aspect': 'keep' }),
+    ...((isFixed || height > width) && { 'display/window/stretch/aspect': 'keep' }),
   };
 }
 

@@ -13,6 +13,7 @@ import { NO_CONTROLS, planControls } from './touch-plan.js';
 // The engine takes these only as it starts.
 const DEBUG_ARGS = { collisions: '--debug-collisions', navigation: '--debug-navigation' };
 const QUIET_PATIENCE_MS = 300;
+const STOP_PATIENCE_MS = 8000;
 
 export const isLive = (session) => ['starting', 'running', 'stopping'].includes(session?.state);
 
@@ -51,7 +52,7 @@ export function createRun(workspace) {
   async function windDown(failure) {
     try {
       await inTurn(() => removeCrashNote(files));
-      await engineSession.stop('play');
+      await engineSession.stop('play', STOP_PATIENCE_MS);
       update(failure ? { state: 'failed', ...(await failure()) } : { state: 'ended' });
     } catch (error) {
       update({ state: 'failed', reason: error.message, lastError: null });

@@ -20,7 +20,7 @@ function FrameRate({ run }) {
   return <Label style={styles.fps}>{`${fps ?? '–'} FPS`}</Label>;
 }
 
-export default function PreviewBar({ session, output, controls }) {
+export default function PreviewBar({ session, output, controls, atLeft }) {
   const workspace = useWorkspace();
   const { run } = workspace;
   const dialogs = useDialogs();
@@ -32,7 +32,7 @@ export default function PreviewBar({ session, output, controls }) {
   function showOptions() {
     const debugItem = ({ flag, ...look }) => {
       const checked = session.debugFlags.includes(flag);
-      const detail = needsRestart(flag) ? 'Restarts' : undefined;
+      const detail = needsRestart(flag) ? 'Restarts the game' : undefined;
       return { ...look, checked, detail, onPress: () => run.setDebugFlag(flag, !checked) };
     };
     dialogs.menu({
@@ -42,8 +42,13 @@ export default function PreviewBar({ session, output, controls }) {
         {
           label: 'Touch controls',
           icon: 'gamepad-variant-outline',
-          checked: controls.isShown,
+          checked: controls.isOn,
           onPress: controls.toggle,
+        },
+        {
+          label: `Move this bar to the ${atLeft.isOn ? 'right' : 'left'}`,
+          icon: 'swap-horizontal',
+          onPress: atLeft.toggle,
         },
         { label: 'Restart', icon: 'restart', onPress: run.restart },
       ],
@@ -58,11 +63,11 @@ export default function PreviewBar({ session, output, controls }) {
         icon="console-line"
         label="Errors and output"
         badge={errorCount}
-        active={output.isShown}
+        active={output.isOn}
         onPress={output.toggle}
       />
       <IconButton onDark icon="tune-variant" label="Preview options" onPress={showOptions} />
-      <Button kind="primary" icon="stop" label="Stop" onPress={run.stop} />
+      <Button kind="dark" icon="stop" label="Stop" onPress={run.stop} />
     </View>
   );
 }

@@ -6,6 +6,7 @@ import { overlay, radius, space } from '../../global/theme';
 
 // The stick and the buttons keep this much of each side.
 const THUMB_ROOM = 180;
+const HOLD_MS = 150;
 
 /** The game's actions that have no place under a thumb, in a tray at the foot of the screen. */
 export default function ExtraButtons({ input, extras }) {
@@ -21,7 +22,9 @@ export default function ExtraButtons({ input, extras }) {
               kind="dark"
               label={extra.label}
               icon={extra.input.key && 'keyboard-outline'}
-              onPressIn={() => input.press(extra.input, 1)}
+              delayLongPress={HOLD_MS}
+              onPress={() => [1, 0].forEach((strength) => input.press(extra.input, strength))}
+              onLongPress={() => input.press(extra.input, 1)}
               onPressOut={() => input.press(extra.input, 0)}
             />
           ))}

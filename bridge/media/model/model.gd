@@ -64,11 +64,11 @@ static func _generate(source: Source) -> Node:
 			root.name = state.scene_name
 		return root
 	# The engine's FBX reader finds textures through the resource loader, so it needs trust.
-	if extension == "fbx" and GameEditorRuntime.project_mounted:
-		var document := FBXDocument.new()
-		var state := FBXState.new()
+	if extension == "fbx" and GameEditorRuntime.project_mounted and ClassDB.class_exists("FBXState"):
+		var document: GLTFDocument = ClassDB.instantiate("FBXDocument")
+		var state: GLTFState = ClassDB.instantiate("FBXState")
 		var file := Source.file_of(source.path)
-		state.allow_geometry_helper_nodes = source.option("fbx/allow_geometry_helper_nodes", false)
+		state.set("allow_geometry_helper_nodes", source.option("fbx/allow_geometry_helper_nodes", false))
 		var error := document.append_from_file(file, state, flags, source.path.get_base_dir())
 		return _generate_from(source, document, state) if error == OK else null
 	source.fail("A .%s model cannot be read here. Export it as .glb and use that file." % extension)
@@ -80,7 +80,7 @@ static func _generate_from(source: Source, document: GLTFDocument, state: GLTFSt
 	return document.generate_scene(
 		state,
 		source.option("animation/fps", 30.0),
-		source.option("animation/trimming", state is FBXState),
+		source.option("animation/trimming", state.is_class("FBXState")),
 		source.option("animation/remove_immutable_tracks", true)
 	)
 
