@@ -1,10 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
-import { createPrefs } from '../../core/app/prefs.js';
-import { createClassDb } from '../../core/classes/class-db.js';
-import { createEngineSession } from '../../core/engine/engine-session.js';
 import { openWorkspace } from '../../core/workspace/open-workspace.js';
+import { createNodeServices } from '../../host/node-services.js';
 import { createTestAdapters } from './engine.js';
 
 export const fixture = (name) => path.join(import.meta.dirname, '../fixtures', name);
@@ -30,15 +28,7 @@ export async function openTestWorkspace(source, { pictures, ...first } = {}) {
   async function open({ stage = false, recovery, trusted = true, wrapFiles, parts, services }) {
     const files = wrapFiles?.(adapters.files) ?? adapters.files;
     const workspace = await openWorkspace({
-      services: {
-        ...adapters,
-        files,
-        newId: randomUUID,
-        classes: createClassDb(adapters),
-        engineSession: createEngineSession(adapters.engine, files),
-        prefs: createPrefs({ storage: { setItem: async () => {} } }),
-        ...services,
-      },
+      services: createNodeServices({ ...adapters, files, ...services }),
       project: { id, name: 'Game', folderPath: 'Projects/Game', trusted },
       recovery,
       parts: { ...(stage ? {} : { stage: null }), ...parts },
