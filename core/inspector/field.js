@@ -12,4 +12,4 @@ export const makeField = (name, type, more) => ({
 
 /** A row that only has a button. The dock knows each `command`. */
 export const makeButton = (command, label, more) =>
-  makeField(`<${command}>`, 'Nil', { editor: 'button', isVirtual: true, command, label, ...more });
+  makeField(`<${label}>`, 'Nil', { editor: 'button', isVirtual: true, command, label, ...more });

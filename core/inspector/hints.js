@@ -1,6 +1,7 @@
 // Readers of the hint strings that come with a property.
 import { HINT, TYPE_NAMES } from '../classes/description.js';
 import { PACKED_ITEMS } from '../formats/variant.js';
+import { intOf } from './values/operators.js';
 
 export const ANY_TYPE = { type: 'Nil', hint: HINT.none, hintString: '', className: '' };
 
@@ -32,13 +33,31 @@ function namedNumbers(hintString, numberAt) {
 }
 
 /** The `{ label, value }` of an enum, whose values are texts for a text property. */
-export function optionsOf({ type, hintString, options }) {
-  if (options) return options;
+export function optionsOf({ type, hintString, choices }) {
+  if (choices) return choices.map((value) => ({ label: value || 'None', value }));
   if (type === 'int' || type === 'float') return namedNumbers(hintString, (_, last) => last + 1);
   return hintString.split(',').flatMap((value) => (value ? { label: value, value } : []));
 }
 
-export const flagsOf = ({ hintString }) => namedNumbers(hintString, (index) => Math.pow(2, index));
+/** The `{ label, value }` of each flag or layer. A layer with no name has an empty label. */
+export function flagsOf({ hintString, choices }) {
+  const bitAt = (index) => Math.pow(2, index);
+  return (
+    choices?.map((label, i) => ({ label, value: bitAt(i) })) ?? namedNumbers(hintString, bitAt)
+  );
+}
+
+// JavaScript's own bit operators would turn the 32nd layer into a minus sign.
+export const hasBits = (mask, bits) => (BigInt(mask) & BigInt(bits)) === BigInt(bits);
+
+export const withBits = (mask, bits, isOn) =>
+  intOf(isOn ? BigInt(mask) | BigInt(bits) : BigInt(mask) & ~BigInt(bits)).value;
+
+/** Whether a file suits a filter such as `*.png,*.svg`. */
+export function takesFile({ hint, hintString }, path) {
+  const endings = hintString.toLowerCase().match(/\.[\w.]+/g);
+  return hint !== HINT.dir && (!endings || endings.some((end) => path.toLowerCase().endsWith(end)));
+}
 
 // An item's type is either `type/hint:hint string`, by number, or the name of a type or class.
 function itemType(text) {

@@ -37,6 +37,8 @@ export function withLinks({ catalog }, path, document, value) {
 /** `{ document, value }`: the value with references for its links, and what they need added. */
 export function withReferences(workspace, path, start, value) {
   let document = start;
+  const copiers = new Map();
+
   function adopt(added) {
     ({ document } = added);
     return added.value;
@@ -55,7 +57,8 @@ export function withReferences(workspace, path, start, value) {
       throw new UserError('That resource no longer exists.');
     }
     if (file === path) return variant('SubResource', id);
-    const copier = createResourceCopier(source, file, document);
+    if (!copiers.has(file)) copiers.set(file, createResourceCopier(source, file, document));
+    const copier = Object.assign(copiers.get(file), { document });
     return adopt({ value: copier.value(variant('SubResource', id)), document: copier.document });
   }
 

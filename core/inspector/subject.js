@@ -35,6 +35,12 @@ export class Subject {
     return value?.type === 'Resource' ? this.workspace.properties.scripts.at(value.value) : null;
   }
 
+  /** The nearest `class_name` of its script, or else its engine class. */
+  get className() {
+    const named = this.script?.lineage.find(({ members }) => members.className);
+    return named?.members.className ?? this.type;
+  }
+
   /** The uniforms of a ShaderMaterial's shader. */
   get uniforms() {
     const shader = this.is('ShaderMaterial') ? this.stored('shader') : undefined;
@@ -65,8 +71,13 @@ export class Subject {
     return found && withLinks(this.workspace, found.tree.path, found.tree.document, found.value);
   }
 
+  /** What this file stores, as it is written there. */
+  own(key) {
+    return this.section ? getProp(this.section, key) : undefined;
+  }
+
   stored(key) {
-    const value = this.section && getProp(this.section, key);
+    const value = this.own(key);
     return value ? withLinks(this.workspace, this.path, this.document, value) : this.inherited(key);
   }
 

@@ -2,9 +2,9 @@ import { UserError } from '../errors.js';
 import { replaceSection } from '../formats/document.js';
 import { settleResources } from '../formats/resources.js';
 import { setAttrs, setProp } from '../formats/section.js';
-import { setSetting } from '../formats/settings.js';
 import { variant, visitVariant } from '../formats/variant.js';
 import { editNodeSection } from '../scene/node-sections.js';
+import { storeSetting } from './config/config-subject.js';
 import { holdsNodes } from './hints.js';
 import { withReferences } from './links.js';
 import { ruleFor } from './stored-as/rules.js';
@@ -63,7 +63,7 @@ function refuseCircle(subject, value, seen = new Set()) {
 function store(start, subject, key, wanted) {
   const property = subject.declared(key);
   const isDefault = !wanted || (!property?.keepsDefault && sameValue(wanted, subject.base(key)));
-  if (start.format === 'config') return setSetting(start, key, isDefault ? undefined : wanted);
+  if (start.format === 'config') return storeSetting(start, key, isDefault ? undefined : wanted);
 
   const isNode = Boolean(property && holdsNodes(property));
   const { document, value } = isDefault

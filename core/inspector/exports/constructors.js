@@ -1,6 +1,6 @@
-import { colord } from 'colord';
 import { holdsIntegers, TUPLE_SIZES, variant } from '../../formats/variant.js';
 import { compose2D } from '../../view/matrices.js';
+import { colorOfHex } from '../values/colors.js';
 import { convert, zeroOf } from '../values/convert.js';
 import { isNumber } from '../values/operators.js';
 
@@ -22,11 +22,8 @@ const colorOfBytes = ([r, g, b, a = 255]) =>
   );
 
 function colorOfText(text, namedColor) {
-  const color = colord(`#${text.replace(/^#/, '')}`);
-  if (!color.isValid()) return namedColor(text.toUpperCase().replace(/[ -]/g, '_'));
-  const { r, g, b, a } = color.toRgb();
-  const alpha = /^#?.{6}(..)$/.exec(text.replace('#', ''))?.[1];
-  return colorOfBytes([r, g, b, alpha ? parseInt(alpha, 16) : a * 255]);
+  const color = colorOfHex(text);
+  return color ? variant('Color', color) : namedColor(text.toUpperCase().replace(/[ -]/g, '_'));
 }
 
 /** `Type(args)` for constant arguments, or undefined. `namedColor('RED')` gives that constant. */

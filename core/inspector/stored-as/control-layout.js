@@ -1,9 +1,9 @@
 // A Control stores anchors and offsets. Its position, size, preset and mode are views of those.
-import { getSetting } from '../../formats/settings.js';
+import { gameWindowOf } from '../../engine/stage/stage-settings.js';
 import { variant } from '../../formats/variant.js';
 import { PROJECT_FILE } from '../../projects/res-paths.js';
 import { tidy } from '../../view/matrices.js';
-import { controlRect, DEFAULT_WINDOW, SIDES } from '../../view/transforms.js';
+import { controlRect, SIDES } from '../../view/transforms.js';
 
 export const LAYOUT = { position: 0, anchors: 1, container: 2, uncontrolled: 3 };
 export const CUSTOM_PRESET = -1;
@@ -36,10 +36,7 @@ function modeOf(get, { node, workspace: { classes } }) {
 }
 
 function rectOf(get, { node, workspace: { documents, properties } }) {
-  const setting = (name) => getSetting(documents.get(PROJECT_FILE), `display/window/size/${name}`);
-  const window = ['viewport_width', 'viewport_height'].map(
-    (name, i) => setting(name)?.value ?? DEFAULT_WINDOW[i],
-  );
+  const window = gameWindowOf(documents.get(PROJECT_FILE));
   const valueOf = (other, key) => (other === node ? get(key) : properties.valueOf(other, key));
   return controlRect(node, valueOf, window).map(tidy);
 }

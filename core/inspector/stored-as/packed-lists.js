@@ -6,6 +6,7 @@ import { tidy } from '../../view/matrices.js';
 import { makeField } from '../field.js';
 import { itemsOf, withItems, zeroOf } from '../values/convert.js';
 import { entryOf, withEntries } from '../values/dictionaries.js';
+import { freeName } from '../values/words.js';
 
 const NEW_POINT_STEP = { Vector2: 64, Vector3: 1 };
 const TANGENT_MODES = { hint: HINT.enum, hintString: 'Free,Linear' };
@@ -172,9 +173,7 @@ export const ANIMATIONS = {
     return { animations: variant('Array', values) };
   },
   create(items) {
-    const names = items.map(nameOf);
-    let name = NEW_ANIMATION.name.value;
-    for (let n = 2; names.includes(name); n++) name = `${NEW_ANIMATION.name.value}_${n}`;
+    const name = freeName(NEW_ANIMATION.name.value, items.map(nameOf));
     return { ...animationOf(zeroOf('Dictionary')), '/name': variant('StringName', name) };
   },
 };

@@ -39,17 +39,15 @@ const strideOf = (type) => TUPLE_SIZES.get(PACKED_ITEMS.get(type)) ?? 1;
 /** How many items an array, packed array or dictionary holds. */
 export const sizeOf = ({ type, value }) => value.length / strideOf(type);
 
-/** The items of an array or packed array, each as a Variant. */
-export function itemsOf({ type, value }) {
-  if (type === 'Array') return value;
+/** One item of an array or packed array, as a Variant. */
+export function itemOf({ type, value }, index) {
+  if (type === 'Array') return value[index];
   const stride = strideOf(type);
-  return Array.from({ length: value.length / stride }, (_, i) =>
-    variant(
-      PACKED_ITEMS.get(type),
-      stride > 1 ? value.slice(i * stride, (i + 1) * stride) : value[i],
-    ),
-  );
+  const item = stride > 1 ? value.slice(index * stride, (index + 1) * stride) : value[index];
+  return variant(PACKED_ITEMS.get(type), item);
 }
+
+export const itemsOf = (list) => Array.from({ length: sizeOf(list) }, (_, i) => itemOf(list, i));
 
 /** `list` with other items, which are of its item type. */
 export function withItems(list, items) {

@@ -1,3 +1,5 @@
+import { tokenize } from '../../script/tokenize.js';
+
 const SPELLINGS = new Map(
   'AABB AO CCD DOF FOV FPS FSR FXAA GI HDR ID IK LOD MSAA MSDF ORM RGB SDF SDFGI SSAO SSIL SSR TAA UI URL UV UV1 UV2 VRS XR dB sRGB'
     .split(' ')
@@ -35,4 +37,17 @@ export function labelOf(name) {
     labels.set(name, snake.split('_').filter(Boolean).map(spell).join(' ') || name);
   }
   return labels.get(name);
+}
+
+/** `name`, or else `name_2`, `name_3` and so on: the first that is not taken. */
+export function freeName(name, taken) {
+  let free = name;
+  for (let count = 2; taken.includes(free); count++) free = `${name}_${count}`;
+  return free;
+}
+
+/** Whether GDScript takes the text as a name. A keyword is none. */
+export function isIdentifier(text) {
+  const [token] = tokenize(text);
+  return token?.kind === 'name' && token.end - token.start === text.length;
 }

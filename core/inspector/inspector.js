@@ -1,0 +1,134 @@
+import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+import { createCommands } from './commands.js';
+import { pagesAlong } from './pages/trail.js';
+import { rowsOf, sameRow } from './rows.js';
+
+const NO_FILTER = { query: '', changedOnly: false };
+
+const crumbOf = ({ id, title, className, type, path, notice, isLoading, subjects }, depth) => ({
+  ...{ id, title, className, type, path, notice, isLoading },
+  nodes: depth === 0 && subjects[0]?.node ? subjects.length : 0,
+});
+
+/**
+ * What the inspector dock shows. In `store`, `crumbs` describes each page of the breadcrumb, `ids`
+ * orders the last one's rows, and `rows` maps those ids to rows, which keep their identity until
+ * they change. Nothing is worked out unless someone is watching.
+ */
+export function createInspector(workspace) {
+  const { catalog, classes, documents, properties, scenes, tabs } = workspace;
+  const store = createStore(() => ({
+    crumbs: [],
+    ids: [],
+    rows: new Map(),
+    tab: 'properties',
+    ...NO_FILTER,
+  }));
+  const folds = new Map();
+  let pages = [];
+  let steps = [];
+  let file = null;
+  // The top bar's Undo acts on the inspected path, so a page in another file borrows that.
+  let borrowed = null;
+  let seen = [];
+
+  function follow() {
+    const { inspectedPath } = tabs.store.getState();
+    if (inspectedPath === (borrowed ?? file)) return;
+    [file, borrowed, steps] = [inspectedPath, null, []];
+    store.setState(NO_FILTER);
+  }
+
+  function borrow(path) {
+    const home = file ?? pages[0]?.path;
+    borrowed = path && path !== home ? path : null;
+    if (tabs.store.getState().inspectedPath !== (borrowed ?? file)) tabs.inspect(borrowed ?? file);
+  }
+
+  function publish(changes) {
+    const old = { ...store.getState(), ...changes };
+    const page = pages.at(-1);
+    const list = page ? rowsOf(workspace, page, { ...old, folds }) : [];
+    const kept = (row) =>
+      old.rows.has(row.id) && sameRow(old.rows.get(row.id), row) ? old.rows.get(row.id) : row;
+    const ids = list.map(({ id }) => id);
+    const crumbs = pages.map(crumbOf);
+    store.setState({
+      ...changes,
+      rows: new Map(list.map((row) => [row.id, kept(row)])),
+      ids: shallow(ids, old.ids) ? old.ids : ids,
+      crumbs: JSON.stringify(crumbs) === JSON.stringify(old.crumbs) ? old.crumbs : crumbs,
+    });
+  }
+
+  function refresh(changes) {
+    follow();
+    const rootId = pages[0]?.id;
+    pages = pagesAlong(workspace, file, steps);
+    if (pages[0]?.id !== rootId) pages = pages.slice(0, 1);
+    steps = steps.slice(0, Math.max(0, pages.length - 1));
+    publish(changes);
+    borrow(pages.at(-1)?.path);
+  }
+
+  // One edit stirs several stores; the rows are worked out for the first that tells of it.
+  function refreshIfStale() {
+    const now = [
+      documents.store.getState().revision,
+      tabs.store.getState().inspectedPath,
+      ...[scenes, catalog, classes, properties.sources].map((part) => part.store.getState()),
+    ];
+    if (shallow(now, seen)) return;
+    seen = now;
+    refresh();
+  }
+
+  const view = {
+    page: () => pages.at(-1),
+    firstPage: () => pages[0],
+    /** The page and field that the current page was entered from. */
+    origin: () => ({ page: pages.at(-2), name: steps.at(-1).name }),
+    setOpen(id, isOpen) {
+      folds.set(id, isOpen);
+      publish();
+    },
+    /** Shows a container's items from this index on. */
+    turnTo(start) {
+      if (steps.length > 0) steps.at(-1).start = start;
+      refresh();
+    },
+  };
+
+  return {
+    store,
+    ...view,
+    ...createCommands(workspace, { ...view, store }),
+    setTab: (tab) => store.setState({ tab }),
+    setFilter: (filter) => publish(filter),
+
+    /** Keeps the store current until the function that it gives is called. */
+    watch() {
+      const stores = [documents, tabs, scenes, catalog, classes, properties.sources];
+      const stops = stores.map((part) => part.store.subscribe(refreshIfStale));
+      refresh();
+      return () => {
+        stops.forEach((stop) => stop());
+        borrow(null);
+      };
+    },
+
+    /** Drills into the resource, array or dictionary of a field. */
+    enter(name) {
+      const { query, changedOnly } = store.getState();
+      steps.push({ name, start: 0, filter: { query, changedOnly } });
+      refresh(NO_FILTER);
+    },
+
+    /** Goes back to the page at this place in the breadcrumb. */
+    backTo(depth) {
+      const [left] = steps.splice(depth);
+      refresh(left?.filter);
+    },
+  };
+}

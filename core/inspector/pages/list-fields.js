@@ -1,0 +1,30 @@
+import { makeButton, makeField } from '../field.js';
+import { itemsIn } from '../stored-as/lists.js';
+import { labelOf } from '../values/words.js';
+
+const FEW_ITEMS = 4;
+
+/** The rows of a list of items: its picture, a group for each item, and a button to add one. */
+export function listFields(subject, list, section) {
+  const items = itemsIn(subject, list);
+  // A resource that is little more than its list shows it at the top level.
+  const outer = list.hasOwnKeys || !list.owner ? [{ name: list.label }] : [];
+  const rows = items.flatMap((item, index) => {
+    const title = list.titleOf?.(item) ?? `${list.noun} ${index}`;
+    const place = { list: list.name, index, count: items.length, canMove: !list.placeOf };
+    const startsOpen = items.length <= FEW_ITEMS;
+    const groups = [...outer, { name: title, key: list.prefix + index, item: place, startsOpen }];
+    return list.fields.map((field) => ({
+      ...field,
+      name: list.prefix + index + field.name,
+      section,
+      ...(field.name
+        ? { label: labelOf(field.name.slice(1).replaceAll('/', '_')), groups }
+        : { label: title, groups: outer, item: place }),
+    }));
+  });
+  const here = { section, groups: outer, list: list.name };
+  const add = makeButton('add-item', `Add ${list.noun}`, { ...here, asks: list.asks });
+  const picture = { ...here, label: 'Preview', editor: 'picture', isVirtual: true };
+  return [...(list.picture ? [makeField('<picture>', 'Nil', picture)] : []), ...rows, add];
+}

@@ -1,0 +1,136 @@
+// The fields of a node or resource, in the order shown. A field is a property with its place:
+// `label`, `section`, and `groups`, each `{ name, key?, startsOpen?, item? }`.
+import { HINT, USAGE } from '../../classes/description.js';
+import { makeButton, makeField } from '../field.js';
+import { SHADER_PREFIX } from '../shader-uniforms.js';
+import { itemAt, listsOf } from '../stored-as/lists.js';
+import { ruleFor } from '../stored-as/rules.js';
+import { labelOf } from '../values/words.js';
+import { listFields } from './list-fields.js';
+import { withObjectHints } from './object-hints.js';
+
+export const METADATA = 'metadata/';
+const THEME = 'theme_override_';
+const SURFACE = 'surface_material_override/';
+const OPEN_GROUPS = new Set(['Transform', 'Layout', 'Albedo', 'Shader Parameters']);
+
+// Godot sets these from its bottom panels, so its inspector leaves them out.
+const ALSO_SHOWN = new Set(['autoplay']);
+// An object lists these only with the rest of its panel's state.
+const NEVER_SHOWN = /^(_|editor_settings\/)/;
+
+const groupNamed = (name) => ({ name, startsOpen: OPEN_GROUPS.has(name) });
+const resourceField = (name, className, more) =>
+  makeField(name, 'Object', { hint: HINT.resourceType, hintString: className, className, ...more });
+
+const placed = new WeakMap();
+
+/** A group's prefix leaves the label, and each slash in a name makes one more group. */
+function place(property) {
+  if (!placed.has(property)) {
+    const { name, group, subgroup, category, owner } = property;
+    const isTheme = name.startsWith(THEME);
+    const headings = isTheme
+      ? [{ name: 'Theme Overrides', prefix: THEME }]
+      : [group, subgroup].filter(Boolean);
+    const prefix = headings.at(-1)?.prefix ?? '';
+    const short = name.startsWith(prefix) && name !== prefix ? name.slice(prefix.length) : name;
+    const words = short.split('/').map(labelOf);
+    const label = property.label ?? words.at(-1);
+    const groups = [...headings.map((heading) => heading.name), ...words.slice(0, -1)].map(
+      groupNamed,
+    );
+    placed.set(property, { ...property, label, groups, section: category ?? owner });
+  }
+  return placed.get(property);
+}
+
+function isOffered(subject, { name, usage, isDynamic }) {
+  if (!(usage & USAGE.editor)) return ALSO_SHOWN.has(name);
+  if (NEVER_SHOWN.test(name) || usage & USAGE.array || itemAt(subject, name)) return false;
+  // The rest, such as `playing`, act on a live object and leave nothing in a file.
+  return Boolean(
+    usage & USAGE.storage || (isDynamic && name.includes('/')) || ruleFor(subject, name),
+  );
+}
+
+function withConditions(subject, field) {
+  const holds = (way) =>
+    Object.keys(way).every((key) => way[key].includes(subject.raw(key)?.value));
+  return !field.shownWhen || field.shownWhen.some(holds) ? field : { ...field, isHidden: true };
+}
+
+/** A mesh in a binary or imported file does not tell its surfaces, so one more is always offered. */
+function surfaceFields(subject) {
+  const mesh = subject.resourceIn('mesh');
+  const used = subject.keys().filter((key) => key.startsWith(SURFACE));
+  const known = Math.max(0, ...used.map((key) => Number(key.slice(SURFACE.length)) + 1));
+  const unread = subject.value('mesh').type === 'Nil' ? 0 : known + 1;
+  const length = Math.max(known, mesh ? (mesh.stored('_surfaces')?.value.length ?? 1) : unread);
+  const more = { section: 'MeshInstance3D', groups: [groupNamed('Surface Material Override')] };
+  return Array.from({ length }, (_, i) =>
+    resourceField(SURFACE + i, 'BaseMaterial3D,ShaderMaterial', { ...more, label: `Surface ${i}` }),
+  );
+}
+
+const uniformField = (uniform) => ({
+  ...uniform,
+  label: labelOf(uniform.name.slice(SHADER_PREFIX.length)),
+  section: 'ShaderMaterial',
+  groups: ['Shader Parameters', ...uniform.shaderGroups.map(labelOf)].map(groupNamed),
+});
+
+function classFields(subject) {
+  const themed = subject.is('Window') ? 'Window' : 'Control';
+  const fields = listsOf(subject)
+    .filter((list) => !list.hasOwnKeys)
+    .flatMap((list) => listFields(subject, list, list.owner));
+  for (const property of subject.workspace.classes.propertiesOf(subject.type)) {
+    const list = property.item && listsOf(subject).find(({ name }) => name === property.name);
+    if (list?.hasOwnKeys) fields.push(...listFields(subject, list, list.owner));
+    if (!isOffered(subject, property)) continue;
+    const field = withObjectHints(subject, withConditions(subject, place(property)));
+    fields.push(field.name.startsWith(THEME) ? { ...field, section: themed } : field);
+  }
+  if (subject.is('MeshInstance3D')) fields.push(...surfaceFields(subject));
+  return [...fields, ...subject.uniforms.map(uniformField)];
+}
+
+/** What files store that nothing declares: an extension's properties, or a removed export. */
+function otherFields(subject, fields) {
+  const shown = new Set(fields.map(({ name }) => name));
+  const isOther = (key) =>
+    !shown.has(key) &&
+    key !== 'script' &&
+    !key.startsWith(METADATA) &&
+    !NEVER_SHOWN.test(key) &&
+    !subject.declared(key);
+  return subject
+    .keys()
+    .filter(isOther)
+    .map((key) => place(makeField(key, 'Nil', { owner: 'Other', isExtra: true })));
+}
+
+export function objectFields(subject) {
+  if (subject.fields) {
+    return [...subject.fields, ...subject.lists.flatMap((list) => listFields(subject, list))];
+  }
+  const exports = [...(subject.script?.properties.values() ?? [])]
+    .filter(({ usage, hint }) => usage & USAGE.editor && hint !== HINT.toolButton)
+    .map(place);
+  const fields = [...exports, ...classFields(subject)];
+  const last = { section: 'Script and Metadata', groups: [] };
+  const metadata = subject
+    .keys()
+    .filter((key) => key.startsWith(METADATA) && key[METADATA.length] !== '_')
+    .map((key) =>
+      makeField(key, 'Nil', { ...last, isExtra: true, label: key.slice(METADATA.length) }),
+    );
+  return [
+    ...fields,
+    ...otherFields(subject, fields),
+    resourceField('script', 'Script', { ...last, label: 'Script' }),
+    ...metadata,
+    makeButton('add-metadata', 'Add Metadata', last),
+  ];
+}

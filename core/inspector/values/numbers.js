@@ -1,0 +1,133 @@
+// Numbers as people type, scrub and read them. A part is one of number-parts.js.
+import { UserError } from '../../errors.js';
+import { refusalOf } from '../refusal.js';
+import { variant } from '../../formats/variant.js';
+import { parseExpression } from './expression.js';
+import { applyOperator, applyPrefix, numberOf } from './operators.js';
+
+const NAMES = new Map([
+  ['pi', Math.PI],
+  ['tau', 2 * Math.PI],
+  ['inf', Infinity],
+]);
+const SIGNS = { ',': '.', '×': '*', '÷': '/', '−': '-', '^': '**' };
+const OPERATORS = new Set(['+', '-', '*', '/', '%', '**']);
+const LARGEST_SINGLE = 3.4028234e38;
+const POINTS_PER_STEP = 4;
+const POINTS_PER_RANGE = 240;
+const WIDEST_SLIDE = 720;
+
+function calculate(node) {
+  const name = node.text?.toLowerCase();
+  if (NAMES.has(name)) return variant('float', NAMES.get(name));
+  if (node.kind === 'number') return numberOf(node.text);
+  if (!OPERATORS.has(node.operator)) return undefined;
+  const [a, b] = (node.operand ? [node.operand] : [node.left, node.right]).map(calculate);
+  if (node.operand) return a && applyPrefix(node.operator, a);
+  if (!a || !b) return undefined;
+  if ('/%'.includes(node.operator) && b.value === 0) {
+    throw new UserError('Nothing can be divided by zero.');
+  }
+  // Unlike in GDScript, 1/2 is a half.
+  const isReal = node.operator === '/' || node.operator === '**';
+  return applyOperator(node.operator, isReal ? variant('float', Number(a.value)) : a, b);
+}
+
+export function formatNumber(number) {
+  if (typeof number === 'bigint' || Number.isInteger(number)) return String(number);
+  if (Number.isFinite(number)) return String(Number(number.toPrecision(6)));
+  return Number.isNaN(number) ? 'nan' : `${number < 0 ? '-' : ''}inf`;
+}
+
+function limitsOf({ low, high }) {
+  const [from, to] = [low, high].map(formatNumber);
+  if (high === Infinity) return low === -Infinity ? '' : `${from} or more`;
+  return low === -Infinity ? `${to} or less` : `from ${from} to ${to}`;
+}
+
+/** Throws, with the reason, unless the part can hold this number. */
+export function checkNumber(number, { range, isWhole }) {
+  if (number < range.low || number > range.high)
+    throw new UserError(`It must be ${limitsOf(range)}.`);
+  if (isWhole && typeof number !== 'bigint' && !Number.isInteger(number)) {
+    throw new UserError('It must be a whole number.');
+  }
+  const overflows = isWhole
+    ? BigInt.asIntN(64, BigInt(number)) !== BigInt(number)
+    : Number.isFinite(number) && Math.abs(number) > LARGEST_SINGLE;
+  if (overflows) throw new UserError('That number is too large.');
+}
+
+/** The number that typed arithmetic comes to, with a point or a comma. Throws why there is none. */
+export function readNumber(text, part) {
+  const plain = text.replace(/[,×÷−^]/g, (sign) => SIGNS[sign]).trim();
+  if (!plain) throw new UserError('Type a number.');
+  const result = !plain.includes('#') && calculate(parseExpression(plain));
+  if (!result || Number.isNaN(result.value)) throw new UserError('That is not a number.');
+  const isExact = part.isWhole && result.type === 'int';
+  // Fifteen digits hide what binary arithmetic adds to 0.1 + 0.2.
+  const number = isExact ? result.value : Number(Number(result.value).toPrecision(15)) + 0;
+  checkNumber(number, part);
+  return number;
+}
+
+/** With all its digits, to be edited. */
+export const typedForm = (number) =>
+  Number.isFinite(number) ? String(number) : formatNumber(number);
+
+/** The pad's text after a key. While the text is fresh, only an operator builds on it. */
+export function pressKey(text, key, isFresh) {
+  if (key === 'Clear') return '';
+  if (key === 'Delete') return text.slice(0, -1);
+  if (key === '±')
+    return /^[-−]?[\d.,]*$/.test(text) ? `-${text}`.replace(/^-[-−]/, '') : `-(${text})`;
+  return isFresh && !'+×÷'.includes(key) ? key : text + key;
+}
+
+/** The line under the pad's text: what its arithmetic comes to so far, or else what is allowed. */
+export function describeEntry(text, { range, isWhole }) {
+  const anything = { range: { low: -Infinity, high: Infinity } };
+  const isSum =
+    Number.isNaN(Number(text.replace('−', '-'))) && !refusalOf(() => readNumber(text, anything));
+  if (isSum) return `= ${formatNumber(readNumber(text, anything))}`;
+  const unit = range.suffix === '°' ? 'degrees' : range.suffix;
+  return [isWhole ? 'A whole number' : 'A number', limitsOf(range), unit && `in ${unit}`]
+    .filter(Boolean)
+    .join(', ');
+}
+
+/** Whether a slider across the part's range is fine enough to be of use. */
+export const isSlidable = ({ range: { min, max } }) => max > min && max - min <= WIDEST_SLIDE;
+
+/** The nearest number that the part's step and limits allow. */
+export function snapNumber(number, { range, isWhole }, step = range.step ?? 0.01) {
+  const grain = isWhole ? Math.max(1, Math.round(step)) : step;
+  const snapped = Number((Math.round(number / grain) * grain).toPrecision(12));
+  return Math.min(Math.max(snapped, range.low), range.high) + 0;
+}
+
+/** How much a number moves for each point that the finger does. */
+function paceOf(part) {
+  const { range, isWhole, number } = part;
+  if (range.suffix === '°' || (range.suffix === 'px' && !isSlidable(part))) return 1;
+  const bySize = Math.pow(10, Math.floor(Math.log10(Math.max(1, Math.abs(number)))) - 2);
+  const byRange = isSlidable(part) ? (range.max - range.min) / POINTS_PER_RANGE : Infinity;
+  const least = (range.step ?? Number(isWhole ?? 0)) / POINTS_PER_STEP;
+  return Math.max(Math.min(bySize, byRange), least);
+}
+
+const grainOf = (part) =>
+  Math.max(part.range.step ?? 0, Math.pow(10, Math.ceil(Math.log10(paceOf(part)))));
+
+/** The part's number after a drag of `distance` points from where the finger went down. */
+export function scrubNumber(part, distance) {
+  if (!Number.isFinite(part.number)) return part.number;
+  return snapNumber(part.number + distance * paceOf(part), part, grainOf(part));
+}
+
+/** One step up or down, for those who cannot drag. */
+export const nudgeNumber = (part, direction) =>
+  scrubNumber(
+    part,
+    (direction * Math.max(grainOf(part), Number(part.isWhole ?? 0))) / paceOf(part),
+  );

@@ -1,0 +1,72 @@
+import { useEffect, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import EmptyState from '../../components/EmptyState';
+import PillTabs from '../../components/PillTabs';
+import { useWorkspace } from '../../global/hooks';
+import { colors, space } from '../../global/theme';
+import Breadcrumb from './Breadcrumb';
+import GroupList from './GroupList';
+import InspectorHeader from './InspectorHeader';
+import PropertyList from './PropertyList';
+import SignalList from './SignalList';
+import { useInspector, useRowWidth, WIDE, WidthContext } from './use-inspector';
+
+const TABS = [
+  { value: 'properties', label: 'Properties', icon: 'tune-variant', List: PropertyList },
+  { value: 'signals', label: 'Signals', icon: 'access-point', List: SignalList },
+  { value: 'groups', label: 'Groups', icon: 'tag-outline', List: GroupList },
+];
+
+function Pages({ crumbs }) {
+  const { inspector } = useWorkspace();
+  const chosen = useInspector((state) => state.tab);
+  const isFiltered = useInspector((state) => state.query !== '' || state.changedOnly);
+  const isWide = useRowWidth() >= WIDE;
+  const offsets = useMemo(() => new Map(), []);
+  const crumb = crumbs.at(-1);
+  const { value, List } = TABS.find((tab) => crumb.nodes > 0 && tab.value === chosen) ?? TABS[0];
+  const canFilter = List === PropertyList;
+  const tabs = TABS.map(({ icon, ...tab }) => (isWide ? tab : { ...tab, icon, iconOnly: true }));
+
+  let header = crumbs.length > 2 ? <Breadcrumb crumbs={crumbs} /> : null;
+  if (crumb.nodes > 0 && !(canFilter && isFiltered)) {
+    header = (
+      <PillTabs fill tabs={tabs} value={value} style={styles.tabs} onChange={inspector.setTab} />
+    );
+  }
+  return (
+    <View key={crumb.id} style={styles.dock}>
+      <InspectorHeader crumbs={crumbs} canFilter={canFilter} />
+      <List crumb={crumb} header={header} offsets={offsets} />
+    </View>
+  );
+}
+
+export default function InspectorDock() {
+  const { inspector } = useWorkspace();
+  const crumbs = useInspector((state) => state.crumbs);
+  const [width, setWidth] = useState(0);
+  useEffect(() => inspector.watch(), [inspector]);
+
+  return (
+    <View
+      role="region"
+      aria-label="Inspector"
+      style={styles.dock}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width - 2 * space.xs)}
+    >
+      <WidthContext value={width}>
+        {crumbs.length > 0 ? (
+          <Pages key={crumbs[0].id} crumbs={crumbs} />
+        ) : (
+          <EmptyState compact icon="tune-variant" message="Select a node to see its properties." />
+        )}
+      </WidthContext>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  dock: { flex: 1, overflow: 'hidden', backgroundColor: colors.surface },
+  tabs: { justifyContent: 'center', marginHorizontal: space.xs },
+});

@@ -1,0 +1,117 @@
+import { Fragment, useState } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import Icon from '../../../components/Icon';
+import Label from '../../../components/Label';
+import { HINT } from '../../../core/classes/description';
+import { inProportion, numberPartsOf } from '../../../core/inspector/values/number-parts';
+import { labelOf } from '../../../core/inspector/values/words';
+import { axisColors, colors, opacity, sizes, space, type } from '../../../global/theme';
+import { askNumber } from '../dialogs/NumberPad';
+import Line from '../parts/Line';
+import NumberBox from '../parts/NumberBox';
+import { useRowWidth } from '../use-inspector';
+
+const PART_WIDTH = 72;
+
+/** Vectors, rectangles, boxes and transforms: a box for each number, stacked where it is narrow. */
+export default function NumbersEditor({ row, editing }) {
+  const { field } = row;
+  const canLink = field.hint === HINT.link;
+  const [isLinked, setLinked] = useState(canLink);
+  const fitting = Math.floor(useRowWidth() / PART_WIDTH);
+  const parts = numberPartsOf(field, row.value);
+  const nameOf = ({ heading, label }) =>
+    [field.label, ...[heading, label].filter(Boolean).map(labelOf)].join(' ');
+
+  const changeOf = (index, start) => (number) =>
+    isLinked ? inProportion(start, index, number) : (old) => parts[index].put(old, number);
+
+  async function ask(index) {
+    const value = editing.workspace.inspector.valueOf(field.name);
+    const changeTo = changeOf(index, value);
+    const answer = await askNumber(editing.dialogs, {
+      title: nameOf(parts[index]),
+      part: numberPartsOf(field, value)[index],
+      hasNext: !isLinked && index < parts.length - 1,
+      problemOf: (number) => editing.problemOf(() => changeTo(number)),
+    });
+    if (answer?.number !== undefined) await editing.set(changeTo(answer.number));
+    if (answer?.goesOn) await ask(index + 1);
+  }
+
+  function renderPart(part, index) {
+    const peers = parts.filter(({ heading }) => heading === part.heading).length;
+    const columns =
+      [peers, peers / 2, 1].find((count) => Number.isInteger(count) && count <= fitting) ?? 1;
+    return (
+      <Fragment key={index}>
+        {part.heading && part.heading !== parts[index - 1]?.heading && (
+          <Label style={styles.heading}>{labelOf(part.heading)}</Label>
+        )}
+        <NumberBox
+          isInline
+          label={part.axis ? part.label : labelOf(part.label)}
+          name={nameOf(part)}
+          part={part}
+          isFaint={row.isMixed || row.isUnset}
+          labelStyle={part.axis && [styles.axis, { color: axisColors[part.axis] }]}
+          style={[styles.part, { width: `${90 / (part.axis ? columns : 1)}%` }]}
+          editing={editing}
+          changeTo={changeOf(index, row.value)}
+          onPress={() => editing.dialogs.attempt(() => ask(index))}
+          onLongPress={() => editing.openMenu()}
+        />
+      </Fragment>
+    );
+  }
+
+  const asLink = {
+    role: 'switch',
+    'aria-label': `Keep ${field.label} in proportion`,
+    'aria-checked': isLinked,
+    onPress: () => setLinked(!isLinked),
+  };
+  return (
+    <>
+      <Line row={row} editing={editing}>
+        <Pressable
+          role="button"
+          aria-label={field.label}
+          style={({ pressed }) => [styles.title, pressed && styles.pressed]}
+          onPress={() => editing.openMenu()}
+          onLongPress={() => editing.openMenu()}
+          {...(canLink && asLink)}
+        >
+          <Label numberOfLines={2} style={styles.label}>
+            {row.isMixed ? `${field.label} (mixed)` : field.label}
+          </Label>
+          {canLink && (
+            <Icon
+              name={isLinked ? 'link-variant' : 'link-variant-off'}
+              size={sizes.smallIcon}
+              color={isLinked ? colors.accent : colors.caption}
+            />
+          )}
+        </Pressable>
+      </Line>
+      <View style={styles.parts}>{parts.map(renderPart)}</View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: {
+    minHeight: sizes.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingLeft: 6,
+    userSelect: 'none',
+  },
+  pressed: { opacity: opacity.pressed },
+  label: { flexShrink: 1, fontSize: 13 },
+  parts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs, marginTop: -6 },
+  part: { flexGrow: 1 },
+  heading: { ...type.caption, width: '100%', paddingLeft: 6 },
+  axis: { fontWeight: 'bold' },
+});

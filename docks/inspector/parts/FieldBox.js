@@ -1,0 +1,86 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+import Icon from '../../../components/Icon';
+import Label from '../../../components/Label';
+import { colors, radius, sizes, space, type } from '../../../global/theme';
+import { useRowWidth, WIDE } from '../use-inspector';
+
+const ROOM_FOR_ICON = 130;
+
+/**
+ * The tappable box of a field, with its label and its value as `text`. `name` is what a screen
+ * reader calls it, where the label alone would not do. `isFaint` is for a value that is not set.
+ */
+export default function FieldBox({
+  label,
+  name = label,
+  text,
+  icon,
+  leading,
+  isFaint,
+  labelStyle,
+  textStyle,
+  isInline,
+  isMarked,
+  style,
+  ...props
+}) {
+  const width = useRowWidth();
+  const inline = isInline ?? width >= WIDE;
+  return (
+    <Pressable
+      role="button"
+      aria-label={name}
+      aria-valuetext={text}
+      style={[styles.target, style]}
+      {...props}
+    >
+      {({ pressed }) => (
+        <View style={[styles.box, pressed && styles.pressed, isMarked && styles.marked]}>
+          {!inline && leading}
+          <View style={[styles.words, inline && styles.inline]}>
+            <Label style={[styles.label, inline && styles.inlineLabel, labelStyle]}>{label}</Label>
+            {inline && leading}
+            <Label style={[styles.text, isFaint && styles.faint, textStyle]}>{text}</Label>
+          </View>
+          {icon && width >= ROOM_FOR_ICON && <Icon name={icon} size={16} color={colors.caption} />}
+        </View>
+      )}
+    </Pressable>
+  );
+}
+
+/** The props of the FieldBox that stands for a whole row. */
+export const boxOf = (row, editing, text) => ({
+  label: row.field.label,
+  text: row.isMixed ? 'Mixed' : text,
+  isFaint: row.isMixed || row.isUnset,
+  onLongPress: () => editing.openMenu(),
+});
+
+const styles = StyleSheet.create({
+  target: {
+    minHeight: sizes.target + 2,
+    minWidth: sizes.target,
+    paddingVertical: 2,
+    userSelect: 'none',
+  },
+  box: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 6,
+    borderRadius: radius.base,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.page,
+  },
+  pressed: { backgroundColor: colors.pressed },
+  marked: { borderColor: colors.accent, backgroundColor: colors.accentSoft },
+  words: { flex: 1 },
+  inline: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  label: type.caption,
+  inlineLabel: { flexGrow: 1, flexShrink: 0, maxWidth: '62%' },
+  text: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+  faint: { color: colors.caption, fontStyle: 'italic' },
+});
