@@ -74,12 +74,14 @@ export async function addFiles({ catalog, services }, change, folder, picked, op
   const arrivals = received
     .filter(({ problem }) => !problem || problem.kept)
     .sort((a, b) => rank(a) - rank(b) || 0);
-  const places = new Map(wanted.map((path) => [nameKey(path), folderOf(path)]));
+  const places = new Map(wanted.map((path) => [nameKey(path), path]));
   const taken = new Set();
   const moves = [];
 
   for (const arrival of arrivals) {
-    const home = places.get(arrival.key) ?? folder;
+    const place = places.get(arrival.key);
+    const home = place ? folderOf(place) : folder;
+    if (place && nameKey(arrival.name) === arrival.key) arrival.name = allowedName(fileName(place));
     const isTaken = (name) => taken.has(folded(joinPath(home, name)));
     const clash = !isTaken(arrival.name) && clashOf(catalog, home, arrival.name);
     const isReplaceable = catalog.get(clash) && clash !== PROJECT_FILE;
@@ -94,7 +96,7 @@ export async function addFiles({ catalog, services }, change, folder, picked, op
 
     arrival.needs = await sideFilesOf(files, arrival, arrival.path);
     for (const path of arrival.needs.filter((needed) => isWithin(needed, home))) {
-      if (!places.has(nameKey(path))) places.set(nameKey(path), folderOf(path));
+      if (!places.has(nameKey(path))) places.set(nameKey(path), path);
     }
   }
 

@@ -102,7 +102,7 @@ export function createFileOps(workspace) {
       await inTurn(() => settleConflict(workspace, path, keep === 'edits'));
     },
 
-    rename: (path, name) => move([[path, joinPath(folderOf(path), name)]]),
+    rename: async (path, name) => move([[path, checkedPath(catalog, folderOf(path), name, path)]]),
     moveTo: (paths, folder) =>
       move(outermost(paths).map((path) => [path, joinPath(folder, fileName(path))])),
 

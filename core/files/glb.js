@@ -4,9 +4,12 @@ import { joinBytes, toBytes, uint32, viewOf } from './bytes.js';
 const MAGIC = 0x46546c67; // glTF
 const JSON_AT = 20;
 
+export const isGlb = (bytes) =>
+  bytes.length >= JSON_AT && viewOf(bytes).getUint32(0, true) === MAGIC;
+
 /** Where the JSON of a .glb file ends. The first 20 bytes are enough to tell. */
 export function glbJsonEnd(bytes, path) {
-  if (bytes.length < JSON_AT || viewOf(bytes).getUint32(0, true) !== MAGIC) {
+  if (!isGlb(bytes)) {
     throw new UserError(`${path} is damaged, or is not a glTF model.`);
   }
   return JSON_AT + viewOf(bytes).getUint32(12, true);

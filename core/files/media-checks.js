@@ -1,5 +1,6 @@
 import { extensionOf, stemOf } from '../projects/res-paths.js';
 import { looseText, signature, viewOf } from './bytes.js';
+import { isGlb } from './glb.js';
 import { wavChunk } from './sound-details.js';
 
 export const HEAD_BYTES = 128 * 1024;
@@ -29,7 +30,8 @@ const CODEC_CHECKS = new Map(
       return !isPlain && refusal('this kind of WAV', '16-bit PCM WAV');
     },
     gltf: compressedMeshes,
-    glb: compressedMeshes,
+    glb: (head) =>
+      isGlb(head) ? compressedMeshes(head) : { advice: 'It is damaged.', kept: false },
   }),
 );
 

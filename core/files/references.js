@@ -3,6 +3,7 @@ import { extensionOf, PROJECT_FILE, resolvePath, ROOT } from '../projects/res-pa
 import { readBinaryResource, writeBinaryResource } from './binary-resource.js';
 import { looseText } from './bytes.js';
 import { glbJson, withGlbJson } from './glb.js';
+import { foldersAbove } from './groups.js';
 import { isBinaryResource } from './kinds.js';
 import { hasPathSites, pathSites } from './path-sites.js';
 
@@ -10,7 +11,7 @@ import { hasPathSites, pathSites } from './path-sites.js';
 
 export const canRefer = (path) => hasPathSites(path) || isBinaryResource(path);
 
-const isGlb = (path) => extensionOf(path) === 'glb';
+const isPacked = (path) => extensionOf(path) === 'glb';
 const writtenAt = (text, site) => site.coding.decode(text.slice(site.start, site.end));
 
 function toReference(from, written, { uid = null, required = false, fromRoot }) {
@@ -30,7 +31,7 @@ export function* findReferences(path, data) {
     return;
   }
   const text =
-    typeof data === 'string' ? data : looseText(isGlb(path) ? glbJson(data, path) : data);
+    typeof data === 'string' ? data : looseText(isPacked(path) ? glbJson(data, path) : data);
   for (const site of pathSites(path, text)) {
     const reference = site && referenceAt(path, text, site);
     const isInProject = reference?.path?.startsWith(ROOT) && reference.path !== ROOT;
@@ -48,10 +49,13 @@ function relativePath(from, target) {
   return '../'.repeat(own.length) + other.join('/');
 }
 
-/** How the file `from` writes `target` in the manner of `written`: by UID, whole or relative. */
-function rewritten(written, from, target) {
+/** How a file that goes from `old` to `from` writes `target` in the manner of `written`. */
+function rewritten(written, target, old, from) {
   if (written.startsWith('uid://')) return target.uid ?? target.path;
-  if (resolvePath(from, written).normalize() === target.path.normalize()) return written;
+  // Our paths stop at the root, but Godot's climb past it and fail.
+  const climbsOut = old !== from && written.split('../').length - 1 > foldersAbove(from).length;
+  if (!climbsOut && resolvePath(from, written).normalize() === target.path.normalize())
+    return written;
   const path = written.startsWith(ROOT) ? target.path : relativePath(from, target.path);
   return written.endsWith('/') ? `${path}/` : path;
 }
@@ -64,7 +68,8 @@ function rewriteText(path, text, newPath, redirect) {
   for (const site of pathSites(path, text)) {
     if (!site) continue;
     const target = redirect(referenceAt(path, text, site));
-    put(site, rewritten(writtenAt(text, site), site.fromRoot ? PROJECT_FILE : newPath, target));
+    const places = site.fromRoot ? [PROJECT_FILE, PROJECT_FILE] : [path, newPath];
+    put(site, rewritten(writtenAt(text, site), target, ...places));
     if (site.uid && target.uid) put(site.uid, target.uid);
     else if (site.uid) {
       const start = text.lastIndexOf('uid', site.uid.start - 1) - 1;
@@ -84,7 +89,7 @@ function rewriteBinary(path, bytes, newPath, redirect) {
   const old = readBinaryResource(bytes, path);
   const externals = old.externals.map(({ path: written, uid }) => {
     const target = redirect(toReference(path, written, { uid, required: true }));
-    return { path: rewritten(written, newPath, target), uid: target.uid };
+    return { path: rewritten(written, target, path, newPath), uid: target.uid };
   });
   const isSame = JSON.stringify(externals) === JSON.stringify(old.externals);
   return isSame ? bytes : writeBinaryResource(bytes, path, { uid: old.uid, externals });
@@ -97,11 +102,11 @@ function rewriteBinary(path, bytes, newPath, redirect) {
 export function rewriteReferences(path, data, redirect, newPath = path) {
   if (typeof data === 'string') return rewriteText(path, data, newPath, redirect);
   if (isBinaryResource(path)) return rewriteBinary(path, data, newPath, redirect);
-  const bytes = isGlb(path) ? glbJson(data, path) : data;
+  const bytes = isPacked(path) ? glbJson(data, path) : data;
   const old = looseText(bytes);
   const text = rewriteText(path, old, newPath, redirect);
   if (text === old) return data;
   // This refuses text that is not UTF-8, which writing it again would alter.
   decodeText(bytes, path);
-  return isGlb(path) ? withGlbJson(data, path, text) : text;
+  return isPacked(path) ? withGlbJson(data, path, text) : text;
 }
