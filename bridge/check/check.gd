@@ -8,8 +8,11 @@ func _enter_tree() -> void:
 	get_parent().register("check-script", _check)
 
 
-## Takes `{ path, source }` and gives `[{ line, message, severity }]`.
+## Takes `{ path, source, autoloadScripts }` and gives `[{ line, message, severity }]`.
 func _check(message: Dictionary) -> Array:
+	# Godot takes an autoloaded scene's type from its live node, which here is only a stand-in.
+	for autoload: String in message.autoloadScripts:
+		ProjectSettings.set_setting("autoload/" + autoload, "*" + message.autoloadScripts[autoload])
 	# Compiling runs static initialisers. A last function with an unknown name stops short of that.
 	var unknown := "_undeclared_%d" % randi()
 	var draft := _draft_of(message.path)

@@ -1,31 +1,31 @@
+import { namesEditorClass } from './editor-classes.js';
 import { lint } from './lint.js';
 
 const PAUSE_MS = 500;
 
 const isUp = (stageState) => stageState?.status === 'running';
 
-/** Our engine has no editor in it, and would call each of the editor's classes an error. */
-const namesEditorClass = (classes, text) =>
-  [...new Set(text.match(/\b[A-Z]\w+/g))].some(classes.isEditorClass);
-
 /**
  * A GDScript buffer's errors, as `[{ line, message }]`: Godot's own where a trusted project's stage
  * is running, and otherwise those that the tokens show.
  */
-export async function findErrors({ classes, stage, trusted }, { buffer, path }) {
+export async function findErrors({ classes, scripts, stage, trusted }, { buffer, path }) {
   const canAsk = trusted && isUp(stage?.store.getState());
   if (!canAsk || namesEditorClass(classes, buffer.text)) return lint(buffer);
+  const autoloadScripts = await scripts.symbols.whenRead(scripts.symbols.autoloadScripts);
   const lastLine = buffer.lineAt(buffer.text.trimEnd().length) + 1;
   // A stage that stops meanwhile says why in the viewport.
   const errors = await stage
-    .request('check-script', { path, source: buffer.text })
+    .request('check-script', { path, source: buffer.text, autoloadScripts })
     .catch(() => null);
   if (!errors) return lint(buffer);
 
-  // Godot notices an open string or bracket at the end of the file; the tokens show where it began.
+  // Godot notices an open bracket at the end of the file; the tokens show where it began.
   const unclosed = errors.some(({ line }) => line > lastLine) ? lint(buffer) : [];
   if (unclosed.length > 0) return unclosed;
-  return errors.map(({ line, message }) => ({
+  // A line's later errors follow from its first.
+  const firsts = errors.filter((error) => error === errors.find(({ line }) => line === error.line));
+  return firsts.map(({ line, message }) => ({
     line: Math.min(line, lastLine),
     message: message.replace(/^Parse Error: /, '').replaceAll('.gdc', '.gd'),
   }));

@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { newUid } from '../formats/uid.js';
+import { writeUidFile } from '../files/new-files.js';
 import { fileOf } from '../workspace/document-text.js';
 import { watchForErrors } from './check.js';
 import { createCopiedText } from './editing/copied-text.js';
@@ -14,7 +14,7 @@ import { scriptTemplate } from './templates.js';
  * for the top bar to act on.
  */
 export function createScripts(workspace) {
-  const { catalog, classes, documents, files, tabs } = workspace;
+  const { classes, documents, tabs } = workspace;
   const store = createStore(() => ({ runRequests: 0 }));
   const symbols = createProjectSymbols(workspace);
   const copiedText = createCopiedText();
@@ -59,10 +59,7 @@ export function createScripts(workspace) {
      */
     async create(path, base = 'Node') {
       await documents.create(path, scriptTemplate(base, classes.lineageOf(base)));
-      const uid = newUid();
-      await files.write(`${path}.uid`, `${uid}\n`);
-      await catalog.noteWritten(`${path}.uid`);
-      return uid;
+      return writeUidFile(workspace, path);
     },
 
     dispose() {

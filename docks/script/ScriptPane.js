@@ -83,6 +83,7 @@ export default function ScriptPane({ editor }) {
   }, [taps]);
 
   function onKeyPress(event) {
+    editor.input.noteKey(event.nativeEvent.key);
     const action = actions[shortcutOf(event.nativeEvent)];
     if (!action) return;
     event.preventDefault();

@@ -5,7 +5,7 @@ import { detectIndent } from '../text-style.js';
 import { createBuffer } from './buffer.js';
 import { widestLine } from './display.js';
 import { createInputSync } from './input-sync.js';
-import { mapOffset } from './line-commands.js';
+import { indentLines, mapOffset } from './line-commands.js';
 import { assistTyping, caretAt, withCaret } from './typing.js';
 import { createUndoSteps } from './undo-steps.js';
 
@@ -81,7 +81,14 @@ export function createEditor({ workspace, path, copiedText }) {
     insert,
   });
 
+  function run(label, command, ...args) {
+    const change = command(editor, ...args);
+    if (change) commit(change, label);
+    else publish(editor.selection);
+  }
+
   function type(edit) {
+    if (edit.insert === '\t' && edit.from < edit.to) return run('Indent', indentLines);
     commitOne(assistTyping(editor, edit), 'Type', steps.keyFor(edit));
   }
 
@@ -131,14 +138,12 @@ export function createEditor({ workspace, path, copiedText }) {
       commitOne(choice.edit, choice.edit.insert.endsWith('()') ? 'Type' : 'Complete'),
 
     /** Runs a command such as those of line-commands.js. */
-    run(label, command, ...args) {
-      const change = command(editor, ...args);
-      if (change) commit(change, label);
-    },
+    run,
 
     /** The text input's events. */
     input: {
       settle: sync.settle,
+      noteKey: sync.noteKey,
       changeText(value) {
         const edit = sync.readText(value);
         if (edit) (isPasted(edit) ? paste : type)(edit);

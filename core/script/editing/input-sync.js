@@ -7,13 +7,20 @@ const LINES_AT_LEAST = 45;
 
 const sameRange = (a, b) => a.start === b.start && a.end === b.end;
 
-/** How unlike a single keystroke it would be for `view` to have become `value`. */
-function explain(view, value) {
+/**
+ * How unlike a single keystroke it would be for `view` to have become `value`. Between a deletion
+ * and a typed character that fit equally, the last key press decides.
+ */
+function explain(view, value, wasBackspace) {
   const edit = diffText(view.value, value, view.selection);
   const { start, end } = view.selection;
-  const isAtSelection = edit.from <= start && edit.to >= end;
+  const isAtSelection = edit.from <= start && edit.to === end;
   const removed = edit.to - edit.from - (isAtSelection ? end - start : 0);
-  return { view, edit, cost: removed + edit.insert.length + (isAtSelection ? 0 : 0.5) };
+  return {
+    view,
+    edit,
+    cost: (wasBackspace ? 0.75 : 1.25) * removed + edit.insert.length + (isAtSelection ? 0 : 0.5),
+  };
 }
 
 /**
@@ -27,6 +34,7 @@ export function createInputSync(buffer) {
   let current = null;
   let earlier = [];
   let reported = null;
+  let wasBackspace = false;
   let linesAbove = 0;
   let linesBelow = 0;
 
@@ -73,9 +81,10 @@ export function createInputSync(buffer) {
     readText(value) {
       const [best] = [current, ...earlier.reverse()]
         .filter((view) => view.value !== value)
-        .map((view) => explain(view, value))
+        .map((view) => explain(view, value, wasBackspace))
         .sort((a, b) => a.cost - b.cost);
       earlier = [];
+      wasBackspace = false;
       if (!best) return null;
       const { view, edit } = best;
       const caret = edit.from + edit.insert.length;
@@ -97,6 +106,10 @@ export function createInputSync(buffer) {
       // An arrow key steps over a whole tab; a tap goes to its nearer side.
       const round = { 1: Math.ceil, '-1': Math.floor }[start - current.selection.start];
       return { start: toOffset(start, round), end: toOffset(start, round) };
+    },
+
+    noteKey(key) {
+      wasBackspace = key === 'Backspace';
     },
 
     /** Called once the input has had time to take the last text that it was shown. */

@@ -1,5 +1,5 @@
 import { GDSCRIPT, PLAIN } from '../languages.js';
-import { isStringToken, splitLiteral } from '../strings.js';
+import { isStringToken } from '../strings.js';
 import { isInString, isNameCharacter } from '../tokenize.js';
 import { diffText } from './text-diff.js';
 
@@ -66,9 +66,10 @@ function isClosedAhead({ line, column, previous, inString, inComment }, typed) {
     return !inString && count(typed) >= count(OPENERS.get(typed));
   }
   if (previous?.kind === 'node') return column === previous.end - 1;
-  if (!inString || !previous || (previous.start === 0 && isInString(line.before))) return false;
-  const { quote, closed } = splitLiteral(line.text.slice(previous.start, previous.end));
-  return closed && column >= previous.end - quote.length;
+  if (!inString) return false;
+  const { end } = previous ?? line.tokens[0];
+  const isClosed = end < line.text.length || !isInString(line.after);
+  return isClosed && line.text.slice(column, end) === typed.repeat(end - column);
 }
 
 function typePunctuation({ buffer }, edit) {
@@ -118,6 +119,7 @@ export function assistTyping(editor, typedEdit) {
   const replacesWord = edit.from < edit.to && (edit.from !== start || edit.to !== end);
   if (replacesWord) return withCaret(edit);
   if (edit.insert === '\n') return breakLine(editor, edit);
+  if (edit.insert === '\t') return withCaret({ ...edit, insert: editor.indent });
   const isPaired = CLOSERS.has(edit.insert) || OPENERS.has(edit.insert);
   return isPaired && editor.language !== PLAIN ? typePunctuation(editor, edit) : withCaret(edit);
 }

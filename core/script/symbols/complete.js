@@ -25,7 +25,7 @@ function bestMatches({ lists, accept = () => true }, typed) {
   }
   const matches = [...exact, ...begins, ...holds];
   if (matches.length < MAX_CHOICES && query.length > 2) {
-    const options = { key: 'name', limit: MAX_CHOICES, threshold: 0.3 };
+    const options = { key: 'name', limit: MAX_CHOICES };
     matches.push(...fuzzysort.go(typed, sameInitial, options).map(({ obj }) => obj));
   }
   const seen = new Set();

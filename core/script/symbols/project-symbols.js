@@ -141,6 +141,14 @@ export function createProjectSymbols(workspace) {
     fileSymbols,
     nodeSymbols,
 
+    /** For each autoloaded scene, the script of its root, or '' where it has none. */
+    autoloadScripts: () =>
+      Object.fromEntries(
+        globals()
+          .filter(({ path }) => path && kindOf(path) === 'scene')
+          .map(({ name, path }) => [name, treeOf(path)?.root?.scriptPath ?? '']),
+      ),
+
     /** Asks a question again until every file that it needs has been read. */
     async whenRead(ask) {
       for (let answer = ask(); ; answer = ask()) {
