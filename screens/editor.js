@@ -10,6 +10,9 @@ export default function Editor({ navigation }) {
   const runner = useRun();
   useCloseGuard();
 
+  // The script editor's store counts presses of a hardware keyboard's Run key.
+  useEffect(() => workspace?.scripts.store.subscribe(() => runner.run()), [workspace, runner]);
+
   useEffect(() => {
     if (!workspace) navigation.popToTop();
   }, [workspace, navigation]);

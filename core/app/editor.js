@@ -28,7 +28,7 @@ export function createEditor(services) {
 
   async function clearMarkOnceDrawn(workspace) {
     await workspace.opened;
-    await workspace.stage?.whenSettled();
+    await workspace.stage.whenSettled();
     if (store.getState().workspace !== workspace) return;
     await projects.note(workspace.project.id, { opening: false });
   }

@@ -75,7 +75,7 @@ export default function EditorLayout({ runner }) {
 
   return (
     <View style={styles.fill}>
-      <View style={[styles.frame, edges]}>
+      <View testID="editor" style={[styles.frame, edges]}>
         <View style={barAway && styles.away}>
           <TopBar
             outputShown={shown.output}

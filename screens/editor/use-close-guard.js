@@ -1,4 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
+import { settleUnsaved } from '../../components/settle-unsaved';
 import { useDialogs } from '../../components/use-dialogs';
 import { useOneAtATime } from '../../components/use-one-at-a-time';
 import { nameSome } from '../../core/amounts';
@@ -17,20 +18,8 @@ export function useCloseGuard() {
     const { documents } = workspace;
     await finishTyping();
     const unsaved = documents.dirtyPaths();
-    if (unsaved.length > 0) {
-      const choice = await dialogs.choose({
-        title: 'Save your changes?',
-        message: `There are unsaved changes in ${nameSome(unsaved.map(fileName))}.`,
-        choices: [
-          { label: 'Cancel' },
-          { label: 'Discard', value: 'discard', icon: 'trash-can-outline' },
-          { label: 'Save', value: 'save' },
-        ],
-      });
-      if (!choice) return;
-      if (choice === 'save') await documents.saveAll();
-      else for (const path of unsaved) await documents.discard(path);
-    }
+    const names = nameSome(unsaved.map(fileName));
+    if (!(await settleUnsaved(dialogs, documents, unsaved, names))) return;
     dialogs.hideToast();
     await editor.close();
   }

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import FilePicker from '../../components/FilePicker';
 import { useDialogs } from '../../components/use-dialogs';
 import { useOneAtATime } from '../../components/use-one-at-a-time';
-import { mainSceneChoices, setMainScene } from '../../core/projects/main-scene';
+import { fileChoices } from '../../core/files/choices';
 import { useServices } from '../../global/hooks';
 import { finishTyping } from '../../navigation/finish-typing';
 import { warnOfUntrustedCode } from '../trust';
@@ -31,16 +32,19 @@ export function useRun() {
     });
 
   async function chooseMainScene(workspace) {
-    const choice = await dialogs.pick({
-      title: 'Choose a main scene',
-      emptyMessage: 'This project has no scenes yet. Create one, then run it.',
-      items: (await mainSceneChoices(workspace)).map((item) => ({
-        ...item,
-        icon: 'movie-open-outline',
-      })),
-    });
-    if (choice) setMainScene(workspace, choice.path);
-    return Boolean(choice);
+    await workspace.catalog.whenReady();
+    const { scenePath } = workspace.tabs.store.getState();
+    const scenes = fileChoices(workspace, { kinds: ['scene'], current: scenePath });
+    const path = await dialogs.show((close) => (
+      <FilePicker
+        title="Choose a main scene"
+        emptyMessage="This project has no scenes yet. Create one, then run it."
+        items={scenes.sort((a, b) => b.selected - a.selected)}
+        onClose={close}
+      />
+    ));
+    if (path) await workspace.fileOps.setMainScene(path);
+    return Boolean(path);
   }
 
   async function run(scenePath) {

@@ -9,6 +9,7 @@ import PaneHeading from './PaneHeading';
 
 const COVERS = {
   platformer2d: require('../../assets/examples/platformer2d/cover.png'),
+  platformer3d: require('../../assets/examples/platformer3d/cover.png'),
 };
 
 export default function ExampleShelf({ onCopy }) {

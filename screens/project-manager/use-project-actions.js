@@ -13,10 +13,10 @@ export function useProjectActions() {
   const { projects, editor, pickers, share } = useServices();
   const dialogs = useDialogs();
   const navigation = useNavigation();
-  const alone = useOneAtATime();
+  const [oneOpen, oneCopy] = [useOneAtATime(), useOneAtATime()];
   const [openingId, setOpeningId] = useState(null);
 
-  async function open({ id }, way) {
+  const open = oneOpen(async ({ id }, way) => {
     const project = await projects.recheck(id);
     if (!project.canOpen) {
       const title = `${project.name} can’t be opened`;
@@ -33,18 +33,18 @@ export function useProjectActions() {
     } finally {
       setOpeningId(null);
     }
-  }
+  });
 
   async function create() {
     const project = await dialogs.show((close) => <NewProjectDialog onClose={close} />);
     if (project) await open(project);
   }
 
-  async function copyExample(example) {
+  const copyExample = oneCopy(async (example) => {
     const project = await projects.copyExample(example.id);
-    const action = { label: 'Open', onPress: () => alone(open)(project) };
+    const action = { label: 'Open', onPress: () => open(project) };
     dialogs.toast(`Copied to your projects as “${project.name}”`, { action });
-  }
+  });
 
   async function importFrom(pick) {
     const picked = await pick();
@@ -128,13 +128,5 @@ export function useProjectActions() {
       })),
     });
 
-  return {
-    openingId,
-    open: alone(open),
-    create: alone(create),
-    import: alone(chooseSource),
-    copyExample: alone(copyExample),
-    chooseExample: alone(chooseExample),
-    showMenu: alone(showMenu),
-  };
+  return { openingId, open, create, import: chooseSource, copyExample, chooseExample, showMenu };
 }

@@ -1,0 +1,71 @@
+import { randomUUID } from 'node:crypto';
+import fs from 'node:fs';
+import path from 'node:path';
+import { createProjects } from '../../core/projects/projects.js';
+import { createTestAdapters } from './engine.js';
+
+/** `source` is a folder to copy, or `{ path: text }`, which gets a project file if it has none. */
+export function fillFolder(folder, source) {
+  if (typeof source === 'string') return fs.cpSync(source, folder, { recursive: true });
+  for (const [name, data] of Object.entries({ 'project.godot': 'config_version=5\n', ...source })) {
+    fs.mkdirSync(path.dirname(path.join(folder, name)), { recursive: true });
+    fs.writeFileSync(path.join(folder, name), data);
+  }
+}
+
+/** `{ path: bytes as latin1 }` of every file under a folder. */
+export function filesUnder(folder) {
+  const names = fs.readdirSync(folder, { recursive: true }).sort();
+  const read = (name) => [name, fs.readFileSync(path.join(folder, name), 'latin1')];
+  return Object.fromEntries(
+    names.filter((name) => fs.statSync(path.join(folder, name)).isFile()).map(read),
+  );
+}
+
+/** Like `filesUnder`, without the `.godot/` cache. */
+export const sourceUnder = (folder) =>
+  Object.fromEntries(
+    Object.entries(filesUnder(folder)).filter(([name]) => !name.startsWith('.godot/')),
+  );
+
+export function createMemoryStorage() {
+  const items = new Map();
+  return {
+    items,
+    getItem: async (key) => items.get(key) ?? null,
+    setItem: async (key, text) => void items.set(key, text),
+  };
+}
+
+/** A file or folder of this computer, as the pickers hand one over. */
+export function pickedFromDisk(files, place) {
+  const name = path.basename(place);
+  const stats = fs.statSync(place);
+  if (stats.isFile()) {
+    return { name, size: stats.size, copyTo: (to) => files.append(to, fs.readFileSync(place)) };
+  }
+  const list = async () =>
+    fs.readdirSync(place).map((child) => pickedFromDisk(files, path.join(place, child)));
+  return { name, isFolder: true, list };
+}
+
+/** The projects service, launched on an empty disk. `relaunch()` starts it again on the same one. */
+export async function launchProjects(replace) {
+  const device = { ...createTestAdapters(), storage: createMemoryStorage(), newId: randomUUID };
+
+  async function relaunch(replaced = () => ({})) {
+    const adapters = { ...device, ...replaced(device) };
+    const projects = createProjects(adapters);
+    await Promise.all([projects.sweep(), projects.refresh()]);
+    const startImport = (place) => projects.startImport(pickedFromDisk(adapters.files, place));
+    return {
+      ...device,
+      projects,
+      relaunch,
+      startImport,
+      listed: () => projects.store.getState().projects,
+      folderOf: (project) => device.files.enginePath(project.folderPath),
+    };
+  }
+  return relaunch(replace);
+}
