@@ -1,6 +1,8 @@
 extends Node
 ## Asks Godot's own parser and analyzer what is wrong with a script, without running it.
 
+const EmptyScenes := preload("empty_scenes.gd")
+
 var _drafts: Dictionary[String, GDScript] = {}
 
 
@@ -17,7 +19,12 @@ func _check(message: Dictionary) -> Array:
 	var unknown := "_undeclared_%d" % randi()
 	var draft := _draft_of(message.path)
 	draft.source_code = "%s\nfunc %s_user(): %s\n" % [message.source, unknown, unknown]
-	return GameEditorRuntime.logger.capture(draft.reload).filter(
+	var scenes := EmptyScenes.new()
+	ResourceLoader.add_resource_format_loader(scenes, true)
+	var errors := GameEditorRuntime.logger.capture(draft.reload)
+	ResourceLoader.remove_resource_format_loader(scenes)
+	scenes.withdraw()
+	return errors.filter(
 		func(error: Dictionary) -> bool:
 			return error.file == draft.resource_path and not error.message.contains(unknown)
 	)

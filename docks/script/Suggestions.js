@@ -5,6 +5,9 @@ import Label from '../../components/Label';
 import { useWorkspace } from '../../global/hooks';
 import { dark, opacity, radius, sizes, space, syntax, type } from '../../global/theme';
 
+// Among more choices than these, only the first has room for its signature.
+const FEW_CHOICES = 4;
+
 const KINDS = {
   variable: { icon: 'cube-outline', color: syntax.member },
   function: { icon: 'function', color: syntax.function },
@@ -34,7 +37,7 @@ export default function Suggestions({ editor }) {
       style={styles.strip}
       contentContainerStyle={styles.row}
     >
-      {choices.map((choice) => (
+      {choices.map((choice, index) => (
         <Pressable
           key={choice.label}
           role="button"
@@ -45,7 +48,7 @@ export default function Suggestions({ editor }) {
           <View style={styles.chip}>
             <Icon name={KINDS[choice.kind].icon} color={KINDS[choice.kind].color} size={16} />
             <Label style={styles.name}>{choice.label}</Label>
-            {choice.detail ? (
+            {choice.detail && (index === 0 || choices.length <= FEW_CHOICES) ? (
               <Label style={[styles.detail, styles.short]}>{choice.detail}</Label>
             ) : null}
           </View>
@@ -71,7 +74,8 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: 0,
     bottom: sizes.target,
-    maxWidth: '100%',
+    right: 0,
+    backgroundColor: dark.ground,
     userSelect: 'none',
   },
   row: { gap: 6, paddingHorizontal: 6 },
@@ -91,6 +95,6 @@ const styles = StyleSheet.create({
   hint: { borderRadius: radius.base, backgroundColor: dark.ground },
   name: { ...type.code, color: dark.text },
   detail: { ...type.caption, color: dark.caption },
-  short: { maxWidth: 150 },
+  short: { maxWidth: 220 },
   parameter: { fontWeight: 'bold', color: dark.text },
 });

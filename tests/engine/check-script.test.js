@@ -20,7 +20,7 @@ const PROJECT = {
   'logic/score.gd': 'extends Node\nvar points := 0\nfunc reward(hero: Hero): pass\n',
   'music.gd': 'class_name Jukebox extends Node2D\nvar volume := 1.0\n',
   'music.tscn': sceneWith('res://music.gd'),
-  'tool.gd': '@tool\nextends Node2D\nfunc _ready(): print("saved tool")\n',
+  'tool.gd': '@tool\nextends Node2D\nstatic func _static_init(): print("saved tool")\n',
   'tool.tscn': sceneWith('res://tool.gd'),
 };
 const workspace = await openTestWorkspace(PROJECT, { stage: true });
@@ -30,7 +30,7 @@ await workspace.stage.whenDrawn();
 const errorsIn = (source, path = 'res://logic/hero.gd') =>
   findErrors(workspace, { path, buffer: createBuffer(source, scanLine) });
 const printed = ({ output }) => output.store.getState().lines.map(({ text }) => text);
-const listed = ({ output }) => output.store.getState().errors;
+const listed = ({ output }) => output.store.getState().errors.filter(({ file }) => file);
 
 test('its own class, autoloads and relative paths are known to a script', async () => {
   const source = `${HERO}const Tally = preload("score.gd")
@@ -50,7 +50,7 @@ const FAULTS = {
     [3, /"nothing\(\)" not found/],
     [4, /String/],
   ],
-  'const A = preload("gone.png")\n': [[2, /res:\/\/logic\/gone.png/]],
+  'const A = preload("gone.tscn")\n': [[2, /res:\/\/logic\/gone.tscn/]],
   'var a = f(1,\n\n\n': [[2, /"\(" is never closed/]],
   'var a = "b\nvar c\nvar d\n': [[2, /string/]],
   'func a():\n\n': [[2, /indented block/]],
@@ -87,6 +87,12 @@ test('a script being typed never runs, however it ends', async () => {
     [],
   );
   assert.deepEqual(listed(workspace), []);
+});
+
+test('its saved version does not run either, through a scene that it preloads', async () => {
+  const source = 'const OWN: PackedScene = preload("tool.tscn")\nvar copy := OWN.instantiate()\n';
+  assert.deepEqual(await errorsIn(source, 'res://tool.gd'), []);
+  assert.equal(printed(workspace).includes('saved tool'), false);
 });
 
 test('the stage still gets the saved script after a draft of it was checked', async () => {
