@@ -52,8 +52,17 @@ export const sameAttr = (a, b) =>
 const printAttr = (value, eol) =>
   typeof value === 'string' ? quote(value) : printVariant(value, { eol });
 
-/** The header `head` with these attributes. Those that did not change keep their text. */
-export function patchHeader(head, attrs, eol) {
+/** Renaming a node changes `parent`, and nothing else, in the header of each node below it. */
+function patchParent(head, old, attrs) {
+  for (const key in attrs) if (key !== 'parent' && attrs[key] !== old[key]) return null;
+  const parts = attrs.parent === undefined ? [] : head.split(` parent="${old.parent}"`);
+  return parts.length === 2 ? parts.join(` parent=${quote(attrs.parent)}`) : null;
+}
+
+/** The header `head`, written for `headAttrs`, with `attrs`. What did not change keeps its text. */
+export function patchHeader(head, headAttrs, attrs, eol) {
+  const quick = headAttrs.parent !== attrs.parent && patchParent(head, headAttrs, attrs);
+  if (quick) return quick;
   const spans = [];
   const old = readHeader(new Cursor(head, { eol }), spans);
   const pieces = [];

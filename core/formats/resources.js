@@ -86,9 +86,8 @@ const targetsOf = (table, section) =>
   referencesOf(section).flatMap(({ type, value }) => table[type].get(value) ?? []);
 
 /** Removes the resources that an edit left unused. Those that were unused before it stay. */
-export function dropUnusedResources(before, after) {
+function dropUnusedResources(before, after, changed = changedSections(before, after)) {
   const table = resourcesOf(after);
-  const changed = changedSections(before, after);
   const survivors = new Set(changed.after.map((section) => section.props));
   const doubtful = new Set(
     changed.before
@@ -125,9 +124,10 @@ function orderSubResources(document) {
 
 /** The last step of any edit that may assign, clear or delete a resource. */
 export function settleResources(before, after) {
-  const touched = changedSections(before, after).after.some((s) => s.tag === 'sub_resource');
-  const kept = dropUnusedResources(before, after);
-  return touched ? orderSubResources(kept) : kept;
+  if (before === after) return after;
+  const changed = changedSections(before, after);
+  const kept = dropUnusedResources(before, after, changed);
+  return changed.after.some(({ tag }) => tag === 'sub_resource') ? orderSubResources(kept) : kept;
 }
 
 /**

@@ -51,7 +51,7 @@ export const inheritedLead = (gone, lead) => (gone.trim() ? gone + lead : lead |
 export function sectionText(section) {
   if (section.text !== null) return section.text;
   const { lead, head, attrs, headAttrs, props, style } = section;
-  let text = lead + (attrs === headAttrs ? head : patchHeader(head, attrs, style.eol));
+  let text = lead + (attrs === headAttrs ? head : patchHeader(head, headAttrs, attrs, style.eol));
   for (const prop of props) text += prop.lead + prop.label + prop.raw + prop.trail;
   return (section.text = text);
 }
@@ -115,6 +115,15 @@ export function setProp(section, key, value, { before } = {}) {
   const label = (NEEDS_QUOTES.test(key) ? quote(key) : key) + style.assign;
   props.splice(at, 0, makeProp(key, lead, label, printVariant(value, style), style.eol));
   return changed(section, { props });
+}
+
+/** `setAttrs` for the one change that a rename may make to every section of a scene. */
+export function withParent(section, parent) {
+  const next = { ...section };
+  next.attrs = { ...section.attrs };
+  next.attrs.parent = parent;
+  next.text = null;
+  return next;
 }
 
 /** Sets header attributes. One set to `undefined` is removed. */

@@ -66,6 +66,8 @@ export function createMoveOps(workspace, { fresh, commit, inOneStep }) {
 
   return {
     move,
+    /** Reads ahead the files that a rename or move will repair, while the user types or drags. */
+    prepareMove: (node) => prepareRepair(node.tree.path),
     rename: (node, name) => relocate('Rename', [node], (now) => planRename(now, name)),
     makeRoot: (node) => relocate('Make Root', [node], planMakeRoot),
 

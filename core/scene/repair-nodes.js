@@ -1,5 +1,5 @@
 import { mapSections } from '../formats/document.js';
-import { getProp, mapSection, sectionText, setAttrs, setProp } from '../formats/section.js';
+import { getProp, mapSection, sectionText, setProp, withParent } from '../formats/section.js';
 import { mapVariant, variant, visitVariant } from '../formats/variant.js';
 import { nodeKeysOf, withNodeKeys } from './instance-edits.js';
 import { followPath, sectionPath } from './node-paths.js';
@@ -71,6 +71,8 @@ export function repairNodes(classes, relocation, document) {
     return next;
   }
 
+  let lastParent;
+  let moved;
   return mapSections(document, (section) => {
     if (section.tag !== 'node') return withPaths(section, mapPath);
     const { name, parent, instance } = section.attrs;
@@ -81,7 +83,7 @@ export function repairNodes(classes, relocation, document) {
       !sectionText(section).includes('NodePath');
     if (!isPlain) return withPaths(repairValues(section), mapPath);
     // Most nodes of a large scene only follow their parent.
-    const moved = mapPath(parent);
-    return moved === parent ? section : setAttrs(section, { parent: moved });
+    if (parent !== lastParent) moved = mapPath((lastParent = parent));
+    return moved === parent ? section : withParent(section, moved);
   });
 }

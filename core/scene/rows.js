@@ -3,26 +3,79 @@ const TERM = /^(?:(t|type|g|group):)?(.*)$/;
 export const shownChildren = (node) =>
   node.base || node.anchor ? node.children.filter((child) => child.shown) : node.children;
 
-/** An instance shows nothing of its scene unless this file says something about it. */
+/** Quick for a leaf, and for an instance that this file says nothing more about. */
 function mayShowChildren(node) {
-  if (!node.base || node.anchor || !node.parent) return true;
-  const { children, implied, editables } = node.tree.index;
-  return children.has(node.path) || implied.has(node.path) || editables.has(node.path);
+  const { branches, implied, editables } = node.tree.index;
+  if (node.anchor || !node.parent || branches.has(node.section)) return true;
+  return implied.size + editables.size > 0 && (implied.has(node.path) || editables.has(node.path));
 }
 
 export const hasRows = (node) => mayShowChildren(node) && shownChildren(node).length > 0;
 
-function unfoldedNodes(root, folds) {
-  const nodes = [root];
-  (function addChildren(node) {
-    const children = shownChildren(node);
-    if (children.length === 0 || folds.has(node.id)) return;
+/**
+ * The unfolded nodes as a list with `length`, `at` and `indexOf`. Plain branches are counted from
+ * their sections, so that only the nodes near the screen are ever made.
+ */
+function unfoldedNodes(tree, folds) {
+  const { branches, implied, editables } = tree.index;
+  const folded = new Set([...folds].flatMap((id) => tree.node(id) ?? []));
+  const special = new Set([tree.root]);
+  for (const node of [
+    ...folded,
+    ...[...implied.keys(), ...editables].map((path) => tree.nodeAt(path)),
+  ]) {
+    for (let up = node; up && !special.has(up); up = up.parent) special.add(up);
+  }
+
+  function plainSize(below) {
+    let size = below.length;
+    for (let i = 0; i < below.length; i++)
+      if (branches.has(below[i])) size += plainSize(branches.get(below[i]));
+    return size;
+  }
+
+  /** `{ children, starts }`: the row of each child counted from the node's own, then the size. */
+  const layouts = new Map();
+  function layoutOf(node) {
+    if (layouts.has(node)) return layouts.get(node);
+    const children = folded.has(node) ? [] : shownChildren(node);
+    const starts = new Int32Array(children.length + 1);
+    let row = 1;
     for (let i = 0; i < children.length; i++) {
-      nodes.push(children[i]);
-      if (mayShowChildren(children[i])) addChildren(children[i]);
+      const child = children[i];
+      starts[i] = row++;
+      if (child.anchor || special.has(child)) row += layoutOf(child).starts.at(-1) - 1;
+      else if (branches.has(child.section)) row += plainSize(branches.get(child.section));
     }
-  })(root);
-  return nodes;
+    starts[children.length] = row;
+    return layouts.set(node, { children, starts }).get(node);
+  }
+
+  function rowIn(node, row) {
+    if (row === 0) return node;
+    const { children, starts } = layoutOf(node);
+    let [low, high] = [0, children.length];
+    while (high - low > 1) {
+      const middle = (low + high) >> 1;
+      if (starts[middle] <= row) low = middle;
+      else high = middle;
+    }
+    return rowIn(children[low], row - starts[low]);
+  }
+
+  function indexOf(node) {
+    if (!node?.parent) return node ? 0 : -1;
+    const { children, starts } = layoutOf(node.parent);
+    const [above, at] = [indexOf(node.parent), children.indexOf(node)];
+    return above < 0 || at < 0 ? -1 : above + starts[at];
+  }
+
+  const length = layoutOf(tree.root).starts.at(-1);
+  return {
+    length,
+    indexOf,
+    at: (row) => (row >= 0 && row < length ? rowIn(tree.root, row) : undefined),
+  };
 }
 
 /** A word matches a name, a type or a group; `type:` also matches base classes, `group:` only groups. */
@@ -59,7 +112,7 @@ function filteredRows(classes, root, filter) {
 export function sceneRows(classes, tree, { folds, filter }) {
   if (!tree?.root) return { nodes: [], matches: null };
   if (filter.trim()) return filteredRows(classes, tree.root, filter.trim());
-  return { nodes: unfoldedNodes(tree.root, folds), matches: null };
+  return { nodes: unfoldedNodes(tree, folds), matches: null };
 }
 
 /** The folds with those above `node` opened; the same Set if none was closed. */

@@ -8,10 +8,10 @@ export const declares = ({ attrs }) =>
   attrs.instance !== undefined ||
   attrs.instance_placeholder !== undefined;
 
-function noteAncestors(implied, start) {
+function noteAncestors(names, start) {
   for (let path = start; path !== ROOT_PATH;) {
     const [parent, name] = splitNodePath(path);
-    implied.set(parent, (implied.get(parent) ?? new Set()).add(name));
+    names.set(parent, (names.get(parent) ?? new Set()).add(name));
     path = parent;
   }
 }
@@ -21,7 +21,10 @@ function buildIndex({ sections }) {
     root: null,
     // Node sections by their parent's path.
     children: new Map(),
-    // By path, the names under it that sections hang from, whether or not they have one.
+    // The same lists by the parent's section, where the first of them follows it.
+    branches: new Map(),
+    // By path, the names under it that lead to an override, or to a section that does not follow
+    // its parent's. Below any other path the tree is just what the sections say.
     implied: new Map(),
     instanceIds: new Set(),
     editables: new Set(),
@@ -34,12 +37,15 @@ function buildIndex({ sections }) {
     const section = sections[i];
     const { tag, attrs } = section;
     if (tag !== 'node') {
-      if (tag === 'connection') index.connections.push(section);
-      if (tag === 'connection') index.senders.add(writtenPath(attrs.from));
+      if (tag === 'connection') {
+        index.connections.push(section);
+        index.senders.add(writtenPath(attrs.from));
+      }
       if (tag === 'editable') index.editables.add(writtenPath(attrs.path));
       continue;
     }
     if (attrs.instance) index.instanceIds.add(attrs.instance.value);
+    else if (!attrs.type && !declares(section)) noteAncestors(index.implied, sectionPath(section));
     if (!previous) {
       index.root = section;
     } else if (siblings && attrs.parent === previous.attrs.parent) {
@@ -49,7 +55,8 @@ function buildIndex({ sections }) {
       siblings = index.children.get(parent);
       if (!siblings) {
         index.children.set(parent, (siblings = []));
-        if (sectionPath(previous) !== parent) noteAncestors(index.implied, parent);
+        if (sectionPath(previous) === parent) index.branches.set(previous, siblings);
+        else noteAncestors(index.implied, sectionPath(section));
       }
       siblings.push(section);
     }

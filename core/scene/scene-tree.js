@@ -4,6 +4,7 @@ import { joinNodePath, namesOf, ROOT_PATH, writtenPath } from './node-paths.js';
 import { declares, indexScene } from './scene-index.js';
 
 const NONE = Object.freeze([]);
+const FEW = 8;
 
 /**
  * A node of one version of a scene. `section` is its section in this file, if it has one, and
@@ -18,9 +19,10 @@ class SceneNode {
     this.section = section;
     this.anchor = anchor;
     this.base = base;
-    this.path = parent ? joinNodePath(parent.path, name) : ROOT_PATH;
-    this.knownChildren = null;
-    this.byName = null;
+  }
+
+  get path() {
+    return (this.knownPath ??= this.parent ? joinNodePath(this.parent.path, this.name) : ROOT_PATH);
   }
 
   /** Stays the same through edits, renames and reparenting. */
@@ -108,10 +110,10 @@ class SceneNode {
   }
 
   child(name) {
-    if (!this.byName) {
-      this.byName = new Map();
-      this.children.forEach((child) => this.byName.set(child.name, child));
-    }
+    // Most versions of a tree are asked for a few nodes only, which a search finds sooner.
+    this.asked = (this.asked ?? 0) + 1;
+    if (this.asked <= FEW) return this.children.find((child) => child.name === name);
+    this.byName ??= new Map(this.children.map((child) => [child.name, child]).reverse());
     return this.byName.get(name);
   }
 }
@@ -129,26 +131,23 @@ function childrenOf(parent) {
   if (sections === NONE && implied === NONE && !base) return NONE;
 
   const anchor = parent.anchor ?? parent;
-  const overrides = new Map();
-  const own = [];
-  for (let i = 0; i < sections.length; i++) {
-    if (declares(sections[i])) own.push(declaredNode(tree, parent, sections[i]));
-    else overrides.set(sections[i].attrs.name, sections[i]);
-  }
+  const overriding = implied === NONE ? NONE : sections.filter((section) => !declares(section));
+  const overrides = new Map(overriding.map((section) => [section.attrs.name, section]));
   const foreignNode = (name, inner) =>
     new SceneNode(tree, parent, name, overrides.get(name) ?? null, anchor, inner);
 
   const inherited = base?.children.filter((inner) => !inner.orphan) ?? NONE;
   const children = inherited.map((inner) => foreignNode(inner.name, inner));
+  const own = overriding.length > 0 ? sections.filter(declares) : sections;
   for (let i = 0; i < own.length; i++) {
-    const { index } = own[i].section.attrs;
-    const at = index === undefined ? -1 : Number(index.value ?? index);
-    if (at >= 0) children.splice(at, 0, own[i]);
-    else children.push(own[i]);
+    const { index } = own[i].attrs;
+    const node = declaredNode(tree, parent, own[i]);
+    if (index === undefined || index < 0) children.push(node);
+    else children.splice(index.value ?? index, 0, node);
   }
 
-  if (overrides.size > 0 || implied !== NONE) {
-    const missing = new Set([...overrides.keys(), ...implied]);
+  if (implied !== NONE) {
+    const missing = new Set(implied);
     children.forEach((child) => missing.delete(child.name));
     missing.forEach((name) => children.push(foreignNode(name, null)));
   }
@@ -176,6 +175,13 @@ export class SceneTree {
     return this.byId.get(id);
   }
 
+  sectionWithId(id) {
+    const { sections } = this.document;
+    if (this.byId.size < FEW) return sections.find((section) => section.id === id);
+    this.sectionsById ??= new Map(sections.map((section) => [section.id, section]));
+    return this.sectionsById.get(id);
+  }
+
   /** The file that a resource value of this scene names; `scene::id` for a built-in one. */
   resourcePath({ type, value }) {
     if (type === 'SubResource') return `${this.path}::${value}`;
@@ -193,12 +199,15 @@ function findNode(tree, id) {
     const inner = anchor?.base?.tree.node(id.slice(slash + 1));
     return inner && tree.nodeAt(joinNodePath(anchor.path, inner.path));
   }
-  const wanted = Number(id);
-  const section = tree.document.sections.find((other) => other.id === wanted);
+  const section = tree.sectionWithId(Number(id));
   if (section?.tag !== 'node') return undefined;
   if (section === tree.index.root) return tree.root;
   const parent = tree.nodeAt(writtenPath(section.attrs.parent ?? ROOT_PATH));
-  return parent?.children.find((child) => child.section === section);
+  const named = parent?.child(section.attrs.name);
+  // Siblings may share a name in a file that was merged badly.
+  return named?.section === section
+    ? named
+    : parent?.children.find((child) => child.section === section);
 }
 
 /** A node and all below it, parents first. A branch that `enter` refuses is left out. */

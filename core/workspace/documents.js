@@ -10,7 +10,8 @@ const MERGE_WINDOW_MS = 1000;
 function sameText(a, b) {
   if (!a.sections || !b.sections) return a.text === b.text;
   const { before, after } = changedSections(a, b);
-  return before.map(sectionText).join('') === after.map(sectionText).join('');
+  const same = (section, index) => sectionText(section) === sectionText(after[index]);
+  return before.length === after.length && before.every(same);
 }
 
 const withCaret = (focus, id, caret) => ({ ...focus, carets: { ...focus.carets, [id]: caret } });

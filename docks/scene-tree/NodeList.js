@@ -3,8 +3,8 @@ import { useStore } from 'zustand';
 import EmptyState from '../../components/EmptyState';
 import TreeList from '../../components/TreeList';
 import { statusOf } from '../../core/scene/node-status';
-import { hasRows, sceneRows, unfoldedTo } from '../../core/scene/rows';
-import { showWarnings } from './changing';
+import { hasRows, sceneRows, shownChildren, unfoldedTo } from '../../core/scene/rows';
+import { prepareMove, showWarnings } from './changing';
 import { addNode, instantiate } from './creating';
 import { nodeDrag } from './node-drag';
 import { showNodeMenu } from './node-menu';
@@ -59,7 +59,7 @@ export default function NodeList({ ui, tree, width }) {
     icon: 'checkbox-multiple-marked-outline',
     onPress: () => setChoosing(true),
   };
-  const foldable = () => nodes.filter((node) => node.parent && hasRows(node)).map(keyOf);
+  const foldable = () => shownChildren(tree.root).filter(hasRows).map(keyOf);
   const showMenu = (subjects) =>
     showNodeMenu(ui, subjects, [
       filterItem,
@@ -160,7 +160,10 @@ export default function NodeList({ ui, tree, width }) {
             indent,
             unfold: (node) => folds.has(node.id) && toggleFold(node),
           })}
-          onLift={() => services.haptics.tick()}
+          onLift={(node) => {
+            services.haptics.tick();
+            prepareMove(ui, node);
+          }}
           onHold={(node) => act('menu', node.id)}
         />
       )}

@@ -12,6 +12,9 @@ import { pickType } from './creating';
 export const describeNodes = (nodes) =>
   nodes.length === 1 ? nodes[0].name : countOf(nodes.length, 'node');
 
+export const prepareMove = ({ workspace, dialogs }, node) =>
+  dialogs.attempt(() => workspace.sceneOps.prepareMove(node));
+
 /** Follows an edit that may have changed node paths. */
 export async function offerScripts({ dialogs }, edit) {
   const repairs = await (await edit)?.scriptRepairs();
@@ -27,6 +30,7 @@ export async function offerScripts({ dialogs }, edit) {
 
 export async function rename(ui, node) {
   requireOwn(node, 'renamed');
+  prepareMove(ui, node);
   const name = await ui.dialogs.prompt({
     title: 'Rename Node',
     value: node.name,
@@ -47,6 +51,7 @@ export async function reparent(ui, nodes) {
   const accept = (parent) =>
     parent.editable && !nodes.some((node) => isUnder(parent.path, node.path));
   const choices = nodeChoices(ui.workspace, nodes[0].tree, { accept, current: nodes[0].parent });
+  prepareMove(ui, nodes[0]);
   const title = `New parent for ${describeNodes(nodes)}`;
   const item = await pickFromTree(ui.dialogs, { title, searchLabel: 'Search nodes', ...choices });
   if (item) await offerScripts(ui, ui.workspace.sceneOps.move(nodes, { parent: item.node }));

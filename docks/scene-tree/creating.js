@@ -15,11 +15,16 @@ import { nodeNameFor } from '../../core/scene/node-names';
 const RECENT_TYPES = definePref('recentNodeTypes', z.array(z.string()), []);
 const RECENT_COUNT = 6;
 
-export async function pickType({ workspace, dialogs }, title, usual = []) {
+/** Offers `leading` types, then the recent ones, then `common` ones, then all of them. */
+export async function pickType({ workspace, dialogs }, title, { leading = [], common = [] } = {}) {
   const { prefs } = workspace.services;
   const recent = prefs.get(RECENT_TYPES);
-  const others = recent.filter((name) => !usual.some((item) => item.name === name));
-  const first = [...usual, ...others.map((name) => ({ name, subtitle: 'Recent' }))];
+  const titled = (subtitle) => (name) => ({ name, subtitle });
+  const first = [
+    ...leading,
+    ...recent.map(titled('Recent')),
+    ...common.map(titled('Common')),
+  ].filter((item, index, all) => all.findIndex(({ name }) => name === item.name) === index);
   const choices = classChoices(workspace, 'Node', first);
   const item = await pickFromTree(dialogs, { title, searchLabel: 'Search types', ...choices });
   if (item) prefs.set(RECENT_TYPES, [...new Set([item.name, ...recent])].slice(0, RECENT_COUNT));
@@ -38,8 +43,14 @@ function askForPath({ workspace, dialogs }, title, name, extension) {
 }
 
 export async function addNode(ui, parent) {
-  const item = await pickType(ui, 'Add Node');
-  if (item) ui.workspace.sceneOps.add(item, { parentId: parent?.id });
+  const { classes, sceneOps, scenes, tabs } = ui.workspace;
+  const common = commonTypes(
+    classes,
+    parent ?? scenes.selectedNodes()[0],
+    tabs.store.getState().mode,
+  );
+  const item = await pickType(ui, 'Add Node', { common });
+  if (item) sceneOps.add(item, { parentId: parent?.id });
 }
 
 export async function instantiate(ui, parent) {
@@ -51,7 +62,7 @@ export async function instantiate(ui, parent) {
 
 export async function newScene(ui) {
   const { catalog, documents, scenes, open } = ui.workspace;
-  const root = await pickType(ui, 'New Scene', USUAL_ROOTS);
+  const root = await pickType(ui, 'New Scene', { leading: USUAL_ROOTS });
   const path = root && (await askForPath(ui, 'New Scene', 'new_scene', 'tscn'));
   if (!path) return;
   const script = root.script && catalog.get(root.script);

@@ -7,7 +7,7 @@ import { playFrames } from '../../core/engine/play-frames.js';
 import { UserError } from '../../core/errors.js';
 import { descendants } from '../../core/scene/scene-tree.js';
 import { askGodot } from '../support/engine.js';
-import { editScene } from '../support/scenes.js';
+import { editScene, listRows } from '../support/scenes.js';
 import { fixture, openTestWorkspace } from '../support/workspace.js';
 
 const SCENES = ['room', 'derived', 'world'].map((name) => `res://${name}.tscn`);
@@ -86,8 +86,12 @@ const describe = (node) => `${node.path} ${node.type} ${node.groups.includes('a 
 
 async function applyEdit(workspace, paths, [edit, where, first, second], file) {
   await workspace.open(paths[where % paths.length]);
-  const nodes = descendants(workspace.scenes.store.getState().tree.root, (node) => node.shown);
+  const { tree } = workspace.scenes.store.getState();
+  const nodes = descendants(tree.root, (node) => node.shown);
   const [a, b] = [first, second].map((n) => nodes[n % nodes.length]);
+  const rows = listRows(workspace, tree, { folds: new Set([b.id]) });
+  const unfolded = descendants(tree.root, (node) => node.shown && node.parent !== b);
+  assert.deepEqual(rows.map(describe), unfolded.map(describe));
   const instances = nodes.filter((node) => node.instancePath);
   const instance = instances[first % instances.length] ?? a;
   const scene = paths[second % paths.length];

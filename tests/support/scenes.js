@@ -1,3 +1,4 @@
+import { sceneRows } from '../../core/scene/rows.js';
 import { descendants } from '../../core/scene/scene-tree.js';
 import { lineDiff } from './line-diff.js';
 import { openTestWorkspace } from './workspace.js';
@@ -6,6 +7,12 @@ import { openTestWorkspace } from './workspace.js';
 export const sceneText = (...sections) => `${['[gd_scene format=3]', ...sections].join('\n\n')}\n`;
 
 export const listTree = (tree) => descendants(tree.root).map(({ path, type }) => `${path} ${type}`);
+
+/** The nodes of the dock's rows. Each must also be found at its own index. */
+export function listRows({ classes }, tree, options) {
+  const { nodes } = sceneRows(classes, tree, { folds: new Set(), filter: '', ...options });
+  return Array.from({ length: nodes.length }, (_, row) => nodes.at(nodes.indexOf(nodes.at(row))));
+}
 
 /** Opens a scene of a project until the test ends, with shorthands for editing it. */
 export async function editScene(t, source, name) {

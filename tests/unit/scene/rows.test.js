@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { dropPlace } from '../../../core/scene/drop-place.js';
 import { statusOf } from '../../../core/scene/node-status.js';
-import { sceneRows, unfoldedTo } from '../../../core/scene/rows.js';
-import { editScene, sceneText } from '../../support/scenes.js';
+import { unfoldedTo } from '../../../core/scene/rows.js';
+import { editScene, listRows, sceneText } from '../../support/scenes.js';
 
 const PROJECT = {
   'a.tscn': sceneText(
@@ -20,8 +20,8 @@ test('rows follow folds, and a filter shows its matches under their parents', as
   const { workspace, tree, at } = await editScene(t, PROJECT, 'a.tscn');
   const folds = new Set([at('Wall').id]);
   const rows = (filter) =>
-    sceneRows(workspace.classes, tree(), { folds, filter })
-      .nodes.map((n) => n.name)
+    listRows(workspace, tree(), { folds, filter })
+      .map((n) => n.name)
       .join(' ');
   assert.equal(rows(''), 'A Wall Loose Rope');
   for (const filter of ['FAC', 'sprite', 'scenery', 'g:scen', 'type:node2d face'])
