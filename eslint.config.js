@@ -21,6 +21,15 @@ const LAYERS = {
   tools: ['core', 'host'],
 };
 
+// The phone runs Hermes, which lacks these.
+const NOT_IN_HERMES = {
+  globals:
+    'Buffer FinalizationRegistry Iterator SharedArrayBuffer WebAssembly crypto structuredClone',
+  properties: `toSorted groupBy fromAsync withResolvers union intersection difference isSubsetOf
+    symmetricDifference isSupersetOf isDisjointFrom isWellFormed toWellFormed throwIfAborted
+    Segmenter PluralRules RelativeTimeFormat ListFormat`,
+};
+
 const zones = [
   ...Object.entries(LAYERS).map(([folder, allowed]) => ({
     target: folder,
@@ -49,6 +58,18 @@ export default defineConfig([
       'no-restricted-imports': [
         'error',
         { paths: builtinModules, patterns: [{ regex: '^(node:|react|@react|expo|@expo)' }] },
+      ],
+    },
+  },
+  {
+    files: ['{core,components,docks,global,navigation,platform,routes,screens,viewport}/**'],
+    rules: {
+      'no-restricted-globals': ['error', ...NOT_IN_HERMES.globals.split(' ')],
+      'no-restricted-properties': [
+        'error',
+        ...NOT_IN_HERMES.properties
+          .split(/\s+/)
+          .map((property) => ({ property, allowObjects: ['z'] })),
       ],
     },
   },

@@ -9,6 +9,7 @@ import { snakeCase } from '../../core/inspector/values/words';
 import { folderOf, ROOT } from '../../core/projects/res-paths';
 import { classChoices } from '../../core/scene/choices';
 import { requireSavable } from '../../core/scene/edit-rules';
+import { commonTypes } from '../../core/scene/new-nodes';
 import { newSceneText, USUAL_ROOTS } from '../../core/scene/new-scene';
 import { nodeNameFor } from '../../core/scene/node-names';
 
