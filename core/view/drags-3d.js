@@ -1,7 +1,7 @@
 // The drags of drags-2d.js, for Node3D.
 import { vec3 } from 'gl-matrix';
 import { describeAngle, describeNumbers, dragScale, snapAngle, trackTurn } from './drag-amounts.js';
-import { ARM } from './handles.js';
+import { RING_3D } from './handles.js';
 import {
   applyBasis,
   basisAround,
@@ -64,7 +64,7 @@ function trackRing(axis, isRing, pivot, from, view) {
   }
   const [x, y] = applyBasis(invert3D(view.lens.transform), vec3.cross([], sight, axis));
   const rolling = Math.hypot(x, y) > 0.01 ? unit([x, -y]) : [1, 0];
-  return (point) => dot(subtract(point, from), rolling) / ARM;
+  return (point) => dot(subtract(point, from), rolling) / RING_3D;
 }
 
 function rotate({ subjects, handle, from, view, step }) {

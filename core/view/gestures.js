@@ -102,10 +102,17 @@ export function createGestures(actions) {
     }
   }
 
+  function cancel() {
+    fingers.clear();
+    tell('cancel');
+  }
+
   // Each takes the touches that changed, as `[{ id, x, y }]`.
   return {
     down(touches) {
       for (const { id, x, y } of touches) {
+        // A finger that lands twice was lifted unseen.
+        if (fingers.has(id)) cancel();
         fingers.set(id, [x, y]);
         tell('down');
       }
@@ -117,9 +124,6 @@ export function createGestures(actions) {
     up(touches) {
       for (const { id } of touches) if (fingers.delete(id)) tell('up');
     },
-    cancel() {
-      fingers.clear();
-      tell('cancel');
-    },
+    cancel,
   };
 }

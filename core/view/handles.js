@@ -19,7 +19,8 @@ import {
 
 /** Half of a finger-sized target. */
 export const REACH = 22;
-export const ARM = 62;
+const ARM = 62;
+export const RING_3D = 68;
 
 const AXIS_NAMES = ['x', 'y', 'z'];
 const SIDES = [-1, 0, 1].flatMap((x) => [-1, 0, 1].map((y) => [x, y])).filter(([x, y]) => x || y);
@@ -92,7 +93,9 @@ function handles3D(subject, tool, view, origin) {
         -dot(sight, worldAxis(axis + 1)),
       );
       const turn = facing > 0.9 ? 2 * Math.PI : 1.1 * Math.PI;
-      const [line] = view.project(arc(arm * 1.1, nearest - turn / 2, turn, 32).map(inPlane));
+      const [line] = view.project(
+        arc((arm * RING_3D) / ARM, nearest - turn / 2, turn, 32).map(inPlane),
+      );
       const ring = { id: `rotate ${color}`, action: tool, look: 'ring', color, direction, line };
       return line ? [ring] : [];
     }

@@ -48,12 +48,11 @@ export function hitsAt({ tree, view, marks }, reader, point, drawn) {
     return { path, faint, isScenery };
   });
 
-  // Only what lies before the first backdrop outranks the shapes that are drawn over that.
+  // In 2D small things come before large ones, which are backdrops, or veils over the whole game.
   const solid = pictures.filter(({ faint }) => !faint);
-  const backdrop = solid.findIndex(({ isScenery }) => isScenery);
   const ranked = [
     ...markers.filter(({ origin, path }) => gapTo(origin) <= NEAR && path !== '.'),
-    ...(backdrop < 0 || view.mode === '3d' ? solid : solid.slice(0, backdrop)),
+    ...solid.filter(({ isScenery }) => !isScenery || view.mode === '3d'),
     ...figures.filter(({ isScenery }) => !isScenery),
     ...markers.filter(({ path }) => path !== '.'),
     ...solid,

@@ -33,7 +33,8 @@ function shapeSizing(workspace, node) {
   // A shape built into an instanced scene belongs to that scene, and is edited there.
   const isOurs = shape?.section?.tag === 'resource' || shape?.path === node.tree.path;
   if (!isOurs || !isSizableShape(shape.type)) return null;
-  return { shape, box: boxAround(FIGURES.get(node.type).lines(null, shape).flat()) };
+  const box = boxAround(FIGURES.get(node.type).lines(null, shape).flat());
+  return { shape, box, isRound: shape.type !== 'RectangleShape2D' };
 }
 
 function refusalOf({ classes }, reader, { node, placement, parent, read }) {

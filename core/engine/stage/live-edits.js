@@ -77,7 +77,8 @@ function propertySteps({ tree, classes, encoder, encoderOf }, [before, after]) {
   const node = tree.nodeAt(sectionPath(after ?? before));
   if (!node) return [];
   let keys = changedKeys(before, after);
-  if (keys.includes('script')) return REBUILD;
+  const isRegrouped = !sameAttr(before?.attrs.groups, after?.attrs.groups);
+  if (keys.includes('script') || isRegrouped) return REBUILD;
   keys = keys.filter((key) => !encoder.isGameVariable(after ?? before, node.type, key));
   if (keys.some((key) => LAYOUT_CAUSES.includes(key))) {
     keys = [...keys.filter((key) => !LAYOUT.includes(key)), ...LAYOUT];

@@ -17,7 +17,14 @@ const FILES = {
 };
 
 // The engine would act on these at once, and they belong to the game alone.
-const KEPT_FROM_SCRIPTS = new Set(['', 'input', 'rendering', 'shader_globals', 'xr']);
+const KEPT_FROM_SCRIPTS = new Set([
+  '',
+  'application',
+  'input',
+  'rendering',
+  'shader_globals',
+  'xr',
+]);
 
 const encodePlain = (value) => encodeValue(value, () => null);
 
