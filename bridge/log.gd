@@ -18,7 +18,8 @@ var _errors := {}
 var _broken_scripts := {}
 var _trail: FileAccess
 var _trailed := {}
-var _place := RegEx.create_from_string("(res://[^:\"'\\n]+\\.\\w+):(\\d+)(?: - )?")
+# The loader of text resources puts the place in its message, at the start or at the end.
+var _place := RegEx.create_from_string("(?:^| \\[Resource file )(res://[^:]+):(\\d+)(?: - |\\])")
 var _colour_codes := RegEx.create_from_string("\\x1b\\[[0-9;]*m")
 
 
@@ -56,8 +57,8 @@ func _log_error(
 	var named := _place.search(message)
 	if file.begins_with("res://"):
 		add_error(file, line, message, severity)
-	elif named and named.get_start() == 0:
-		var rest := message.substr(named.get_end())
+	elif named:
+		var rest := message.replace(named.get_string(), "")
 		add_error(named.get_string(1), int(named.get_string(2)), rest, severity)
 	else:
 		var frame := _project_frame(script_backtraces)

@@ -30,7 +30,7 @@ func _get_resource_type(path: String) -> String:
 	var importer := _importer_of(path)
 	if importer == TRANSLATION:
 		return "Translation"
-	return Media.type_of(importer) if importer else ""
+	return _import_field(path, "type", Media.type_of(importer)) if importer else ""
 
 
 func _get_resource_uid(path: String) -> int:
@@ -51,7 +51,7 @@ func _load(path: String, _original: String, _use_threads: bool, _cache_mode: int
 	var on_disk: String = Content.mounted.spellings.get(path, path)
 	var options := {"importer": importer, "params": _params_of(path)}
 	var resource := Media.load_source(on_disk, options, _load_linked)
-	return resource if resource else _stand_in(Media.type_of(importer))
+	return resource if resource else _stand_in(_get_resource_type(path))
 
 
 func _load_linked(path: String) -> Resource:
@@ -68,12 +68,16 @@ func _importer_of(path: String) -> String:
 		return C_SHARP
 	if path.ends_with(".translation"):
 		return TRANSLATION if FileAccess.file_exists(CsvTranslations.table_of(path)) else ""
-	if not FileAccess.file_exists(path + ".import"):
-		return Media.default_importer(path)
-	# Read as text, since parsing the options loads the resources that they name.
-	var fields := FileAccess.get_file_as_string(path + ".import").split('\nimporter="', true, 1)
-	var importer := fields[1].get_slice('"', 0) if fields.size() > 1 else Media.default_importer(path)
+	var importer := _import_field(path, "importer", Media.default_importer(path))
 	return "" if importer in NOT_IMPORTED or importer == TRANSLATION else importer
+
+
+## Reads the .import file as text, since parsing it loads the resources that its options name.
+func _import_field(path: String, key: String, default: String) -> String:
+	if not FileAccess.file_exists(path + ".import"):
+		return default
+	var halves := FileAccess.get_file_as_string(path + ".import").split('\n%s="' % key, true, 1)
+	return halves[1].get_slice('"', 0) if halves.size() > 1 else default
 
 
 func _params_of(path: String) -> Dictionary:
@@ -102,6 +106,9 @@ func _stand_in(type: String) -> Resource:
 		scene.pack(root)
 		root.free()
 		return scene
+	if ClassDB.is_parent_class(type, "Texture2D"):
+		return PlaceholderTexture2D.new()
 	if ClassDB.is_parent_class(type, "AudioStream"):
 		return AudioStreamWAV.new()
-	return ClassDB.instantiate(type)
+	var is_known := ClassDB.is_parent_class(type, "Resource") and ClassDB.can_instantiate(type)
+	return ClassDB.instantiate(type) if is_known else Resource.new()

@@ -20,6 +20,7 @@ export function createEngineSession(engine, files) {
   let lastTurn = 0;
   let lastRequestId = 0;
   let wantedMode = null;
+  let wantedRect = null;
   // The engine that is alive now: `{ settle }`, which ends the wait for its first message.
   let launch = null;
 
@@ -54,8 +55,10 @@ export function createEngineSession(engine, files) {
   }
 
   function resize() {
-    const { rect } = store.getState();
-    if (rect) engine.resize({ width: rect.width, height: rect.height });
+    // On Android, resizing the view of a stuck engine would freeze the app as well.
+    if (store.getState().status === 'stuck') return;
+    store.setState({ rect: wantedRect });
+    if (wantedRect) engine.resize({ width: wantedRect.width, height: wantedRect.height });
   }
 
   async function boot({ mode, packPath, args = [] }) {
@@ -157,7 +160,7 @@ export function createEngineSession(engine, files) {
     },
 
     setRect(rect) {
-      store.setState({ rect });
+      wantedRect = rect;
       resize();
     },
 

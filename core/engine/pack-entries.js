@@ -6,7 +6,7 @@ import { decodeText } from '../projects/project-files.js';
 import { extensionOf } from '../projects/res-paths.js';
 import { isMedia } from './import-options.js';
 import { adaptText, isEngineText } from './pack-copies.js';
-import { readScriptFacts } from './script-facts.js';
+import { readGameFacts } from './game-facts.js';
 
 const LARGE_BYTES = MIB / 4;
 
@@ -32,7 +32,7 @@ export const versionOf = ({ sizeBytes, modifiedAt }) => `${sizeBytes}-${modified
 /** Differs whenever the pack's copy would. */
 export const stampOf = (entry) => (isNameOnly(entry) ? '' : versionOf(entry));
 
-/** `{ data, facts }`: what the pack holds for a file, and what a script tells of the game. */
+/** `{ data, facts }`: what the pack holds for a file, and what the file tells of the game. */
 export async function readCopy(files, entry, options) {
   const { path } = entry;
   if (isNameOnly(entry)) return { data: '', facts: null };
@@ -41,8 +41,7 @@ export async function readCopy(files, entry, options) {
   try {
     const text = decodeText(bytes, path);
     const copy = adaptText(path, text, options);
-    const facts = extensionOf(path) === 'gd' ? readScriptFacts(text) : null;
-    return { data: copy === text ? bytes : copy, facts };
+    return { data: copy === text ? bytes : copy, facts: readGameFacts(path, text) };
   } catch (error) {
     if (!(error instanceof UserError)) throw error;
     // The engine names a file that is not UTF-8, should the game use it.
@@ -51,8 +50,8 @@ export async function readCopy(files, entry, options) {
 }
 
 /** The entries that are in the packs by name only, but whose bytes the game may ask for. */
-export function findLargeFiles(entries, { catalog, scriptFacts }) {
-  const readByScripts = new Set(scriptFacts.flatMap(({ reads }) => reads));
+export function findLargeFiles(entries, { catalog, gameFacts }) {
+  const readByScripts = new Set(gameFacts.flatMap(({ reads }) => reads));
   const isModelData = (path) => path.endsWith('.bin') && catalog.get(path.replace(/bin$/, 'gltf'));
   const isData = ({ path }) =>
     !isMedia(path) && !SOURCE_ART.has(extensionOf(path)) && !isModelData(path);

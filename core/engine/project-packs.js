@@ -9,7 +9,7 @@ import { CLASS_CACHE_FILE, prepareEngineFolders, printClassCache } from './bridg
 import { engineCacheOf } from './engine-paths.js';
 import { findLargeFiles, readCopy, stampOf, versionOf } from './pack-entries.js';
 import { encodePack } from './pck.js';
-import { scriptFactsSchema } from './script-facts.js';
+import { gameFactsSchema } from './game-facts.js';
 
 // Raise this with any change to the pack's copies, so that kept packs are made again.
 const COPIES_VERSION = 1;
@@ -17,7 +17,7 @@ const NEW_BASE_AFTER_CHANGES = 50;
 
 const indexSchema = z.object({
   userFolder: z.string(),
-  files: z.array(z.tuple([z.string(), z.string(), scriptFactsSchema.nullable()])),
+  files: z.array(z.tuple([z.string(), z.string(), gameFactsSchema.nullable()])),
 });
 
 /** A Mac stores accents decomposed, while scenes name them composed. */
@@ -150,13 +150,15 @@ function createProjectPacks(workspace) {
       packed = null;
       throw error;
     }
-    const scriptFacts = entries.map(({ path }) => packed.get(path).facts).filter(Boolean);
-    const large = findLargeFiles(entries, { catalog, scriptFacts }).map((entry) => ({
+    const gameFacts = entries
+      .filter(({ path }) => packed.get(path).facts)
+      .map(({ path }) => ({ path, ...packed.get(path).facts }));
+    const large = findLargeFiles(entries, { catalog, gameFacts }).map((entry) => ({
       path: entry.path,
       pack: `${folder}/large-${hashOf(entry.path)}-${versionOf(entry)}.pck`,
     }));
     await removeOldPacks([basePath, written.path, ...large.map(({ pack }) => pack)]);
-    return { content: describeContent(entries, large), scriptFacts };
+    return { content: describeContent(entries, large), gameFacts };
   }
 
   const inTurn = createInTurn();
@@ -165,7 +167,7 @@ function createProjectPacks(workspace) {
 
 const packsByWorkspace = new WeakMap();
 
-/** Brings the project's packs up to date, and gives `{ content, scriptFacts }`. */
+/** Brings the project's packs up to date, and gives `{ content, gameFacts }`. */
 export function updatePacks(workspace) {
   if (!packsByWorkspace.has(workspace)) {
     packsByWorkspace.set(workspace, createProjectPacks(workspace));

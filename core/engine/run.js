@@ -4,6 +4,7 @@ import { UserError } from '../errors.js';
 import { createInTurn } from '../in-turn.js';
 import { findMainScene } from '../workspace/last-tabs.js';
 import { lastErrorOf, leaveCrashNote, readErrorTrail, removeCrashNote } from './crash-note.js';
+import { warnOfOlderEngine } from './downgrade.js';
 import { ERROR_TRAIL_FILE } from './engine-paths.js';
 import { createGameInput } from './game-input.js';
 import { errorsOfRun } from './output.js';
@@ -92,13 +93,14 @@ export function createRun(workspace) {
       followAppState().catch((error) => output.report({ message: error.message }));
   }
 
-  function listen(scriptFacts) {
+  function listen(gameFacts) {
     const handlers = {
+      ready: ({ version }) => warnOfOlderEngine(version, gameFacts).forEach(output.report),
       started: onStarted,
       quit: () => end(),
       exit: ({ crashed }) => end(crashed ? describeCrash : undefined),
       fps: ({ fps }) => store.setState({ fps }),
-      actions: ({ actions }) => store.setState({ controls: planControls(actions, scriptFacts) }),
+      actions: ({ actions }) => store.setState({ controls: planControls(actions, gameFacts) }),
       'own-controls': () => store.setState({ hasOwnControls: true }),
     };
     const stops = Object.entries(handlers).map(([type, handler]) =>
@@ -117,14 +119,14 @@ export function createRun(workspace) {
 
   async function boot(own) {
     // The engine that is there leaves while the pack is made, and none of its messages reach us.
-    const [{ packPath, scriptFacts }] = await Promise.all([preparePack(), engineSession.stop()]);
+    const [{ packPath, gameFacts }] = await Promise.all([preparePack(), engineSession.stop()]);
     await inTurn(
       () =>
         launch === own &&
         Promise.all([files.remove(ERROR_TRAIL_FILE), leaveCrashNote(files, project)]),
     );
     if (launch !== own) return;
-    own.stopListening = listen(scriptFacts);
+    own.stopListening = listen(gameFacts);
     const args = [...session().debugFlags.flatMap((flag) => DEBUG_ARGS[flag] ?? []), ...own.args];
     await engineSession.start({ mode: 'play', packPath, args });
   }

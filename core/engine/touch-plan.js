@@ -17,9 +17,9 @@ function labelled(input) {
  * On-screen controls from the running game's `actions`, `[{ name, keys, isClick }]`, and what its
  * scripts name. `buttons` lie under the thumb and `extras` in a tray; each is `{ input, label }`.
  */
-export function planControls(actions, scriptFacts) {
-  const named = new Set(scriptFacts.flatMap(({ names }) => names));
-  const keys = new Set(scriptFacts.flatMap((facts) => facts.keys));
+export function planControls(actions, gameFacts) {
+  const named = new Set(gameFacts.flatMap(({ names }) => names));
+  const keys = new Set(gameFacts.flatMap((facts) => facts.keys));
   const own = actions.filter(({ name }) => !isBuiltIn(name));
   const used = byRank(actions, ({ name }) => Number(isBuiltIn(name))).filter(({ name }) =>
     named.has(name),
@@ -30,7 +30,7 @@ export function planControls(actions, scriptFacts) {
     used,
     unseen,
     keys,
-    vectors: scriptFacts.flatMap(({ vectors }) => vectors),
+    vectors: gameFacts.flatMap(({ vectors }) => vectors),
   });
 
   const onSticks = sticks.flatMap(namesOnStick);
@@ -46,7 +46,10 @@ export function planControls(actions, scriptFacts) {
     [...likely.map(toInput), ...(own.length === 0 ? keyInputs : [])].filter(
       (input) => isFree(input) && !RARE_VERB.test(nameOf(input)),
     ),
-    (input) => 2 * Number(isBuiltIn(nameOf(input))) + Number(!MAIN_VERB.test(nameOf(input))),
+    (input) =>
+      2 * Number(isBuiltIn(nameOf(input))) +
+      Number(!MAIN_VERB.test(nameOf(input))) -
+      Number(/jump/i.test(nameOf(input))),
   ).slice(0, MAX_BUTTONS);
   const others = [...[...used, ...unseen].map(toInput), ...keyInputs].filter(
     (input) => isFree(input) && !near.map(nameOf).includes(nameOf(input)),

@@ -60,7 +60,8 @@ static func _read_buffers(
 		elif uri.begins_with("data:"):
 			buffers.append(_decode_data_uri(uri))
 		else:
-			buffers.append(Source.read(source.beside(uri.uri_file_decode())))
+			uri = uri.uri_file_decode()
+			buffers.append(Source.read(source.beside(uri)))
 			if buffers[-1].is_empty():
 				source.fail('This model needs "%s". Add that file to the project.' % uri)
 	return buffers
