@@ -29,6 +29,9 @@ func _init() -> void:
 	Engine.register_singleton(SINGLETON, self)
 	_stop_watcher.start(GameEditorRuntime.config.stopFile)
 	register("ping", func(_message: Dictionary) -> bool: return true)
+	if OS.get_name() == "iOS":
+		# The engine keeps this cache beside Projects, where the Files app would show it.
+		FileAccess.set_hidden_attribute("user://shader_cache", true)
 	if OS.has_environment("GAME_EDITOR_RELAY"):
 		_add_part(OS.get_environment("GAME_EDITOR_RELAY"))
 	for part: String in GameEditorRuntime.config.parts:

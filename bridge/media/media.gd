@@ -41,6 +41,8 @@ const READERS := {
 }
 
 static var _compiled := {}
+# Godot gives mipmaps to an image that it first meets in a model.
+static var _first_params := {}
 static var _lock := Mutex.new()
 
 
@@ -63,7 +65,10 @@ static func type_of(importer: String) -> String:
 static func load_source(path: String, options: Dictionary, load_linked := Callable()) -> Resource:
 	var importer: String = options.get("importer", default_importer(path))
 	var linker := load_linked if load_linked.is_valid() else _load_plain_image
-	var source := Source.new(path, options.get("params", {}), linker)
+	var params: Dictionary = options.get("params", {})
+	_lock.lock()
+	var source := Source.new(path, params if params else _first_params.get(path, {}), linker)
+	_lock.unlock()
 	if not Source.exists(path):
 		return source.fail("This file is missing. Add it to the project again.")
 	if not READERS.has(importer):
@@ -83,6 +88,9 @@ static func load_source(path: String, options: Dictionary, load_linked := Callab
 static func load_texture_of(model: Source, relative_path: String) -> Texture2D:
 	var path := model.beside(relative_path)
 	if default_importer(path) == "texture" and Source.exists(path):
+		_lock.lock()
+		_first_params[path] = {"mipmaps/generate": true}
+		_lock.unlock()
 		return model.linked(path) as Texture2D
 	model.warn('This model needs the image "%s". Add it to the project.' % relative_path)
 	return null

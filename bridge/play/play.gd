@@ -13,15 +13,12 @@ var _controls: GameControls
 # Held until the engine has taken it from the resource cache.
 var _main_scene: PackedScene
 var _failure := ""
-var _has_quit := false
 var _next_report_msec := 0
 var _muted_by_app := false
 
 
 func _init() -> void:
 	EarlySettings.apply(GameEditorRuntime.config.earlySettings)
-	# Rewritten scripts quit through this, since the phone's engine tells nobody when a game quits.
-	Engine.get_main_loop().set_meta(&"game_editor", self)
 
 
 func _notification(what: int) -> void:
@@ -52,18 +49,6 @@ func _process(_delta: float) -> void:
 		_controls.announce_actions()
 		_bridge.post("fps", {"fps": Engine.get_frames_per_second()})
 	_next_report_msec = Time.get_ticks_msec() + REPORT_EVERY_MSEC
-
-
-func quit(exit_code := 0) -> void:
-	if not _has_quit:
-		_has_quit = true
-		_announce_quit.call_deferred()
-	(Engine.get_main_loop() as SceneTree).quit(exit_code)
-
-
-func _announce_quit() -> void:
-	_bridge.flush_log()
-	_bridge.post("quit")
 
 
 ## The engine gives up on a main scene that fails, before any error can reach the app. So it is

@@ -24,6 +24,8 @@ const BASE_SETTINGS = {
   'application/config/disable_project_settings_override': true,
   'application/boot_splash/show_image': false,
   'application/boot_splash/minimum_display_time': 0,
+  // The app asks for no microphone permission, and iOS ends an app that opens it without one.
+  'audio/driver/enable_input': false,
   'debug/file_logging/enable_file_logging': false,
   'debug/file_logging/enable_file_logging.pc': false,
   'rendering/renderer/rendering_method': 'gl_compatibility',

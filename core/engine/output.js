@@ -66,7 +66,18 @@ export function createOutput(workspace) {
     store.setState({ lines: lines.slice(-MAX_LINES) });
   }
 
-  const dispose = workspace.services.engineSession.on('log', ({ lines, errors, skipped }) => {
+  // A run's parse errors are about the text that it ran. An edited script is checked afresh.
+  const stopFollowingEdits = workspace.documents.store.subscribe((now, before) => {
+    if (now.revision === before.revision) return;
+    const wasEdited = ({ file }) =>
+      before.entries.has(file) &&
+      now.entries.get(file)?.document !== before.entries.get(file).document;
+    const outdated = [...reported.values()].filter((row) => isParseError(row) && wasEdited(row));
+    outdated.forEach(({ key }) => reported.delete(key));
+    if (outdated.length > 0) publishErrors();
+  });
+
+  const stopListening = workspace.services.engineSession.on('log', ({ lines, errors, skipped }) => {
     const notice = skipped ? [{ text: `${skipped} lines skipped`, kind: 'notice' }] : [];
     if (lines.length > 0) print([...notice, ...lines]);
     for (const error of errors) record({ ...error, sessionId });
@@ -75,7 +86,10 @@ export function createOutput(workspace) {
 
   return {
     store,
-    dispose,
+    dispose() {
+      stopFollowingEdits();
+      stopListening();
+    },
 
     /** `error` is `{ message, file?, line?, severity? }`. */
     report(error) {

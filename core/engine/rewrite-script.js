@@ -3,7 +3,7 @@ import { tokenize } from '../script/tokenize.js';
 
 const USER_ROOT = 'user://';
 const RUNTIME = 'GameEditorRuntime';
-const MAY_CHANGE = /while|user:\/\/|get_user_data_dir|is_editor_hint|quit/;
+const MAY_CHANGE = /while|user:\/\/|get_user_data_dir|is_editor_hint/;
 
 // Calls that the bridge answers in the engine's place.
 const TAKEN_OVER = new Map([
@@ -17,7 +17,7 @@ export const redirectUserPath = (text, userFolder) =>
 
 /**
  * The pack's copy of a script, with the same line numbers. Its loops can be stopped, its saves stay
- * in `userFolder`, and the bridge hears when it quits.
+ * in `userFolder`, and the bridge says whether it runs in the editor.
  */
 export function rewriteScript(text, { userFolder }) {
   if (!MAY_CHANGE.test(text)) return text;
@@ -56,22 +56,15 @@ export function rewriteScript(text, { userFolder }) {
     }
   }
 
-  const endsInTree = (index) =>
-    word(index) === ')'
-      ? /^get_(tree|main_loop)$/.test(word(index - 2))
-      : /^_?(scene_?)?tree$/i.test(word(index));
+  const isTakenOver = (index) =>
+    word(index - 1) === '.' &&
+    TAKEN_OVER.get(word(index)) === word(index - 2) &&
+    word(index - 3) !== '.';
 
   tokens.forEach((token, index) => {
     if (token.kind === 'keyword' && word(index) === 'while') addStopCheck(index);
     else if (isStringToken(token)) redirectLiteral(index);
-    else if (token.kind === 'name' && word(index - 1) === '.') {
-      const member = word(index);
-      if (TAKEN_OVER.get(member) === word(index - 2) && word(index - 3) !== '.') {
-        edits.set(index - 2, RUNTIME);
-      } else if (member === 'quit' && endsInTree(index - 2)) {
-        edits.set(index, 'get_meta(&"game_editor").quit');
-      }
-    }
+    else if (token.kind === 'name' && isTakenOver(index)) edits.set(index - 2, RUNTIME);
   });
 
   let rewritten = '';

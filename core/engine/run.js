@@ -110,6 +110,7 @@ export function createRun(workspace) {
   }
 
   async function preparePack() {
+    await workspace.documents.checkDisk();
     await workspace.documents.saveAll();
     await workspace.catalog.refresh();
     const scenePath = session().scenePath ?? (await findMainScene(workspace));

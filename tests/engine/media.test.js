@@ -17,7 +17,7 @@ const SVG =
   '<svg xmlns="http://www.w3.org/2000/svg" width="8" height="6"><path d="M0 0h8v6z"/></svg>';
 const OBJ =
   'mtllib box.mtl\r\no Box\r\nv 0 0 0\r\nv 1 0 0\r\nv 1 2 0\r\nv 0 2 3\r\nvt 0 0\r\nusemtl Red\r\nf 1/1 2/1 3/1 -1/1\r\n';
-const LINKED = makeGltf({ bufferUri: 'level%20data.bin', imageUri: 'plain.png' });
+const LINKED = makeGltf({ bufferUri: 'level%20data.bin', imageUri: 'paint.png' });
 const EMBEDDED = makeGltf({
   bufferUri: `data:application/octet-stream;base64,${LINKED.buffer.toString('base64')}`,
   imageUri: `data:image/png;base64,${PNG.toString('base64')}`,
@@ -50,10 +50,11 @@ const MEDIA = {
     'process/size_limit=12',
     'process/premult_alpha=true',
   ],
-  'normal.png': [
+  'swapped.png': [
     PNG,
     'texture',
-    'process/normal_map_invert_y=true',
+    'process/channel_remap/red=2',
+    'process/channel_remap/alpha=10',
     'process/fix_alpha_border=false',
   ],
   'image.png': [PNG, 'image'],
@@ -78,8 +79,14 @@ const MEDIA = {
   'crisp.ttf': [FONT, 'font_data_dynamic', 'antialiasing=0', 'hinting=0', 'subpixel_positioning=0'],
   'box.obj': [OBJ, 'wavefront_obj', 'scale_mesh=Vector3(2, 2, 2)'],
   'level.gltf': [LINKED.json],
+  'paint.png': [PNG],
   'embedded.gltf': [EMBEDDED.json],
-  'first-naming.gltf': [LINKED.json, 'scene', 'nodes/root_name="Scene Root"'],
+  'first-naming.gltf': [
+    LINKED.json,
+    'scene',
+    'gltf/naming_version=0',
+    'nodes/root_name="Scene Root"',
+  ],
   'second-naming.gltf': [LINKED.json, 'scene', 'gltf/naming_version=1'],
   'advanced.gltf': [
     LINKED.json,
@@ -124,10 +131,16 @@ describe("media match Godot's own import", () => {
         ...mediaFiles(MEDIA),
         'media.json': JSON.stringify(PATHS),
         'level data.bin': LINKED.buffer,
-        'box.mtl': 'newmtl Red\nKd 1 0 0\nmap_Kd plain.png\n',
+        'box.mtl': 'newmtl Red\nKd 1 0 0\nmap_Kd paint.png\n',
         'gold.tres':
           '[gd_resource type="StandardMaterial3D" format=3]\n\n[resource]\nalbedo_color = Color(1, 0.8, 0, 1)\n',
-        'text.csv': 'keys,en,pt-BR\nGREETING,Hello,Olá\\nmundo\n',
+        ...mediaFiles({
+          'text.csv': [
+            'keys,en,pt-BR\nGREETING,Hello,Olá\\nmundo\n',
+            'csv_translation',
+            'compress=false',
+          ],
+        }),
       }),
     );
     result = await playFrames(workspace, { frames: 1 });

@@ -38,6 +38,16 @@ describe('cases/run-faults', () => {
     });
   }
 
+  test("a run's parse error goes once the script is edited", async () => {
+    const { documents } = workspace;
+    const path = 'res://syntax_line_12.gd';
+    await play('syntax_line_12');
+    await documents.load(path);
+    assert.equal(errors().length, 1);
+    documents.setText(path, documents.text(path).replace('= =', '='));
+    assert.deepEqual(errors(), []);
+  });
+
   test('an error on every frame is one row, and the output stays bounded and whole', async () => {
     await play('every_frame');
     await workspace.run.waitFrames(40);

@@ -63,7 +63,9 @@ static func apply_options(source: Source, root: Node) -> void:
 			_add_slice(source, library, animation, options, "slice_%d/" % number)
 		animation.loop_mode = options.get("settings/loop_mode", Animation.LOOP_NONE)
 		var saved := source.saved_as(options, "save_to_file") as Animation
-		if saved:
+		if options.get("slices/amount") and library.get_animation(name) == animation:
+			library.remove_animation(name)
+		elif saved:
 			library.add_animation(name, saved)
 
 

@@ -38,7 +38,8 @@ static func parse(source: Source, document: GLTFDocument, flags: int) -> GLTFSta
 
 ## An .import file without the key dates from the first rules; a file with none gets the newest.
 static func naming_version(source: Source) -> int:
-	return source.option("gltf/naming_version", 0 if source.params else NEWEST_NAMING)
+	var was_imported := Source.exists(source.path + ".import")
+	return source.option("gltf/naming_version", 0 if was_imported else NEWEST_NAMING)
 
 
 ## The JSON and the binary chunk.

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setImmediate as turn } from 'node:timers/promises';
+import { createStore } from 'zustand/vanilla';
 import { STOP_FILE } from '../../../core/engine/engine-paths.js';
 import { createEngineSession } from '../../../core/engine/engine-session.js';
 import { createOutput, MAX_ERRORS } from '../../../core/engine/output.js';
@@ -73,7 +74,10 @@ test('an engine that does not stop is stuck, keeps its size, and may yet recover
 
 test('the output merges repeats, and keeps the first errors and the newest', async () => {
   const { engine, session } = setUp();
-  const output = createOutput({ services: { engineSession: session } });
+  const output = createOutput({
+    services: { engineSession: session },
+    documents: { store: createStore(() => ({})) },
+  });
   const line = { text: 'hi', kind: 'print' };
   const error = { file: 'res://a.gd', line: 2, message: 'Parse Error: Oops', count: 3 };
   await session.start({ mode: 'play' });
