@@ -19,7 +19,7 @@ const LAYERS = [
   ...Object.entries(overlay.axes).map(([axis, color]) => stroke(`axis ${axis}`, color, 1, 0.7)),
   stroke('window', overlay.window, 1.5),
   fill('collisionFill', overlay.collisionFill),
-  stroke('faintCollision', overlay.collision, 1, 0.3),
+  stroke('faintCollision', overlay.collision, 1, 0.4),
   stroke('collision', overlay.collision, 1.25),
   stroke('halo', overlay.halo, 4),
   ...['path', 'camera', 'light', 'marker', 'placeholder', 'selection'].map((role) =>

@@ -90,6 +90,12 @@ const styles = StyleSheet.create({
   top: { ...row, alignItems: 'flex-start', justifyContent: 'space-between' },
   bottom: { ...row, alignItems: 'flex-end' },
   middle: { ...row, flex: 1 },
-  glass: { borderRadius: radius.dialog, backgroundColor: dark.glass },
+  glass: {
+    borderRadius: radius.dialog,
+    backgroundColor: dark.glass,
+    outlineWidth: 1,
+    outlineStyle: 'solid',
+    outlineColor: dark.border,
+  },
   tools: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap' },
 });

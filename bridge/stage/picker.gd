@@ -4,6 +4,8 @@ extends Object
 
 const Bounds := preload("bounds.gd")
 
+const SMALL_REACHES := 5.0
+
 
 static func at_point(root: Node, point: Vector2, reach: float) -> Array[Dictionary]:
 	var ranked: Array[Array] = []
@@ -14,11 +16,13 @@ static func at_point(root: Node, point: Vector2, reach: float) -> Array[Dictiona
 			continue
 		var local := global.affine_inverse() * point
 		var nearest := local.clamp(rect.position, rect.end)
-		if (global * nearest).distance_to(point) <= reach and _covers(item, nearest):
+		var gap := 0.0 if nearest == local else (global * nearest).distance_to(point)
+		if gap <= reach and _covers(item, nearest):
 			var layer := item.get_canvas_layer_node()
-			# A near miss of something large ranks behind every direct hit.
-			var is_direct: bool = nearest == local or (global * rect).size.length() < reach * 6.0
-			ranked.append([int(is_direct), layer.layer if layer else 0, _z_of(item), ranked.size(), item])
+			var depth := [layer.layer if layer else 0, _z_of(item), ranked.size()]
+			# A finger beside something small means that, and not the large thing that it is on.
+			var is_small: bool = (global * rect).size.length() < reach * SMALL_REACHES
+			ranked.append([int(is_small), -gap] + depth + [item])
 	ranked.sort()
 	ranked.reverse()
 	return _describe(root, ranked)

@@ -8,6 +8,7 @@ import { globalTransform } from './transforms.js';
 
 const RIGS = { '2d': flat, '3d': deep };
 const RADIANS_PER_POINT = 0.008;
+const SELECTION_SHARE = 0.55;
 const ORTHOGONAL = 1;
 
 /**
@@ -132,16 +133,15 @@ export function createCameras(workspace, reader, marksOf) {
       zoom(factor, at);
     },
 
-    /** Frames the subjects, or the whole scene for none. */
-    async frame(subjects, marks) {
+    /** Frames the selected nodes of a sight, or the whole scene where they take no room. */
+    async frame(sight) {
       const [path, mode] = [currentPath(), currentMode()];
-      const paths = subjects.map(({ node }) => node.path);
-      const extents = await extentsOf(paths.length > 0 ? paths : ['.']);
+      const paths = scenes.selectedNodes().map((node) => node.path);
+      const box = selectionBox(paths, sight, await extentsOf(paths));
+      const [whole] = box ? [] : await extentsOf(['.']);
       if (path !== currentPath() || mode !== currentMode()) return;
       move((camera) =>
-        paths.length > 0
-          ? rig().frame(camera, size(), selectionBox(subjects, marks, extents), 0.55)
-          : framedWhole(path, camera, extents[0]),
+        box ? rig().frame(camera, size(), box, SELECTION_SHARE) : framedWhole(path, camera, whole),
       );
       remember();
     },

@@ -1,5 +1,5 @@
 // What the overlay shows of a scene. A mark is `{ path, origin, role, lines, center, radius,
-// isMarker, label, resource }` in the world; `center` and `radius` enclose it.
+// isMarker, isForeign, label, resource }` in the world; `center` and `radius` enclose it.
 import { placeholderLabel } from '../engine/stage/placeholders.js';
 import { isTextResource } from '../files/kinds.js';
 import { changedSections } from '../formats/document.js';
@@ -87,6 +87,7 @@ export function createMarks(workspace, reader) {
       center: centerOf(box),
       radius: lengthOf(sizeOf(box)) / 2,
       isMarker: Boolean(label) || (isMarker && !(lines.length > 0 && figure?.role === 'collision')),
+      isForeign: !node.editable,
       label,
       resource,
     };

@@ -33,8 +33,9 @@ function drawMarks(pen, { view, marks, subjects }) {
     const role = isSelected ? 'selection' : mark.role;
     const isSolid = mark.role === 'collision';
     if (mark.radius * view.scaleAt(mark.center) >= MIN_FIGURE_POINTS) {
-      // Lines have no depth, so in 3D the shapes of what is not selected stay faint.
-      const isFaint = isSolid && view.mode === '3d' && !isInSelection(mark.path);
+      // Until they are selected, shapes stay faint inside instances, and in 3D, where lines lack depth.
+      const isFaint =
+        isSolid && (mark.isForeign || view.mode === '3d') && !isInSelection(mark.path);
       for (const line of mark.lines) {
         pen.world(isFaint ? 'faintCollision' : role, line);
         if (isSolid && isSelected && view.mode === '2d') pen.world('collisionFill', line);

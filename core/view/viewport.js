@@ -209,7 +209,7 @@ export function createViewport(workspace, { backdrop }) {
       const seen = sight();
       if (!seen) return;
       haptics.tick();
-      await cameras.frame(subjectsIn(scenes.store.getState().tree), seen.marks);
+      await cameras.frame(seen);
     },
 
     /** Adds a file to the scene where it was dropped. */

@@ -104,6 +104,13 @@ test('after any edits the stage equals a fresh build of the scene', async () => 
     () => documents.undo(FLAT),
     () => documents.undo(FLAT),
   ];
+  // These two only say how Godot's editor would present a Control's anchors.
+  const isKept = ([key]) => key !== 'layout_mode' && key !== 'anchors_preset';
+  const dump = async () =>
+    (await stage.dump()).map((n) => ({
+      ...n,
+      properties: Object.entries(n.properties).filter(isKept),
+    }));
   const step = fc.tuple(fc.nat(edits.length - 1), fc.nat(40), fc.nat(40), fc.boolean());
   const property = fc.asyncProperty(fc.array(step, { minLength: 8 }), async (steps) => {
     while (documents.canUndo(FLAT)) documents.undo(FLAT);
@@ -116,14 +123,14 @@ test('after any edits the stage equals a fresh build of the scene', async () => 
       }
       if (isDrawn) await stage.whenDrawn();
     }
-    const edited = await stage.dump();
+    const edited = await dump();
     tabs.closeScene(FLAT);
     await stage.whenDrawn();
     await workspace.open(FLAT);
-    assert.deepEqual(edited, await stage.dump());
+    assert.deepEqual(edited, await dump());
     assert.deepEqual(messages(), []);
   });
-  await fc.assert(property, { seed: 8, numRuns: 15 });
+  await fc.assert(property, { seed: 8, numRuns: 15, endOnFailure: true });
 });
 
 test('an unsaved edit of an instanced scene shows in its instances', async () => {

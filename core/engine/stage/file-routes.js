@@ -1,7 +1,7 @@
 // How each kind of project file reaches the stage.
 import { isTextResource, kindOf } from '../../files/kinds.js';
+import { namesEditorClass } from '../../script/editor-classes.js';
 import { readScriptHeader } from '../../script/header.js';
-import { tokenize } from '../../script/tokenize.js';
 import { isMedia } from '../import-options.js';
 
 /**
@@ -23,9 +23,5 @@ export function routeOf({ catalog, trusted }, path) {
 }
 
 /** A @tool script runs on the stage, unless it names a class that only Godot's editor has. */
-export function isStageScript(classes, text) {
-  if (!readScriptHeader(text).isTool) return false;
-  const isEditorName = ({ kind, start, end }) =>
-    kind === 'name' && classes.isEditorClass(text.slice(start, end));
-  return !text.includes('Editor') || !tokenize(text).some(isEditorName);
-}
+export const isStageScript = (classes, text) =>
+  readScriptHeader(text).isTool && !namesEditorClass(classes, text);
