@@ -55,7 +55,12 @@ for (const [name, prints] of Object.entries(PLAYTHROUGHS)) {
       prints,
     );
     assert.equal(run.store.getState().session.state, 'ended');
-    assert.equal(run.store.getState().hasOwnControls, true);
+  });
+
+  test(`the preview notices at once that ${name} has its own touch controls`, async (t) => {
+    const workspace = await openCopy(t, `examples/${name}`);
+    await playFrames(workspace, { frames: 5 });
+    assert.equal(workspace.run.store.getState().hasOwnControls, true);
   });
 }
 
