@@ -50,7 +50,7 @@ export function checkValue(workspace, field, value, old) {
   if (!fitted) throw new UserError(`This needs a value of type ${field.type}, not ${value.type}.`);
   const { type } = fitted;
   if (type === 'Array' || type === 'Dictionary') return checkItems(workspace, field, fitted, old);
-  if (type === 'int' && field.hint === HINT.enum) {
+  if (type === 'int' && field.hint === HINT.enum && field.hintString) {
     const isListed = optionsOf(field).some((option) => option.value === fitted.value);
     if (!isListed) throw new UserError(`${fitted.value} is not one of the choices.`);
   }

@@ -42,7 +42,7 @@ export function createCommands(workspace, view) {
       checkValue(workspace, field, next(old, subject), old),
     );
     const changes = changesOf([...edits, ...followRenames(workspace, edits)]);
-    return { label: `Set ${field.label}`, changes };
+    return { label: `Set ${field.title ?? field.label}`, changes };
   }
 
   const set = (name, change, page) => documents.commit(plan(name, change, page));

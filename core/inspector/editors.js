@@ -47,6 +47,8 @@ const OBJECT_VALUES = { resource: 'Resource', node: 'NodePath' };
 export function editorOf(field, value) {
   if (field.editor) return field.editor;
   const editorFor = (type) => EDITORS[type]?.[field.hint] ?? EDITORS[type]?.any ?? 'source';
+  // The engine fills in some enums only for an object in use.
+  if (value.type === 'int' && field.hint === HINT.enum && !field.hintString) return 'number';
   if (field.type === 'Object') {
     const editor = editorFor('Object');
     if (value.type === 'Nil' || value.type === OBJECT_VALUES[editor]) return editor;

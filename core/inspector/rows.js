@@ -24,7 +24,10 @@ const DETAILS = {
 };
 
 export function fieldRow(workspace, page, declared, depth = 0) {
-  const field = withProjectHints(workspace, declared);
+  const field = withProjectHints(
+    workspace,
+    declared.title ? declared : { ...declared, title: declared.label },
+  );
   const [value, ...others] = field.isVirtual ? [NIL] : page.valuesOf(field);
   const editor = editorOf(field, value);
   return {

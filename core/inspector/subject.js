@@ -29,6 +29,10 @@ export class Subject {
     return `${this.path}#${this.node?.id ?? this.section?.id}`;
   }
 
+  get parent() {
+    return this.node?.parent ? nodeSubject(this.workspace, this.node.parent) : null;
+  }
+
   /** What its script declares; null without one, or until it has been read. */
   get script() {
     const value = this.stored('script');

@@ -24,7 +24,7 @@ export async function changeType({ value }, editing) {
 
 export async function editAsText({ field, value }, editing) {
   const text = await editing.dialogs.prompt({
-    title: field.label,
+    title: field.title,
     label: 'Value, as a scene file writes it',
     value: printVariant(value),
     mono: true,
@@ -55,13 +55,13 @@ export const itemMenu = (inspector, item) => [
 export function openFieldMenu(row, editing, first = []) {
   const { workspace, dialogs } = editing;
   const { inspector } = workspace;
-  const { name, label, type, item, scriptPath, line, doc, isExtra } = row.field;
-  const copy = () => inspector.copy(name).then(() => dialogs.toast(`${label} copied`));
+  const { name, title, type, item, scriptPath, line, doc, isExtra } = row.field;
+  const copy = () => inspector.copy(name).then(() => dialogs.toast(`${title} copied`));
   const revert = isExtra
     ? { label: 'Remove', destructive: true }
     : { label: 'Revert', icon: 'restore' };
   return dialogs.menu({
-    title: label,
+    title,
     items: [
       ...first,
       { label: 'Copy', icon: 'content-copy', onPress: copy },
@@ -75,7 +75,7 @@ export function openFieldMenu(row, editing, first = []) {
       doc && {
         label: 'About',
         icon: 'information-outline',
-        onPress: () => dialogs.alert({ title: label, message: doc }),
+        onPress: () => dialogs.alert({ title, message: doc }),
       },
       scriptPath && {
         label: 'Show in Script',

@@ -30,7 +30,7 @@ export function resourceMenu({ field, value, detail }, editing) {
     const choice =
       items.length === 1
         ? items[0]
-        : await pickFromTree(dialogs, { title: `New ${field.label}`, items });
+        : await pickFromTree(dialogs, { title: `New ${field.title}`, items });
     if (!choice) return;
     inspector.set(field.name, (_, subject) => resourceOfChoice(choice, subject));
     if (choice.isCode) await workspace.open(inspector.valueOf(field.name).value);

@@ -7,14 +7,14 @@ export function useEditing(row) {
   const workspace = useWorkspace();
   const dialogs = useDialogs();
   const { inspector, documents } = workspace;
-  const { name, label } = row.field;
-  const startGesture = () => documents.startGesture(`Set ${label}`);
+  const { name, title } = row.field;
+  const startGesture = () => documents.startGesture(`Set ${title}`);
 
   const editing = {
     workspace,
     dialogs,
     startGesture,
-    set: (change) => dialogs.attempt(() => inspector.set(name, change), { title: label }),
+    set: (change) => dialogs.attempt(() => inspector.set(name, change), { title }),
     /** During a drag, a value that is refused is just passed over. */
     preview: (change) => inspector.trySet(name, change),
     problemOf: (read) => inspector.problemOf(name, read),

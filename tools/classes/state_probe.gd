@@ -42,8 +42,9 @@ func probe(name: String) -> Dictionary:
 
 	var items := {}
 	for info: Dictionary in shown.values():
-		if info.usage & PROPERTY_USAGE_ARRAY and info.type == TYPE_INT:
-			items[info.name] = _item_of(info)
+		var item := _item_of(info) if info.usage & PROPERTY_USAGE_ARRAY and info.name[0] != "_" else []
+		if item:
+			items[info.name] = item
 	if not conditions and not items:
 		return {}
 	return {"conditions": conditions, "revealed": _revealed, "items": items}
@@ -121,14 +122,21 @@ func _shown_in(state: Dictionary, name: String = _class) -> Dictionary:
 
 
 ## The properties of the first item, named from after its index.
-func _item_of(count: Dictionary) -> Array:
-	var prefix := String(count["class_name"]).get_slice(",", 1) + "0"
+func _item_of(list: Dictionary) -> Array:
+	var is_count: bool = list.type == TYPE_INT
+	var stem := String(list["class_name"]).get_slice(",", int(is_count))
 	var object := Describer.make(_class)
-	object.set(count.name, 1)
-	var records := []
-	for info: Dictionary in object.get_property_list():
-		if info.usage & PROPERTY_USAGE_EDITOR and info.name.begins_with(prefix):
-			var named := info.merged({"name": info.name.trim_prefix(prefix)}, true)
-			records.append(Describer.record_of(named, object.get(info.name)))
+	if is_count or _known.has(list.name + "_count"):
+		object.set(list.name if is_count else list.name + "_count", 1)
+	elif object is TileSet:
+		object.call("add_" + stem.trim_suffix("_"))
+	else:
+		Describer.release(object)
+		return []
+	var records := {}
+	for info: Dictionary in ClassDB.class_get_property_list(_class) + object.get_property_list():
+		if info.usage & PROPERTY_USAGE_EDITOR and info.name.begins_with(stem + "0"):
+			var named := info.merged({"name": info.name.trim_prefix(stem + "0")}, true)
+			records[info.name] = Describer.record_of(named, object.get(info.name))
 	Describer.release(object)
-	return records
+	return records.values()

@@ -104,7 +104,9 @@ function typed(value, type) {
 function argumentOf(source, scope) {
   const { value } = evaluate(source, scope);
   if (!value) return { text: '' };
-  const text = typeof value.value === 'string' ? value.value : printVariant(value);
+  // Only a range has numbers in its hint, and they are floats there.
+  const text =
+    typeof value.value === 'string' ? value.value : printVariant(convert(value, 'float') ?? value);
   return { text, value: value.value };
 }
 

@@ -4,6 +4,8 @@ import { labelOf } from '../values/words.js';
 
 const FEW_ITEMS = 4;
 
+const nameOf = (field) => labelOf(field.name.replaceAll('/', '_'));
+
 /** The rows of a list of items: its picture, a group for each item, and a button to add one. */
 export function listFields(subject, list, section) {
   const items = itemsIn(subject, list);
@@ -11,7 +13,9 @@ export function listFields(subject, list, section) {
   const outer = list.hasOwnKeys || !list.owner ? [{ name: list.label }] : [];
   const rows = items.flatMap((item, index) => {
     const title = list.titleOf?.(item) ?? `${list.noun} ${index}`;
-    const place = { list: list.name, index, count: items.length, canMove: !list.placeOf };
+    const place = list.isFixed
+      ? undefined
+      : { list: list.name, index, count: items.length, canMove: !list.placeOf };
     const startsOpen = items.length <= FEW_ITEMS;
     const groups = [...outer, { name: title, key: list.prefix + index, item: place, startsOpen }];
     return list.fields.map((field) => ({
@@ -19,7 +23,7 @@ export function listFields(subject, list, section) {
       name: list.prefix + index + field.name,
       section,
       ...(field.name
-        ? { label: labelOf(field.name.slice(1).replaceAll('/', '_')), groups }
+        ? { label: nameOf(field), title: `${title} ${nameOf(field)}`, groups }
         : { label: title, groups: outer, item: place }),
     }));
   });

@@ -1,5 +1,5 @@
 // The fields of a node or resource, in the order shown. A field is a property with its place:
-// `label`, `section`, and `groups`, each `{ name, key?, startsOpen?, item? }`.
+// `label`, a `title` that stands without its group, `section`, and `groups`, each `{ name, key?, startsOpen?, item? }`.
 import { HINT, USAGE } from '../../classes/description.js';
 import { makeButton, makeField } from '../field.js';
 import { SHADER_PREFIX } from '../shader-uniforms.js';
@@ -14,10 +14,10 @@ const THEME = 'theme_override_';
 const SURFACE = 'surface_material_override/';
 const OPEN_GROUPS = new Set(['Transform', 'Layout', 'Albedo', 'Shader Parameters']);
 
-// Godot sets these from its bottom panels, so its inspector leaves them out.
-const ALSO_SHOWN = new Set(['autoplay']);
-// An object lists these only with the rest of its panel's state.
-const NEVER_SHOWN = /^(_|editor_settings\/)/;
+// Godot sets these through panels and lists of its own.
+const ALSO_SHOWN = new Set(['autoplay', '_spawnable_scenes']);
+// Internal data, and switches of Godot's own editor.
+const NEVER_SHOWN = /^(_|editor_settings\/|fetch_bones$)/;
 
 const groupNamed = (name) => ({ name, startsOpen: OPEN_GROUPS.has(name) });
 const resourceField = (name, className, more) =>
@@ -40,7 +40,8 @@ function place(property) {
     const groups = [...headings.map((heading) => heading.name), ...words.slice(0, -1)].map(
       groupNamed,
     );
-    placed.set(property, { ...property, label, groups, section: category ?? owner });
+    const title = isTheme ? label : labelOf(name.replaceAll('/', '_'));
+    placed.set(property, { ...property, label, title, groups, section: category ?? owner });
   }
   return placed.get(property);
 }

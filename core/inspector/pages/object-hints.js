@@ -13,6 +13,7 @@ import { resourceSubject } from '../subject.js';
 
 const RENDER_LAYERS = 20;
 const OTHER_LAYERS = 32;
+const PHYSICAL_LIGHT = 'rendering/lights_and_shadows/use_physical_light_units';
 const BUS_LAYOUT = 'res://default_bus_layout.tres';
 
 const upTo = (count) => ({ hint: HINT.range, hintString: `0,${Math.max(0, count - 1)},1` });
@@ -52,6 +53,11 @@ function busChoices({ workspace }) {
   return { choices: [...new Set(['Master', ...keys.map((key) => layout.stored(key).value)])] };
 }
 
+function ifPhysical({ workspace }) {
+  const isOn = getSetting(workspace.documents.get(PROJECT_FILE), PHYSICAL_LIGHT)?.value;
+  return { isHidden: !isOn, shownWhen: undefined };
+}
+
 const SHEET = { frame: (s) => upTo(s.raw('hframes').value * s.raw('vframes').value) };
 const ANIMATED = {
   animation: (s) => spriteChoices(s),
@@ -86,6 +92,9 @@ const BY_OWNER = new Map(
     VideoStreamPlayer: PLAYER,
     Area2D: AREA,
     Area3D: AREA,
+    Gradient: all('offsets colors', () => ({ isHidden: true, shownWhen: [] })),
+    Light3D: all('light_intensity_lumens light_intensity_lux light_temperature', ifPhysical),
+    BaseMaterial3D: { emission_intensity: ifPhysical },
     AnimationPlayer: {
       autoplay: (s) => ({ hint: HINT.enumSuggestion, choices: ['', ...playerAnimations(s)] }),
     },
@@ -120,7 +129,17 @@ export function withProjectHints(workspace, field) {
   return kind ? { ...field, choices: layerNames(workspace, kind) } : field;
 }
 
+// Numbered properties that all exist, of which a count says how many are in use.
+const NUMBERED = new Map([
+  ['GPUParticles3D', { pattern: /^draw_pass_(\d)/, count: 'draw_passes', first: 1 }],
+  ['AnimatedTexture', { pattern: /^frame_(\d+)/, count: 'frames', first: 0 }],
+]);
+
 export function withObjectHints(subject, field) {
+  const { pattern, count, first } = NUMBERED.get(field.owner) ?? {};
+  if (pattern && pattern.exec(field.name)?.[1] - first >= subject.raw(count).value) {
+    return { ...field, isHidden: true, shownWhen: [] };
+  }
   const isRange = field.type === 'Vector2' && isParticleRange(subject, field.name);
   const adjust = field.scriptPath ? undefined : BY_OWNER.get(field.owner)?.[field.name];
   const changes = isRange ? { partNames: ['min', 'max'] } : adjust?.(subject);

@@ -8,6 +8,7 @@ import { UserError } from '../../errors.js';
 import { parseVariant } from '../../formats/parse-variant.js';
 import { NIL, variant } from '../../formats/variant.js';
 import { rangeOf } from '../hints.js';
+import { labelOf } from '../values/words.js';
 import { PACKED_LISTS } from './packed-lists.js';
 
 const MOST_ITEMS = 10000;
@@ -18,28 +19,46 @@ function splitKey(key, prefix) {
   return match ? [Number(match[1]), match[2] ?? ''] : null;
 }
 
-/** A list that the engine describes: a count, and each item's properties under keys of their own. */
-function countedList(count) {
-  const [label, prefix] = count.className.split(',');
-  const fields = count.item.map((field) => ({
-    ...field,
-    initial: field.defaultText ? parseVariant(field.defaultText) : NIL,
-    keepsDefault: Boolean(field.usage & USAGE.storeIfNull),
-  }));
-  const size = (get) => Math.min(Number(get(count.name)?.value) || 0, MOST_ITEMS);
+/**
+ * A list that the engine describes, with each item's properties under keys of their own. Most store
+ * a count too. A TileSet's layers do not: one exists while it has a key, and tiles name it by its
+ * index, so they stay in their places.
+ */
+function keyedList(property, properties) {
+  const isCount = property.type === 'int';
+  const [label, prefix] = isCount
+    ? property.className.split(',')
+    : [labelOf(property.name), property.className];
+  const count = isCount
+    ? property
+    : properties.find(({ name }) => name === `${property.name}_count`);
+  const fields = property.item
+    .filter(({ usage, type }) => !(usage & USAGE.readOnly) && type !== 'Nil')
+    .map((field) => ({
+      ...field,
+      initial: field.defaultText ? parseVariant(field.defaultText) : NIL,
+      keepsDefault: !count || Boolean(field.usage & USAGE.storeIfNull),
+    }));
   const keysOf = (subject) => subject.keys().filter((key) => splitKey(key, prefix));
+  function size(get, subject) {
+    const sizes = count
+      ? [Number(get(count.name)?.value) || 0]
+      : keysOf(subject).map((key) => splitKey(key, prefix)[0] + 1);
+    return Math.min(Math.max(0, ...sizes), MOST_ITEMS);
+  }
   return {
-    name: count.name,
+    name: property.name,
     label,
     noun: label.replace(/s$/, ''),
     prefix,
-    owner: count.owner,
-    most: Math.min(rangeOf(count).high, MOST_ITEMS),
+    owner: property.owner,
+    most: Math.min(rangeOf(property).high, MOST_ITEMS),
     hasOwnKeys: true,
+    isFixed: !count,
     fields,
 
     read(get, subject) {
-      const items = Array.from({ length: size(get) }, () => ({}));
+      const items = Array.from({ length: size(get, subject) }, () => ({}));
       for (const key of keysOf(subject)) {
         const [index, suffix] = splitKey(key, prefix);
         if (items[index]) items[index][suffix] = get(key);
@@ -48,7 +67,7 @@ function countedList(count) {
     },
 
     write(items, _, subject) {
-      const changes = { [count.name]: variant('int', items.length) };
+      const changes = count ? { [count.name]: variant('int', items.length) } : {};
       for (const key of keysOf(subject)) {
         // An instanced scene's value would show through, so it is covered with the default.
         const isCovered = splitKey(key, prefix)[0] < items.length && subject.inherited(key);
@@ -61,6 +80,7 @@ function countedList(count) {
     },
 
     create(items) {
+      if (!count) return { [fields[0].name]: fields[0].initial };
       if (!fields.some(({ name }) => name === '/id')) return {};
       const ids = items.map((item, index) => item['/id']?.value ?? index);
       return { '/id': variant('int', Math.max(-1, ...ids) + 1) };
@@ -74,9 +94,12 @@ export function listsOf(subject) {
   if (subject.lists) return subject.lists;
   const properties = subject.workspace.classes.propertiesOf(subject.type);
   if (!listsByClass.has(properties)) {
-    const counts = properties.filter((property) => property.item);
+    const keyed = properties.filter(({ item, shownWhen }) => item && shownWhen?.length !== 0);
     const packed = PACKED_LISTS.get(subject.type);
-    listsByClass.set(properties, packed ? [packed] : counts.map(countedList));
+    listsByClass.set(
+      properties,
+      packed ? [packed] : keyed.map((list) => keyedList(list, properties)),
+    );
   }
   return listsByClass.get(properties);
 }

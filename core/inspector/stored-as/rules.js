@@ -7,6 +7,7 @@ import { variant } from '../../formats/variant.js';
 import { tidy } from '../../view/matrices.js';
 import { CONTROL_RULES } from './control-layout.js';
 import { listRuleFor } from './lists.js';
+import { PATH_FOLLOW_RULES } from './path-progress.js';
 import { NODE_3D_RULES } from './transform-parts.js';
 
 const float = (value) => variant('float', tidy(value));
@@ -63,6 +64,8 @@ const SDFGI_CELLS = 64;
 const RULES = {
   Node3D: NODE_3D_RULES,
   Control: CONTROL_RULES,
+  PathFollow2D: PATH_FOLLOW_RULES,
+  PathFollow3D: PATH_FOLLOW_RULES,
   Sprite2D: SPRITE_RULES,
   Sprite3D: SPRITE_RULES,
   CapsuleShape2D: CAPSULE_RULES,

@@ -36,7 +36,7 @@ export default function AnchorsEditor({ row, editing }) {
 
   async function choose() {
     const preset = await editing.dialogs.show((close) => (
-      <Dialog title={field.label} width={620} bodyStyle={GRID} onClose={close}>
+      <Dialog title={field.title} width={620} bodyStyle={GRID} onClose={close}>
         {ORDER.map((option) => (
           <Tile
             key={option}

@@ -13,7 +13,7 @@ export default function BitsEditor({ row, editing }) {
   const open = () =>
     editing.whileOpen((close) => (
       <BitsDialog
-        title={field.label}
+        title={field.title}
         bits={bits}
         first={value.value}
         areLayers={row.editor === 'layers'}

@@ -25,9 +25,9 @@ export default function ChoiceEditor({ row, editing }) {
         onPress: () => askText(row, editing),
       });
     if (options.length === 0) return items[0]?.onPress();
-    if (items.length <= MENU_LIMIT) return editing.dialogs.menu({ title: field.label, items });
+    if (items.length <= MENU_LIMIT) return editing.dialogs.menu({ title: field.title, items });
     const listed = items.map((item) => ({ ...item, title: item.label, selected: item.checked }));
-    return (await editing.dialogs.pick({ title: field.label, items: listed }))?.onPress();
+    return (await editing.dialogs.pick({ title: field.title, items: listed }))?.onPress();
   }
 
   const text = current?.label ?? (String(value.value) || 'None');

@@ -13,7 +13,7 @@ export default function ColorEditor({ row, editing }) {
   const open = () =>
     editing.whileOpen((close) => (
       <ColorDialog
-        title={field.label}
+        title={field.title}
         first={color}
         hasAlpha={field.hint !== HINT.colorNoAlpha}
         onChange={(next) => editing.preview(variant('Color', next))}

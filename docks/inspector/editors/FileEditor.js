@@ -21,14 +21,14 @@ export default function FileEditor({ row, editing }) {
     const path = await dialogs.show((close) =>
       field.hint === HINT.dir ? (
         <FolderPicker
-          title={field.label}
+          title={field.title}
           folders={folderPaths(workspace.catalog)}
           current={current}
           onClose={close}
         />
       ) : (
         <FilePicker
-          title={field.label}
+          title={field.title}
           items={fileChoices(workspace, { accept, current })}
           onClose={close}
         />

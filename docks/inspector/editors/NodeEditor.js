@@ -14,7 +14,7 @@ export default function NodeEditor({ row, editing }) {
   async function pick() {
     const choices = await nodeFieldChoices(workspace, field, value);
     if (!choices) return typePath();
-    const picked = await pickFromTree(dialogs, { title: field.label, ...choices });
+    const picked = await pickFromTree(dialogs, { title: field.title, ...choices });
     return picked && editing.set((_, subject) => pathFrom(subject, picked.node));
   }
 

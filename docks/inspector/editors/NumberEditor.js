@@ -9,7 +9,7 @@ export default function NumberEditor({ row, editing }) {
 
   async function ask() {
     const problemOf = (number) => editing.problemOf(() => changeTo(number));
-    const answer = await askNumber(editing.dialogs, { title: row.field.label, part, problemOf });
+    const answer = await askNumber(editing.dialogs, { title: row.field.title, part, problemOf });
     if (answer?.number !== undefined) editing.set(changeTo(answer.number));
   }
 

@@ -21,7 +21,7 @@ export default function NumbersEditor({ row, editing }) {
   const fitting = Math.floor(useRowWidth() / PART_WIDTH);
   const parts = numberPartsOf(field, row.value);
   const nameOf = ({ heading, label }) =>
-    [field.label, ...[heading, label].filter(Boolean).map(labelOf)].join(' ');
+    [field.title, ...[heading, label].filter(Boolean).map(labelOf)].join(' ');
 
   const changeOf = (index, start) => (number) =>
     isLinked ? inProportion(start, index, number) : (old) => parts[index].put(old, number);
@@ -67,7 +67,7 @@ export default function NumbersEditor({ row, editing }) {
 
   const asLink = {
     role: 'switch',
-    'aria-label': `Keep ${field.label} in proportion`,
+    'aria-label': `Keep ${field.title} in proportion`,
     'aria-checked': isLinked,
     onPress: () => setLinked(!isLinked),
   };
@@ -76,7 +76,7 @@ export default function NumbersEditor({ row, editing }) {
       <Line row={row} editing={editing}>
         <Pressable
           role="button"
-          aria-label={field.label}
+          aria-label={field.title}
           style={({ pressed }) => [styles.title, pressed && styles.pressed]}
           onPress={() => editing.openMenu()}
           onLongPress={() => editing.openMenu()}

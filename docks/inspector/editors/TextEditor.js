@@ -8,7 +8,7 @@ const SHOWN_LENGTH = 120;
 export async function askText({ field, value }, editing, type = value.type) {
   const multiline = field.hint === HINT.multiline || field.hint === HINT.expression;
   const text = await editing.dialogs.prompt({
-    title: field.label,
+    title: field.title,
     label: field.label,
     value: value.value ?? '',
     multiline: multiline || Boolean(value.value?.includes('\n')),

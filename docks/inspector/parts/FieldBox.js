@@ -52,6 +52,7 @@ export default function FieldBox({
 /** The props of the FieldBox that stands for a whole row. */
 export const boxOf = (row, editing, text) => ({
   label: row.field.label,
+  name: row.field.title,
   text: row.isMixed ? 'Mixed' : text,
   isFaint: row.isMixed || row.isUnset,
   onLongPress: () => editing.openMenu(),

@@ -4,15 +4,15 @@ import { colors, sizes, space } from '../../../global/theme';
 
 /** A field's main line, with Revert or its menu's button at the end. `onMenu` always shows that. */
 export default function Line({ row, editing, onMenu, children }) {
-  const { label, item, isExtra } = row.field;
+  const { title, item, isExtra } = row.field;
   const hasMenu = onMenu || item || isExtra;
   const button = hasMenu
     ? {
         icon: 'dots-vertical',
-        label: `${label} actions`,
+        label: `${title} actions`,
         onPress: onMenu ?? (() => editing.openMenu()),
       }
-    : row.isChanged && { icon: 'restore', label: `Revert ${label}`, onPress: editing.revert };
+    : row.isChanged && { icon: 'restore', label: `Revert ${title}`, onPress: editing.revert };
   return (
     <View style={styles.line}>
       <View style={styles.main}>{children}</View>
