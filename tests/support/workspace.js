@@ -4,16 +4,9 @@ import path from 'node:path';
 import { openWorkspace } from '../../core/workspace/open-workspace.js';
 import { createNodeServices } from '../../host/node-services.js';
 import { createTestAdapters } from './engine.js';
+import { fillFolder } from './projects.js';
 
 export const fixture = (name) => path.join(import.meta.dirname, '../fixtures', name);
-
-function fillFolder(folder, source) {
-  if (typeof source === 'string') return fs.cpSync(source, folder, { recursive: true });
-  for (const [name, data] of Object.entries({ 'project.godot': 'config_version=5\n', ...source })) {
-    fs.mkdirSync(path.dirname(path.join(folder, name)), { recursive: true });
-    fs.writeFileSync(path.join(folder, name), data);
-  }
-}
 
 /**
  * Opens a copy of a project: a folder, or `{ 'a.tscn': text }`. The stage runs only when asked for.
