@@ -16,7 +16,11 @@ if (!Number.isInteger(port) || port < 0 || port > 65535) {
 const projects = process.env.PROJECTS_DIR
   ? path.resolve(process.env.INIT_CWD ?? '', process.env.PROJECTS_DIR)
   : path.join(REPOSITORY, 'Projects');
-const hidden = path.join(USER_CACHE, 'hosts', createHash('sha1').update(projects).digest('hex'));
+const hidden = path.join(
+  USER_CACHE,
+  'hosts',
+  createHash('sha1').update(projects).digest('hex').slice(0, 12),
+);
 
 exitOnSignals();
 setUpPackages();
@@ -44,4 +48,5 @@ const host = await startHost({ port, webFolder, roots, getProgram }).catch((erro
 
 progress(`Engine: ${engine}`);
 progress(`Projects: ${projects}`);
+progress(`Journals, trash and packs: ${hidden}`);
 console.log(`Game Editor is running at ${host.address}`);

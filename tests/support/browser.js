@@ -9,6 +9,7 @@ import { REPOSITORY } from '../../tools/setup/programs.js';
 import { buildWeb } from '../../tools/setup/web-build.js';
 import { createTouch } from './browser-touch.js';
 import { decodePicture, temporaryFolder } from './engine.js';
+import { fillFolder } from './projects.js';
 
 export const SIZES = {
   small: { width: 640, height: 360 },
@@ -25,80 +26,68 @@ const BROWSER_ARGS = [
   '--disable-accelerated-2d-canvas',
 ];
 
-async function addProject(files, name, source) {
-  const folder = `Projects/${name}`;
-  if (typeof source === 'string') fs.cpSync(source, files.enginePath(folder), { recursive: true });
-  else
-    for (const [file, data] of Object.entries(source)) await files.write(`${folder}/${file}`, data);
+export const launchBrowser = async () =>
+  chromium.launch({ executablePath: await setUpBrowser(), args: BROWSER_ARGS });
+
+/** A touch page on the app at `address`. `storage` is AsyncStorage's first `{ key: text }`. */
+export async function openPage(browser, address, { size = 'phone', scale = 1, storage = {} } = {}) {
+  const localStorage = Object.entries(storage).map(([name, value]) => ({ name, value }));
+  const page = await browser.newPage({
+    viewport: SIZES[size] ?? size,
+    deviceScaleFactor: scale,
+    hasTouch: true,
+    isMobile: true,
+    permissions: ['clipboard-read', 'clipboard-write'],
+    storageState: { cookies: [], origins: [{ origin: new URL(address).origin, localStorage }] },
+  });
+  page.setDefaultTimeout(45000);
+
+  const errors = [];
+  page.on('pageerror', (error) => {
+    errors.push(error.stack ?? error.message);
+    console.error('Uncaught in the page:', errors.at(-1));
+  });
+  page.on('console', (line) => line.type() === 'error' && errors.push(line.text()));
+  await page.goto(address);
+
+  return {
+    ...(await createTouch(page)),
+    page,
+    /** Uncaught exceptions and console errors so far. */
+    errors,
+    resize: (to) => page.setViewportSize(SIZES[to] ?? to),
+    waitForEnginePicture: () => page.getByTestId('engine-picture').waitFor(),
+    /** The whole screen's pixels, as `decodePicture` gives them. */
+    picture: async () => decodePicture(await page.screenshot({ scale: 'css' })),
+    async screenshot(name) {
+      const file = path.join(SCREENSHOTS, `${name}.png`);
+      await page.screenshot({ path: file });
+      return file;
+    },
+  };
 }
 
 /**
- * The app in a touch browser, on a host and a Projects folder of its own. `close()` ends them all.
+ * `openPage` with a browser, a host and a Projects folder of its own. `close()` ends them all.
  * - `projects`: `{ folder name: a folder to copy | { path: text or bytes } }`.
  * - `engine`: true (it draws), 'headless' (it answers but draws nothing) or false (there is none).
- * - `storage`: AsyncStorage's first contents, `{ key: text }`.
  */
-export async function openApp({
-  size = 'phone',
-  scale = 1,
-  projects = {},
-  engine = true,
-  storage = {},
-} = {}) {
-  const [webFolder, executablePath] = await Promise.all([buildWeb(), setUpBrowser()]);
+export async function openApp({ projects = {}, engine = true, ...pageOptions } = {}) {
+  const webFolder = await buildWeb();
   const roots = rootsIn(temporaryFolder());
+  for (const [name, source] of Object.entries(projects))
+    fillFolder(path.join(roots.Projects, name), source);
   const getProgram = engine
     ? () => setUpEngine({ pictures: engine === true, maxFps: 30 })
     : undefined;
-  const browser = await chromium.launch({ executablePath, args: BROWSER_ARGS });
+  const browser = await launchBrowser();
   const host = await startHost({ port: 0, webFolder, roots, getProgram });
   const close = () => Promise.all([browser.close(), host.close()]);
+  const readText = (appPath) => fs.readFileSync(host.files.enginePath(appPath), 'utf8');
 
   try {
-    for (const [name, source] of Object.entries(projects))
-      await addProject(host.files, name, source);
-    const localStorage = Object.entries(storage).map(([name, value]) => ({ name, value }));
-    const page = await browser.newPage({
-      viewport: SIZES[size] ?? size,
-      deviceScaleFactor: scale,
-      hasTouch: true,
-      isMobile: true,
-      permissions: ['clipboard-read', 'clipboard-write'],
-      storageState: {
-        cookies: [],
-        origins: [{ origin: new URL(host.address).origin, localStorage }],
-      },
-    });
-    page.setDefaultTimeout(45000);
-
-    const errors = [];
-    page.on('pageerror', (error) => {
-      errors.push(error.stack ?? error.message);
-      console.error('Uncaught in the page:', errors.at(-1));
-    });
-    page.on('console', (line) => line.type() === 'error' && errors.push(line.text()));
-    await page.goto(host.address);
-
-    return {
-      ...(await createTouch(page)),
-      page,
-      host,
-      roots,
-      files: host.files,
-      /** Uncaught exceptions and console errors so far. */
-      errors,
-      close,
-      readText: (appPath) => fs.readFileSync(host.files.enginePath(appPath), 'utf8'),
-      resize: (to) => page.setViewportSize(SIZES[to] ?? to),
-      waitForEnginePicture: () => page.getByTestId('engine-picture').waitFor(),
-      /** The whole screen's pixels, as `decodePicture` gives them. */
-      picture: async () => decodePicture(await page.screenshot({ scale: 'css' })),
-      async screenshot(name) {
-        const file = path.join(SCREENSHOTS, `${name}.png`);
-        await page.screenshot({ path: file });
-        return file;
-      },
-    };
+    const app = await openPage(browser, host.address, pageOptions);
+    return { ...app, host, roots, files: host.files, readText, close };
   } catch (error) {
     await close();
     throw error;

@@ -1,22 +1,13 @@
 import fs from 'node:fs';
-import os from 'node:os';
 import path from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
 import { PNG } from 'pngjs';
 import { createNodeAdapters, rootsIn } from '../../host/node-adapters.js';
 import { setUpEngine, setUpGodotEditor } from '../../tools/setup/godot.js';
 import { capture } from '../../tools/setup/programs.js';
+import { temporaryFolder } from '../../tools/setup/temporary.js';
 
-let scratch;
-
-/** A new empty folder, removed when this process ends. */
-export function temporaryFolder() {
-  if (!scratch) {
-    scratch = fs.realpathSync(fs.mkdtempSync(path.join(os.tmpdir(), 'game-editor-test-')));
-    process.on('exit', () => fs.rmSync(scratch, { recursive: true, force: true }));
-  }
-  return fs.mkdtempSync(scratch + path.sep);
-}
+export { temporaryFolder };
 
 /**
  * `{ files, engine, zip, bundled, roots }` on empty folders, with a real Godot that is headless

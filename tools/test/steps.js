@@ -11,7 +11,7 @@ const sum = (text, pattern) =>
   [...text.matchAll(pattern)].reduce((total, [, count]) => total + Number(count), 0);
 
 // A skipped test proves nothing, so both of these count it as failed.
-const countNodeTests = (output) => ({
+export const countNodeTests = (output) => ({
   passed: sum(output, /^ℹ pass (\d+)$/gm),
   failed: sum(output, /^ℹ (?:fail|cancelled|skipped|todo) (\d+)$/gm),
 });

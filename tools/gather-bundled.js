@@ -1,0 +1,3 @@
+import { gatherBundledFiles } from './setup/bundled-files.js';
+
+gatherBundledFiles();
