@@ -62,9 +62,9 @@ export async function callHost(call, args = [], { bytes, events, signal, isLasti
   const socket = await connectHost();
   const id = ++lastId;
   function abort() {
-    socket.send(encodeHostPacket({ id, call: 'abort' }));
-    if (!isLasting) return;
-    calls.get(id)?.resolve();
+    if (!calls.has(id)) return;
+    if (!isLasting) return socket.send(encodeHostPacket({ id, call: 'abort' }));
+    calls.get(id).resolve();
     calls.delete(id);
   }
   return new Promise((resolve, reject) => {

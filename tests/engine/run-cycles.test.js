@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import fs from 'node:fs';
 import { after, test } from 'node:test';
 import { setTimeout as delay } from 'node:timers/promises';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createEngineSession } from '../../core/engine/engine-session.js';
 import { isLive } from '../../core/engine/run.js';
 import { collectGarbage } from '../support/garbage.js';

@@ -1,6 +1,7 @@
 import { setTimeout as delay } from 'node:timers/promises';
 
 const HOLD_MS = 700;
+const SWIPE_START = 30;
 
 const between = (from, to, part) => ({
   x: from.x + (to.x - from.x) * part,
@@ -39,10 +40,20 @@ export async function createTouch(page) {
     });
 
   /** Moves the fingers that `pointsAt(part)` gives, as `part` goes from 0 to 1. */
-  async function gesture(pointsAt, { steps = 12, holdMs = 0, restMs = 120, beforeLift } = {}) {
-    await touch('touchStart', pointsAt(0));
+  async function gesture(
+    pointsAt,
+    { steps = 12, holdMs = 0, restMs = 120, hurriedPart = 0, beforeLift } = {},
+  ) {
+    const move = (step) => touch('touchMove', pointsAt(step / steps));
+    const pressing = touch('touchStart', pointsAt(0));
+    // A finger does not wait for a busy page, which would take a slow start for a hold.
+    const hurried = Math.ceil(steps * hurriedPart);
+    await Promise.all([
+      pressing,
+      ...Array.from({ length: hurried }, (_, index) => move(index + 1)),
+    ]);
     await delay(holdMs);
-    for (let step = 1; step <= steps; step++) await touch('touchMove', pointsAt(step / steps));
+    for (let step = hurried + 1; step <= steps; step++) await move(step);
     await delay(restMs);
     await beforeLift?.();
     await touch('touchEnd');
@@ -66,7 +77,8 @@ export async function createTouch(page) {
 
     async swipe(from, { dx = 0, dy = 0 }, options) {
       const start = await pointOf(from);
-      await drag(start, { x: start.x + dx, y: start.y + dy }, options);
+      const hurriedPart = Math.min(1, SWIPE_START / Math.hypot(dx, dy));
+      await drag(start, { x: start.x + dx, y: start.y + dy }, { hurriedPart, ...options });
     },
 
     /** Two fingers, `gap` apart, that spread by `scale`, turn by `angle` radians and move. */

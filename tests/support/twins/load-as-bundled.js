@@ -34,7 +34,7 @@ export function createLoader(os, { packages = {}, globals = {} }) {
     if (file.startsWith(CORE)) return nodeRequire(file);
     if (!modules.has(file)) {
       const require = (wanted) => {
-        if (wanted.startsWith('.')) return load(wanted, path.dirname(file));
+        if (wanted.startsWith('.') && !packages[wanted]) return load(wanted, path.dirname(file));
         const standIn = packages[wanted];
         return typeof standIn === 'string' ? load(standIn) : (standIn ?? nodeRequire(wanted));
       };

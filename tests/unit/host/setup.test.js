@@ -6,7 +6,7 @@ import http from 'node:http';
 import path from 'node:path';
 import { test } from 'node:test';
 import { setTimeout as delay } from 'node:timers/promises';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createPacketReader, encodePacket } from '../../../host/relay-packets.js';
 import { makeOnce } from '../../../tools/setup/cache.js';
 import { BUILD, releaseBinary, unpackRelease } from '../../../tools/setup/godot-release.js';
