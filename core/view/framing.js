@@ -1,6 +1,16 @@
 // What a camera should take in. Boxes are in the world.
 import { isUnder } from '../scene/node-paths.js';
-import { along, boxAround, centerOf, cornersOf, lengthOf, sizeOf, times } from './points.js';
+import {
+  along,
+  boxAround,
+  centerOf,
+  cornersOf,
+  lengthOf,
+  sizeOf,
+  subtract,
+  times,
+  unit,
+} from './points.js';
 
 /** A 2D scene more windows across than this opens on one window of it. */
 const MAX_WINDOWS = 3;
@@ -8,6 +18,7 @@ const MAX_WINDOWS = 3;
 const MAX_METRES = 150;
 const LEVEL_METRES = 25;
 const LEVEL_SHARE = 0.65;
+const SIGHT_METRES = 10;
 const GROUND = [-2, 0, -2, 4, 0, 4];
 
 const pointsOf = ({ origin, lines, role }) =>
@@ -23,26 +34,38 @@ export function selectionBox(paths, { marks, subjects }, extents) {
   return boxAround(points);
 }
 
-/** The corners of a level's box are mostly air. */
-function middleOf(box) {
-  const size = times(sizeOf(box), lengthOf(sizeOf(box)) > LEVEL_METRES ? LEVEL_SHARE : 1);
-  return [...along(centerOf(box), size, -0.5), ...size];
+const boxAt = (center, size) => [...along(center, size, -0.5), ...size];
+const spanOf = (box) => (box ? lengthOf(sizeOf(box)) : 0);
+
+function opening2D(marks, extent, camera, windowSize) {
+  const shapes = marks.filter(({ role }) => !extent || role === 'collision');
+  const level = shapes.flatMap(pointsOf);
+  const fits = (box) =>
+    spanOf(box) && sizeOf(box).every((n, i) => n <= windowSize[i] * MAX_WINDOWS);
+  const choices = [
+    [...(extent ? cornersOf(extent) : []), ...level],
+    shapes.length > 1 ? level : [],
+  ];
+  const window = camera ? boxAt(camera.origin, windowSize) : [0, 0, ...windowSize];
+  return choices.map(boxAround).find(fits) ?? window;
 }
 
-/** The box that a scene opens on. `extent` is what the stage draws of it, if that is known. */
-export function openingBox(mode, marks, extent, windowSize) {
-  const shapes = marks.filter(({ role }) => !extent || (mode === '2d' && role === 'collision'));
-  const box = boxAround([...(extent ? cornersOf(extent) : []), ...shapes.flatMap(pointsOf)]);
-  const isEmpty = !box || lengthOf(sizeOf(box)) === 0;
-  const camera = marks.find(({ role }) => role === 'camera');
+function opening3D(marks, extent, camera) {
+  const nodes = boxAround([...cornersOf(GROUND), ...marks.map(({ origin }) => origin)]);
+  const isMostlySky = spanOf(extent) > Math.max(MAX_METRES, spanOf(nodes) * 4);
+  const box = spanOf(extent) && !isMostlySky ? extent : nodes;
+  if (spanOf(box) <= LEVEL_METRES && !isMostlySky) return box;
+  // The corners of a level's box are mostly air.
+  if (!camera) return boxAt(centerOf(box), times(sizeOf(box), LEVEL_SHARE));
+  const ahead = unit(subtract(centerOf(boxAround(camera.lines[0])), camera.origin));
+  return boxAt(along(camera.origin, ahead, SIGHT_METRES), [SIGHT_METRES, 0, SIGHT_METRES]);
+}
 
-  if (mode === '3d') {
-    if (!isEmpty && lengthOf(sizeOf(box)) <= MAX_METRES) return middleOf(box);
-    const nodes = boxAround([...cornersOf(GROUND), ...marks.map(({ origin }) => origin)]);
-    return isEmpty || lengthOf(sizeOf(nodes)) * 4 < lengthOf(sizeOf(box)) ? nodes : middleOf(box);
-  }
-  const fits = (some) => some && sizeOf(some).every((n, i) => n <= windowSize[i] * MAX_WINDOWS);
-  const level = boxAround(shapes.flatMap(pointsOf));
-  if (!isEmpty && (fits(box) || (fits(level) && shapes.length > 1))) return fits(box) ? box : level;
-  return [...(camera ? along(camera.origin, windowSize, -0.5) : [0, 0]), ...windowSize];
+/**
+ * The box that a scene opens on: all of a small one, and of a level what its camera looks at.
+ * `extent` is what the stage draws of it, if that is known.
+ */
+export function openingBox(mode, marks, extent, windowSize) {
+  const camera = marks.find(({ role }) => role === 'camera');
+  return (mode === '2d' ? opening2D : opening3D)(marks, extent, camera, windowSize);
 }

@@ -155,6 +155,8 @@ export function createStage(workspace, { watchdogMs = WATCHDOG_MS } = {}) {
         documents.store.subscribe(onDocuments),
         catalog.store.subscribe(onFiles),
         workspace.run?.store.subscribe(onRun),
+        // A view that was moved, resized or hidden may have lost its picture.
+        session.store.subscribe(({ rect }, before) => rect !== before.rect && follow()),
         session.on('exit', ({ reason }) => life && end('failed', reason ?? 'The engine stopped.')),
       ];
       restart();
