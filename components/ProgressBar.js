@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radius } from '../global/theme';
 
 /** `value` runs from 0 to 1. */
-export default function ProgressBar({ value, label = 'Progress', style }) {
+export default function ProgressBar({ value, label = 'Progress', color = colors.accent, style }) {
   const percent = Math.round(Math.min(1, Math.max(0, value || 0)) * 100);
   return (
     <View
@@ -14,7 +14,7 @@ export default function ProgressBar({ value, label = 'Progress', style }) {
       aria-valuenow={percent}
       style={[styles.track, style]}
     >
-      <View style={[styles.done, { width: `${percent}%` }]} />
+      <View style={[styles.done, { width: `${percent}%`, backgroundColor: color }]} />
     </View>
   );
 }
@@ -26,5 +26,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: colors.skeleton,
   },
-  done: { flex: 1, backgroundColor: colors.accent },
+  done: { flex: 1 },
 });

@@ -1,3 +1,4 @@
+import { Keyboard } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import Dialog from './Dialog';
 import MenuDialog from './MenuDialog';
@@ -57,6 +58,7 @@ export function createDialogs() {
 
   /** Runs the chosen item's `onPress`, if it has one, and gives its `value`, or else the item. */
   async function menu(props) {
+    Keyboard.dismiss();
     const item = await show((close) => <MenuDialog {...props} onClose={close} />);
     if (item?.onPress) await attempt(item.onPress);
     return item && 'value' in item ? item.value : item;
@@ -86,6 +88,5 @@ export function createDialogs() {
     hideToast,
     prompt: (props) => show((close) => <PromptDialog {...props} onClose={close} />),
     pick: (props) => show((close) => <PickerDialog {...props} onClose={close} />),
-    closeAll: () => store.getState().stack.forEach((entry) => entry.close()),
   };
 }

@@ -11,7 +11,6 @@ export function createServices(adapters) {
   const prefs = createPrefs(adapters);
   const entitlement = createEntitlement(adapters);
   const projects = createProjects(adapters);
-  const openProject = () => services.editor.store.getState().workspace;
 
   // A running game pauses itself, after it has fallen silent.
   function pauseStage(paused) {
@@ -38,12 +37,12 @@ export function createServices(adapters) {
 
     async suspend() {
       pauseStage(true);
-      await openProject()?.documents.saveAll();
+      await services.editor.suspend();
     },
 
     async resume() {
       pauseStage(false);
-      if (!openProject()) await projects.refresh();
+      if (!services.editor.store.getState().workspace) await projects.refresh();
     },
   };
   services.editor = createEditor(services);

@@ -3,6 +3,7 @@ import { Directory, File } from 'expo-file-system';
 import { copyAsync, deleteAsync } from 'expo-file-system/legacy';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { parentOf } from '../core/adapters/app-paths';
 import { stemOf } from '../core/projects/res-paths';
 import { files } from './files';
 
@@ -14,10 +15,10 @@ const NAMED_BY_URI = /^(file:|content:\/\/com\.android\.externalstorage\.)/;
 
 const pickedFile = ({ name, size, uri }) => ({
   name,
-  size,
+  size: size ?? 0,
   upright: () => uprightPhoto({ uri, fileName: name, mimeType: 'image/jpeg' }),
   async copyTo(appPath) {
-    await files.makeFolder(appPath.slice(0, appPath.lastIndexOf('/')));
+    await files.makeFolder(parentOf(appPath));
     await copyAsync({ from: uri, to: files.uri(appPath) });
   },
 });
@@ -54,7 +55,10 @@ export const pickers = {
     const { assets } = await getDocumentAsync({ type: ZIP_TYPES, copyToCacheDirectory: true });
     if (!assets) return null;
     // What the picker hands over is its own copy in the app's cache, never the user's file.
-    const release = () => deleteAsync(assets[0].uri, { idempotent: true });
+    const release = () =>
+      deleteAsync(assets[0].uri, { idempotent: true }).catch((error) =>
+        console.warn(`Left for the system to remove: ${error.message}`),
+      );
     return { ...pickedFile(assets[0]), release };
   },
   async pickFolder() {

@@ -114,7 +114,7 @@ const styles = StyleSheet.create({
     padding: space.sm,
     backgroundColor: colors.page,
   },
-  card: { ...card, flex: 1, width: '100%', maxWidth: 800, maxHeight: 380, flexDirection: 'row' },
+  card: { ...card, flex: 1, width: '100%', maxWidth: 800, maxHeight: 344, flexDirection: 'row' },
   art: { flex: 4, justifyContent: 'flex-end', backgroundColor: dark.raised },
   cover: { position: 'absolute', width: '100%', height: '100%' },
   standIn: { margin: space.sm, paddingRight: 0 },

@@ -73,7 +73,6 @@ export default function Settings({ navigation }) {
               onChange={setDiagnostics}
             />
           </Section>
-          <Section icon="shield-alert-outline" title="Trusted code" text={TRUST_WARNING} />
         </View>
         <View style={styles.column}>
           <Section
@@ -81,6 +80,7 @@ export default function Settings({ navigation }) {
             title={`About Game Editor ${version}`}
             text="This app is an independent, unofficial build. It is not a product of the Godot Foundation, and is not endorsed by it."
           />
+          <Section icon="shield-alert-outline" title="Trusted code" text={TRUST_WARNING} />
           <Section
             icon="archive-outline"
             title="Keep backups"

@@ -30,7 +30,7 @@ export async function askHowToOpen(dialogs, project) {
     tone: 'warning',
     width: 480,
     message:
-      'The app stopped the last time it opened this project. A tool script may be the cause, and Recovery opens the project without running any.',
+      'The last time, the app or its engine stopped while opening this project. A tool script may be the cause, and Recovery opens the project without running any.',
     choices: [CANCEL, OPEN, RECOVERY],
   });
 }

@@ -16,21 +16,21 @@ export function createEditor(services) {
   const store = createStore(() => ({ workspace: null, openCount: 0 }));
   const inTurn = createInTurn();
 
+  /** An engine that hung or crashed leaves the mark, so that the next open offers Recovery. */
+  async function clearOpeningMark({ stage, project }) {
+    const { isSilent, status } = stage.store.getState();
+    if (!isSilent && status !== 'failed') await projects.note(project.id, { opening: false });
+  }
+
   async function release(workspace) {
+    await clearOpeningMark(workspace);
+    await projects.note(workspace.project.id, sizeOf(workspace));
     await workspace.close();
-    // An engine that hung while opening leaves the mark, so that the next open offers Recovery.
-    const hung = services.engineSession.store.getState().status === 'stuck';
-    await projects.note(workspace.project.id, {
-      ...sizeOf(workspace),
-      ...(!hung && { opening: false }),
-    });
   }
 
   async function clearMarkOnceDrawn(workspace) {
-    await workspace.opened;
     await workspace.stage.whenSettled();
-    if (store.getState().workspace !== workspace) return;
-    await projects.note(workspace.project.id, { opening: false });
+    if (store.getState().workspace === workspace) await clearOpeningMark(workspace);
   }
 
   async function open(id, recovery) {
@@ -61,6 +61,13 @@ export function createEditor(services) {
 
     /** Enters or leaves Recovery. Unsaved edits come along, through the journal. */
     reopen: ({ recovery }) => inTurn(() => open(store.getState().workspace.project.id, recovery)),
+
+    /** Autosave. The system may end the app in the background, and that is not the project's fault. */
+    async suspend() {
+      const { workspace } = store.getState();
+      if (workspace)
+        await Promise.all([workspace.documents.saveAll(), clearOpeningMark(workspace)]);
+    },
 
     /** Unsaved edits stay in the journal: save or discard them first. */
     close: () =>

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { folded } from '../adapters/app-paths.js';
 
 export const MAX_NAME_LENGTH = 64;
 
@@ -10,7 +11,6 @@ const COPY_NUMBER = / \(\d{1,3}\)$/;
 const lengthOf = (text) => [...text].length;
 const shorten = (text, length) => [...text].slice(0, length).join('').trim();
 const fitsDisk = (name) => new TextEncoder().encode(name).length <= MAX_FOLDER_BYTES;
-const folded = (name) => name.normalize('NFC').toLowerCase();
 const firstProblem = (schema, text) => schema.safeParse(text).error?.issues[0].message;
 
 const nameSchema = z

@@ -6,7 +6,7 @@ import { variant } from '../formats/variant.js';
 import { MAX_SCENE_BYTES, MIB } from '../limits.js';
 import { listedName } from './names.js';
 import { createProjectFiles } from './project-files.js';
-import { fileName, PROJECT_FILE } from './res-paths.js';
+import { fileName, PROJECT_FILE, resolvePath, ROOT } from './res-paths.js';
 
 export const PROJECT_FILE_NAME = fileName(PROJECT_FILE);
 export const NAME_KEY = 'application/config/name';
@@ -15,6 +15,8 @@ export const RENDERER_KEY = 'rendering/renderer/rendering_method';
 export const COMPATIBILITY = 'gl_compatibility';
 
 const GODOT_4_CONFIG_VERSION = 5;
+const USUAL_ICONS = ['res://icon.svg', 'res://icon.png'];
+const MAX_ICON_BYTES = 2 * MIB;
 const RENDERER_NAMES = {
   [COMPATIBILITY]: 'Compatibility',
   mobile: 'Mobile',
@@ -27,6 +29,7 @@ const settingsSchema = z.object({
   name: z.string().trim().catch(''),
   mainScenePath: z.string().min(1).nullable().catch(null),
   renderer: z.enum(Object.keys(RENDERER_NAMES)).catch('forward_plus'),
+  icon: z.string().catch(''),
   features: z.array(z.string()).catch([]),
 });
 
@@ -43,6 +46,14 @@ async function readDocument(projectFiles) {
   return document;
 }
 
+/** Finding a file by its UID takes a scan of the project, so there Godot's usual names are tried. */
+async function findIcon(projectFiles, named) {
+  const paths = named.startsWith(ROOT) ? [resolvePath(PROJECT_FILE, named)] : USUAL_ICONS;
+  const facts = await Promise.allSettled(paths.map(projectFiles.stat));
+  const path = paths.find((_, at) => facts[at].value?.size <= MAX_ICON_BYTES);
+  return path ? projectFiles.appPath(path) : null;
+}
+
 /**
  * What a folder's project file says, with `write({ key: text })` to change it. A damaged one gives
  * `{ problem, canOpen }`: a fault in its text can be mended in the editor, so that still opens.
@@ -57,6 +68,7 @@ export async function readProjectSettings(files, folderPath) {
       name: read(NAME_KEY),
       mainScenePath: read(MAIN_SCENE_KEY),
       renderer: read(RENDERER_KEY),
+      icon: read('application/config/icon'),
       features: read('application/config/features'),
     });
     if (settings.configVersion < GODOT_4_CONFIG_VERSION) {
@@ -64,6 +76,7 @@ export async function readProjectSettings(files, folderPath) {
     }
     return {
       ...settings,
+      iconPath: await findIcon(projectFiles, settings.icon),
       problem: null,
       canOpen: true,
       has: (key) => read(key) !== undefined,
@@ -83,11 +96,19 @@ export async function readProjectSettings(files, folderPath) {
 /** The fields of a listed project that come from its folder. */
 export async function summarize(files, folderPath) {
   const settings = await readProjectSettings(files, folderPath);
-  const { name, mainScenePath = null, renderer = null, problem, canOpen } = settings;
+  const {
+    name,
+    mainScenePath = null,
+    renderer = null,
+    iconPath = null,
+    problem,
+    canOpen,
+  } = settings;
   return {
     name: listedName(name, fileName(folderPath)),
     mainScenePath,
     renderer,
+    iconPath,
     problem,
     canOpen,
   };

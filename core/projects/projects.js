@@ -71,8 +71,12 @@ export function createProjects(adapters) {
     newProblems,
     renameProblem,
 
-    /** Clears away what a killed import or export left. Call it before anything else. */
-    sweep: () => Promise.all([files.remove(DRAFTS), files.remove(EXPORTS)]),
+    /** Clears away what a killed import or export left, and none that has started since. */
+    async sweep() {
+      const drafts = (await files.stat(DRAFTS)) ? await files.list(DRAFTS) : [];
+      await files.remove(EXPORTS);
+      for (const { name } of drafts) await files.remove(`${DRAFTS}/${name}`);
+    },
 
     /** `template` is '2d' or '3d'. */
     async create({ name, folder = folderNameFor(name), template }) {

@@ -53,10 +53,11 @@ export default function ImportSheet({ job, onClose }) {
     );
   }
 
+  const ofTotal = project ? '' : ` of ${formatBytes(totalBytes)}`;
   return (
     <Dialog
       holdsInput
-      width={520}
+      width={warnings.length > 2 ? 620 : 480}
       title={project ? `Imported ${project.name}` : `Importing ${name}`}
       tone={project ? 'success' : undefined}
       bodyStyle={styles.body}
@@ -67,7 +68,11 @@ export default function ImportSheet({ job, onClose }) {
           : [dismiss('Cancel')]
       }
     >
-      <ProgressBar label="Import" value={project ? 1 : bytes / totalBytes} />
+      <ProgressBar
+        label="Import"
+        value={project ? 1 : bytes / totalBytes}
+        color={project ? colors.success : colors.accent}
+      />
       {fileCount === 0 ? (
         <View style={styles.counts}>
           <Text style={type.body}>Looking for the project…</Text>
@@ -76,9 +81,7 @@ export default function ImportSheet({ job, onClose }) {
       ) : (
         <View style={styles.counts}>
           <Text style={type.body}>{countOf(fileCount, 'file')}</Text>
-          <Text
-            style={type.body}
-          >{`${formatBytes(bytes)} of ${formatBytes(totalBytes)} copied`}</Text>
+          <Text style={type.body}>{`${formatBytes(bytes)}${ofTotal} copied`}</Text>
         </View>
       )}
       {warnings.map((warning) => (

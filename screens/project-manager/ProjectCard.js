@@ -1,9 +1,12 @@
 import dayjs from 'dayjs';
+import { Image } from 'expo-image';
+import { useState } from 'react';
 import { ActivityIndicator, Pressable, StyleSheet, Text, View } from 'react-native';
 import Badge from '../../components/Badge';
 import Disc from '../../components/Disc';
 import IconButton from '../../components/IconButton';
 import { rendererName } from '../../core/projects/project-summary';
+import { useServices } from '../../global/hooks';
 import { card, colors, sizes, space, type } from '../../global/theme';
 
 function describeOpened(time) {
@@ -11,6 +14,21 @@ function describeOpened(time) {
   const opened = dayjs(time);
   return opened.format(
     opened.isSame(dayjs(), 'day') ? '[Opened today,] HH:mm' : '[Opened] D MMM YYYY',
+  );
+}
+
+function ProjectIcon({ problem, iconPath }) {
+  const { files } = useServices();
+  const [failed, setFailed] = useState(false);
+  if (problem) return <Disc tone="error" />;
+  if (failed || !iconPath) return <Disc icon="gamepad-variant" color={colors.accent} />;
+  return (
+    <Image
+      source={{ uri: files.uri(iconPath) }}
+      cachePolicy="none"
+      style={styles.icon}
+      onError={() => setFailed(true)}
+    />
   );
 }
 
@@ -28,7 +46,7 @@ export default function ProjectCard({ project, busy, onOpen, onMenu }) {
         onLongPress={onMenu}
         style={({ pressed }) => [styles.main, pressed && styles.pressed]}
       >
-        {problem ? <Disc tone="error" /> : <Disc icon="gamepad-variant" color={colors.accent} />}
+        <ProjectIcon key={project.iconPath} {...project} />
         <View style={styles.words}>
           <Text numberOfLines={1} style={type.subheading}>
             {name}
@@ -67,6 +85,7 @@ const styles = StyleSheet.create({
     paddingRight: sizes.target + space.xs,
   },
   pressed: { backgroundColor: colors.pressed },
+  icon: { width: 50, height: 50, borderRadius: 25, backgroundColor: colors.disc },
   words: { flex: 1, gap: space.xs },
   facts: {
     flexDirection: 'row',
