@@ -10,7 +10,12 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { lockLandscape, storage } from '../../platform/device';
 import { temporaryFolder } from '../support/engine';
-import { fillFolder, pickedFromDisk, sourceUnder } from '../support/projects';
+import {
+  fillFolder,
+  pickedFromDisk,
+  projectWithToolScript,
+  sourceUnder,
+} from '../support/projects';
 import { fixture } from '../support/workspace';
 import {
   find,
@@ -135,11 +140,7 @@ test('acceptance 7: an import warns, and its tool script runs only once it is tr
   const { services } = await renderApp({ engine: true });
   const { files, zip } = services;
   const mark = path.join(temporaryFolder(), 'ran');
-  fillFolder(files.enginePath('Cache/source'), {
-    ...GAME,
-    'hero.gd': `@tool\nextends Node2D\nfunc _init():\n\tFileAccess.open("${mark}", FileAccess.WRITE)\n`,
-    'main.tscn': `[gd_scene format=3]\n\n[ext_resource type="Script" path="${SCRIPT}" id="1"]\n\n[node name="Main" type="Node2D"]\nscript = ExtResource("1")\n`,
-  });
+  fillFolder(files.enginePath('Cache/source'), projectWithToolScript(mark));
   await zip.create('Cache/source', 'Cache/Gift.zip');
 
   await importZip(services, files.enginePath('Cache/Gift.zip'));

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { DOCK_WIDTHS, dockWidth } from '../../../core/app/dock-layout.js';
 import { SLOW_STORE_MS } from '../../../core/app/entitlement.js';
 import { DIAGNOSTICS_OPT_IN } from '../../../core/app/prefs.js';
