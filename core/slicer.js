@@ -1,4 +1,4 @@
-const SLICE_MS = 6;
+const SLICE_MS = 5;
 const READERS = 8;
 
 /** Cuts long work into slices, so that touches and frames get their turn in between. */

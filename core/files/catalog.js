@@ -133,8 +133,8 @@ export function createCatalog(workspace) {
     /** A `resolve` that goes on answering for the files as they are now. */
     resolver: () => lookup.resolve,
     scriptClasses: () => store.getState().scriptClasses,
-    /** Why a file could not be read, if it could not. */
-    problemOf: (path) => index.get(path)?.problem,
+    /** Why a file or folder could not be read, if it could not. */
+    problemOf: (path) => (index.get(path) ?? catalog.item(path))?.problem,
   };
   return Object.assign(catalog, createUsage({ workspace, catalog, index, slicer, whenLinked }));
 }

@@ -5,6 +5,7 @@ import { canRefer } from './references.js';
 
 const VERSION = 1;
 const RECORDS_PER_LINE = 20;
+const WRITE_LENGTH = 128 * 1024;
 const LINE_FEED = 10;
 
 const LINE = z.object({
@@ -32,6 +33,21 @@ export function createFactIndex({ services, project, files }, slicer) {
     if (records.delete(path)) isUnsaved = true;
   }
 
+  // Each line stands alone, so an index that is cut short only costs some reading next time.
+  async function writeLines() {
+    // A file that could not be read is tried again in the next session.
+    const kept = [...records.values()].filter((record) => !record.problem);
+    await services.files.write(cachePath, '');
+    for (let at = 0, text = ''; at < kept.length;) {
+      await slicer.pause();
+      const line = { version: VERSION, records: kept.slice(at, (at += RECORDS_PER_LINE)) };
+      text += `${JSON.stringify(line)}\n`;
+      if (text.length < WRITE_LENGTH && at < kept.length) continue;
+      await services.files.append(cachePath, text);
+      text = '';
+    }
+  }
+
   return {
     get: (path) => records.get(path),
     forget,
@@ -53,17 +69,9 @@ export function createFactIndex({ services, project, files }, slicer) {
     async save() {
       if (!isUnsaved) return;
       isUnsaved = false;
-      // A file that could not be read is tried again in the next session.
-      const kept = [...records.values()].filter((record) => !record.problem);
-      let text = '';
-      for (let at = 0; at < kept.length; at += RECORDS_PER_LINE) {
-        await slicer.pause();
-        const line = { version: VERSION, records: kept.slice(at, at + RECORDS_PER_LINE) };
-        text += `${JSON.stringify(line)}\n`;
-      }
-      await services.files
-        .write(cachePath, text)
-        .catch((error) => console.warn(`The file index was not saved: ${error.message}`));
+      await writeLines().catch((error) =>
+        console.warn(`The file index was not saved: ${error.message}`),
+      );
     },
 
     /** Drops what is out of date in view of `entries`, and reads the UIDs and classes it lacks. */

@@ -99,6 +99,7 @@ export const readIdentity = (files, { path, sizeBytes }, slicer) =>
     // The tables of a binary resource lie at its start, well within this much.
     const length = isWhole ? 4 * MIB : HEAD_BYTES;
     const bytes = await files.readBytes(path, { offset: 0, length: Math.min(length, sizeBytes) });
+    await slicer.pause();
     const facts = identityReader(path)(bytes);
     if (isWhole && canRefer(path)) facts.references = await listReferences(path, bytes, slicer);
     return facts;
@@ -111,5 +112,6 @@ export const readReferences = (files, { path, sizeBytes }, slicer) =>
       throw new UserError(`${path} is over ${MAX_SCENE_BYTES / MIB} MiB, so it is not searched.`);
     }
     const bytes = await (isGlb ? readGlbHead(files, path) : files.readBytes(path));
+    await slicer.pause();
     return { references: await listReferences(path, bytes, slicer) };
   });

@@ -71,6 +71,9 @@ function* matches(text, pattern, coding) {
 const EXTERNAL = /\[ext_resource\s(?:[^\]"]|"(?:[^"\\]|\\.)*")*\]/y;
 const ATTRIBUTE = /(\w+)\s*=\s*"((?:[^"\\]|\\.)*)"/g;
 
+// A script or shader inside a scene names its neighbours from the scene's folder.
+const BUILT_IN_RELATIVE = /(?:preload\(|extends |#include )\\"([^"\\\n:]+)(?=\\")/g;
+
 function* resourceSites(text) {
   let done = 0;
   for (let at = 0; (at = text.indexOf('\n[ext_resource', at) + 1) > 0;) {
@@ -88,6 +91,7 @@ function* resourceSites(text) {
     done = at + tag.length;
   }
   yield* wholePaths(text, done || text.indexOf(']') + 1);
+  if (text.includes('\\"')) yield* matches(text, BUILT_IN_RELATIVE, nested(QUOTED, QUOTED));
 }
 
 const SCRIPT_HINT = /:\/\/|load\s*\(|extends\s*r?["']|@icon/g;

@@ -1,3 +1,4 @@
+import { UserError } from '../errors.js';
 import { MAX_DEPTH } from '../limits.js';
 import { joinPath, ROOT } from '../projects/res-paths.js';
 
@@ -20,14 +21,20 @@ async function listComposed(files, folder) {
 
 /**
  * Lists the project level by level, leaving out dot files as Godot does.
- * `onFolder({ path, kind, ignored, children })`, `onFile(path, stat, ignored)`, `onLevel()`.
+ * `onFolder({ path, kind, ignored, children, problem })`, `onFile(path, stat, ignored)`, `onLevel()`.
  */
 export async function scanProject(files, slicer, { onFolder, onFile, onLevel }) {
   let level = [{ path: ROOT, ignored: false }];
   for (let depth = 0; level.length > 0 && depth < MAX_DEPTH; depth++) {
     const below = [];
     await slicer.eachAsync(level, async ({ path, ignored: inherited }) => {
-      const items = await listComposed(files, path);
+      let problem;
+      // One folder that is locked, or went while we looked, must not hide the others.
+      const items = await listComposed(files, path).catch((error) => {
+        if (path === ROOT || !(error instanceof UserError)) throw error;
+        problem = error.message;
+        return [];
+      });
       const ignored = inherited || isIgnored(path, items);
       const children = [];
       await slicer.each(items, (item) => {
@@ -37,7 +44,7 @@ export async function scanProject(files, slicer, { onFolder, onFile, onLevel }) 
         if (item.isFolder) below.push({ path: child, ignored });
         else onFile(child, item, ignored);
       });
-      onFolder({ path, kind: 'folder', ignored, children });
+      onFolder({ path, kind: 'folder', ignored, children, problem });
     });
     for (const folder of below) onFolder({ ...folder, kind: 'folder', children: [] });
     onLevel();

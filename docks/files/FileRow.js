@@ -20,7 +20,9 @@ export default function FileRow({ item, width, isFlat, isMain, isOpen, selecting
   const indent = foldersAbove(item.path).length * (isNarrow ? NARROW_INDENT : INDENT);
   const name = fileName(item.path);
   const description = describeItem(item, isMain);
-  const detail = isFlat ? folderOf(item.path) : (!isFolder || item.ignored) && description;
+  const detail = isFlat
+    ? folderOf(item.path)
+    : (!isFolder || item.ignored || item.problem) && description;
   return (
     <TreeRow
       inset={isFlat ? FLAT_INSET : Math.min(indent, width * MAX_INDENT_SHARE)}

@@ -1,5 +1,3 @@
-import fs from 'node:fs';
-import path from 'node:path';
 import { PNG } from 'pngjs';
 import { openTestWorkspace } from './workspace.js';
 
@@ -8,16 +6,6 @@ export async function openFor(t, source, options) {
   const workspace = await openTestWorkspace(source, options);
   t.after(workspace.close);
   return workspace;
-}
-
-/** Every file under a folder, as `{ 'a/b.txt': its bytes, one character each }`. */
-export function snapshot(folder) {
-  const names = fs.readdirSync(folder, { recursive: true }).sort();
-  const isFile = (name) => fs.statSync(path.join(folder, name)).isFile();
-  const read = (name) => fs.readFileSync(path.join(folder, name), 'latin1');
-  return Object.fromEntries(
-    names.filter(isFile).map((name) => [name.replaceAll(path.sep, '/'), read(name)]),
-  );
 }
 
 /** A scene that uses these paths. */

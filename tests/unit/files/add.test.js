@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { exifHeader, openFor, pngOf, snapshot } from '../../support/project-files.js';
+import { exifHeader, openFor, pngOf } from '../../support/project-files.js';
+import { filesUnder } from '../../support/projects.js';
 
 const MODEL = '{"buffers":[{"uri":"ship.bin"}],"images":[{"uri":"textures/hull%20a.png"}]}';
 
@@ -44,11 +45,11 @@ test('a clash is skipped, replaced with its UID kept, or cancels everything', as
     'a.svg': 'old',
     'a.svg.import': 'uid="uid://a1"',
   });
-  const before = snapshot(folder);
+  const before = filesUnder(folder);
   assert.equal(await add({ 'b.svg': 'B', 'A.svg': 'new' }, { onClash: () => undefined }), null);
   assert.equal(await add({ 'b.svg': 'B' }, { signal: AbortSignal.abort() }), null);
   assert.deepEqual((await add({ 'A.svg': 'new' }, { onClash: () => 'skip' })).added, []);
-  assert.deepEqual(snapshot(folder), before);
+  assert.deepEqual(filesUnder(folder), before);
   await add({ 'A.svg': 'new' }, { onClash: () => 'replace' });
   assert.deepEqual([onDisk('res://a.svg'), catalog.get('res://a.svg').uid], ['new', 'uid://a1']);
 });

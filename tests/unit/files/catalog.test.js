@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { fileError } from '../../../core/adapters/file-errors.js';
 import { openFor, sceneUsing } from '../../support/project-files.js';
 import { fixture, openTestWorkspace } from '../../support/workspace.js';
 
@@ -73,6 +74,17 @@ test('a damaged file is listed with its fault and stops nothing', async (t) => {
   assert.deepEqual(await catalog.usedBy('res://a.res'), ['res://c.tscn']);
   assert.match(catalog.problemOf('res://a.res'), /a\.res is damaged/);
   assert.match(catalog.problemOf('res://b.glb'), /not a glTF model/);
+});
+
+test('a folder that cannot be listed hides no other', async (t) => {
+  const wrapFiles = (files) => ({
+    ...files,
+    list: (path) =>
+      path.endsWith('/locked') ? Promise.reject(fileError('EACCES', path)) : files.list(path),
+  });
+  const { catalog } = await openFor(t, { 'locked/a.txt': '', 'open/b.txt': '' }, { wrapFiles });
+  assert.match(catalog.problemOf('res://locked'), /not allowed/);
+  assert.ok(catalog.get('res://open/b.txt'));
 });
 
 test('unsaved edits count as uses', async (t) => {

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { openFor, snapshot } from '../../support/project-files.js';
+import { openFor } from '../../support/project-files.js';
+import { filesUnder } from '../../support/projects.js';
 import { fixture, openTestWorkspace } from '../../support/workspace.js';
 
 const SCRIPT = 'res://logic/score.gd';
@@ -40,19 +41,19 @@ test('a copied folder uses its own files and class names', async (t) => {
 
 test('undoing a delete brings back files, sidecars, tabs and unsaved edits', async (t) => {
   const { documents, fileOps, folder, open, tabs } = await openFor(t, fixture('cases/moves'));
-  const before = snapshot(folder);
+  const before = filesUnder(folder);
   await open(SCRIPT);
   documents.setText(SCRIPT, 'edited');
 
   const id = await fileOps.remove([SCRIPT, 'res://looks']);
   assert.deepEqual(
-    Object.keys(snapshot(folder)).filter((name) => name.includes('/')),
+    Object.keys(filesUnder(folder)).filter((name) => name.includes('/')),
     [],
   );
   assert.deepEqual([tabs.store.getState().texts, documents.dirtyPaths()], [[], []]);
 
   await fileOps.restore(id);
-  assert.deepEqual(snapshot(folder), before);
+  assert.deepEqual(filesUnder(folder), before);
   assert.deepEqual([tabs.store.getState().texts, documents.text(SCRIPT)], [[SCRIPT], 'edited']);
   assert.deepEqual(await fileOps.deleted(), []);
 });

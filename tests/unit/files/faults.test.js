@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { isDeepStrictEqual } from 'node:util';
 import { firstConflict } from '../../../core/files/outside.js';
 import { atEveryWrite, createFault } from '../../support/faulty-files.js';
-import { snapshot } from '../../support/project-files.js';
+import { filesUnder } from '../../support/projects.js';
 import { fixture, openTestWorkspace } from '../../support/workspace.js';
 
 const SCRIPT = 'res://logic/score.gd';
@@ -37,7 +37,7 @@ async function openEdited(fault) {
 async function stateOf({ documents, fileOps, folder }) {
   await fileOps.checkOutside();
   return {
-    disk: snapshot(folder),
+    disk: filesUnder(folder),
     unsaved: documents.dirtyPaths().map((path) => [path, documents.text(path)]),
     conflict: firstConflict(documents.store.getState())?.[0],
   };
@@ -82,10 +82,10 @@ async function killedHalfway() {
       move: (...paths) => files.move(...paths).then(() => fault.arm('killed', 0)),
     });
   const workspace = await openEdited({ wrap });
-  const before = snapshot(workspace.folder);
+  const before = filesUnder(workspace.folder);
   await assert.rejects(CHANGES.move(workspace), /killed/);
   await workspace.close();
-  assert.notDeepEqual(snapshot(workspace.folder), before);
+  assert.notDeepEqual(filesUnder(workspace.folder), before);
   return { workspace, before };
 }
 
@@ -101,7 +101,7 @@ test('a kill while a move is being undone loses nothing either', async (t) => {
     const third = await workspace.reopen();
     assert.ok(third.documents.text(SCRIPT).endsWith(EDIT));
     await third.close();
-    assert.deepEqual(snapshot(workspace.folder), before);
+    assert.deepEqual(filesUnder(workspace.folder), before);
   });
 });
 
@@ -112,5 +112,5 @@ test('undoing a killed move says so, and keeps what was edited outside since', a
   const reopened = await workspace.reopen();
   await reopened.close();
   assert.match(String(reopened.store.getState().notices), /cut short/);
-  assert.deepEqual(snapshot(workspace.folder), { ...before, 'stale_uid.tscn': 'mine' });
+  assert.deepEqual(filesUnder(workspace.folder), { ...before, 'stale_uid.tscn': 'mine' });
 });

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { openFor, sceneUsing, snapshot } from '../../support/project-files.js';
+import { openFor, sceneUsing } from '../../support/project-files.js';
+import { filesUnder } from '../../support/projects.js';
 import { fixture } from '../../support/workspace.js';
 
 test('a move changes only the paths, and sidecars go along', async (t) => {
@@ -11,9 +12,9 @@ test('a move changes only the paths, and sidecars go along', async (t) => {
     'art/a.png.import': 'left over',
     'main.tscn': sceneUsing('res://a.png').replaceAll('\n', '\r\n').trim(),
   });
-  const before = snapshot(folder);
+  const before = filesUnder(folder);
   await fileOps.moveTo(['res://a.png'], 'res://art');
-  assert.deepEqual(snapshot(folder), {
+  assert.deepEqual(filesUnder(folder), {
     'art/a.png': 'A',
     'art/a.png.import': sidecar('res://art/a.png'),
     'main.tscn': before['main.tscn'].replace('a.png', 'art/a.png'),
@@ -74,7 +75,7 @@ test('a move that cannot be right is refused with its reason, and changes nothin
     'docs/.gdignore': '',
     'main.tscn': sceneUsing('res://a/b/x.png'),
   });
-  const before = snapshot(folder);
+  const before = filesUnder(folder);
   await assert.rejects(fileOps.moveTo(['res://a'], 'res://a/b'), /inside itself/);
   await assert.rejects(fileOps.moveTo(['res://a/b/x.png'], 'res://a'), /two items named x\.png/);
   await assert.rejects(fileOps.moveTo(['res://a/b/x.png', 'res://a/X.PNG'], 'res://'), /two items/);
@@ -86,7 +87,7 @@ test('a move that cannot be right is refused with its reason, and changes nothin
   await assert.rejects(fileOps.rename('res://a', 'b?'), /cannot contain \?/);
   await assert.rejects(fileOps.rename('res://a', 'docs/b'), /cannot contain \//);
   await assert.rejects(fileOps.rename('res://gone', 'b'), /no longer there/);
-  assert.deepEqual(snapshot(folder), before);
+  assert.deepEqual(filesUnder(folder), before);
 });
 
 test('a reference written outside the app since the last look follows too', async (t) => {

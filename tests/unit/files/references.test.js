@@ -20,6 +20,7 @@ const FOLLOWING = [
   ['a.tscn', '[gd_scene]\n[node name="A"]\nnext = "res://@/x.png"\n'],
   ['a.tres', '[gd_resource]\n[resource]\nscript/source = "var a = load(\\"res://@/x.png\\")"\n'],
   ['a.tres', `[gd_resource]\n[resource]\nscript/source = "var a = load('res://@/x.png')"\n`],
+  ['sub/a.tres', '[gd_resource]\n[resource]\nscript/source = "extends \\"../@/x.png\\""\n'],
   ['project.godot', '[autoload]\nA="*res://@/x.png"\n'],
   ['project.godot', '[a]\nremaps=PackedStringArray("res://@/x.png:fr")\n'],
   ['a.gd', 'const A = preload("res://@/x.png") # was "res://art/x.png"'],
