@@ -1,4 +1,4 @@
-import { JetBrainsMono_400Regular } from '@expo-google-fonts/jetbrains-mono/400Regular';
+import { IBMPlexMono_400Regular } from '@expo-google-fonts/ibm-plex-mono/400Regular';
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useFonts } from 'expo-font';
 import { useState } from 'react';
@@ -12,7 +12,7 @@ import * as adapters from './platform';
 import EngineView from './platform/EngineView';
 import Routes from './routes';
 
-const FONTS = { [fonts.mono]: JetBrainsMono_400Regular, ...MaterialCommunityIcons.font };
+const FONTS = { [fonts.mono]: IBMPlexMono_400Regular, ...MaterialCommunityIcons.font };
 
 function Engine({ session }) {
   const rect = useStore(session.store, (state) => state.rect);

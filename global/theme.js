@@ -143,7 +143,7 @@ export const radius = { small: 4, base: 8, dialog: 10, pill: 20 };
 export const sizes = { target: 44, row: 44, bar: 48, icon: 22, smallIcon: 18 };
 export const opacity = { pressed: 0.7, disabled: 0.38 };
 export const shadow = { boxShadow: '0 2px 4px rgba(0, 0, 0, 0.1)' };
-export const fonts = { mono: 'JetBrainsMono_400Regular' };
+export const fonts = { mono: 'IBMPlexMono_400Regular' };
 
 export const card = {
   borderWidth: 1,

@@ -4,6 +4,7 @@ import { createServices } from '../core/services.js';
 export function createMemoryStorage() {
   const items = new Map();
   return {
+    items,
     getItem: async (key) => items.get(key) ?? null,
     setItem: async (key, text) => void items.set(key, text),
   };

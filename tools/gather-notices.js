@@ -34,9 +34,9 @@ const GROUPS = {
   })),
   fonts: [
     {
-      name: 'JetBrains Mono',
+      name: 'IBM Plex Mono',
       licence: 'OFL-1.1',
-      text: read('node_modules/@expo-google-fonts/jetbrains-mono/LICENSE_FONT'),
+      text: read('node_modules/@expo-google-fonts/ibm-plex-mono/LICENSE_FONT'),
     },
     {
       name: 'Material Design Icons',

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 import { createProjects } from '../../core/projects/projects.js';
+import { createMemoryStorage } from '../../host/node-services.js';
 import { createTestAdapters } from './engine.js';
 
 /** `source` is a folder to copy, or `{ path: text }`, which gets a project file if it has none. */
@@ -27,15 +28,6 @@ export const sourceUnder = (folder) =>
   Object.fromEntries(
     Object.entries(filesUnder(folder)).filter(([name]) => !name.startsWith('.godot/')),
   );
-
-export function createMemoryStorage() {
-  const items = new Map();
-  return {
-    items,
-    getItem: async (key) => items.get(key) ?? null,
-    setItem: async (key, text) => void items.set(key, text),
-  };
-}
 
 /** A file or folder of this computer, as the pickers hand one over. */
 export function pickedFromDisk(files, place) {

@@ -8,9 +8,9 @@ import { SLOW_STORE_MS } from '../../../core/app/entitlement.js';
 import { DIAGNOSTICS_OPT_IN } from '../../../core/app/prefs.js';
 import { createServices } from '../../../core/services.js';
 import { createNodeAdapters, rootsIn } from '../../../host/node-adapters.js';
+import { createMemoryStorage } from '../../../host/node-services.js';
 import { createTestStore } from '../../../platform/test-store.js';
 import { temporaryFolder, waitFor } from '../../support/engine.js';
-import { createMemoryStorage } from '../../support/projects.js';
 
 const OFFLINE = { network: { isOnline: async () => false } };
 
