@@ -15,7 +15,9 @@ export default function HistoryButtons() {
   const canRedo = useStore(documents.store, () => Boolean(path) && documents.canRedo(path));
   const unsaved = useStore(documents.store, () => documents.dirtyPaths().length > 0);
 
-  const handler = (action, title) => () => attempt(() => finishTyping().then(action), { title });
+  // Code is committed as it is typed, so its keyboard can stay up.
+  const settle = async () => tabs.store.getState().typing || finishTyping();
+  const handler = (action, title) => () => attempt(() => settle().then(action), { title });
 
   return (
     <>
@@ -35,7 +37,6 @@ export default function HistoryButtons() {
         <IconButton
           icon="content-save-outline"
           label="Save"
-          disabled={!unsaved}
           onPress={handler(documents.saveAll, 'Your changes were not saved')}
         />
         {unsaved && <View style={styles.dot} />}

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import FaultBoundary from '../../components/FaultBoundary';
 import Notice from '../../components/Notice';
 import { useDialogs } from '../../components/use-dialogs';
 import { useKeyboardHeight } from '../../components/use-keyboard-height';
@@ -25,16 +26,18 @@ import { useDockWidth } from './use-dock-width';
 import { useEditorMenu } from './use-editor-menu';
 import { usePanels } from './use-panels';
 
+const guarded = (panel) => <FaultBoundary>{panel}</FaultBoundary>;
+
 // Made once, so that React skips them while a dock is dragged wider.
 const SCENE_VIEW = (
   <>
     <SceneTabs />
-    <Viewport />
+    {guarded(<Viewport />)}
   </>
 );
-const SCRIPT_VIEW = <ScriptDock />;
-const INSPECTOR = <InspectorDock />;
-const OUTPUT = <OutputDock />;
+const SCRIPT_VIEW = guarded(<ScriptDock />);
+const INSPECTOR = guarded(<InspectorDock />);
+const OUTPUT = guarded(<OutputDock />);
 const FILE_LAYER = <FileLayer />;
 
 export default function EditorLayout({ runner }) {

@@ -1,5 +1,6 @@
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import FaultBoundary from '../../components/FaultBoundary';
 import PillTabs from '../../components/PillTabs';
 import { colors, space } from '../../global/theme';
 import { FilesDock, SceneTreeDock } from './docks';
@@ -17,10 +18,14 @@ export default memo(function LeftDock({ stacked }) {
     <>
       {!stacked && <PillTabs fill tabs={TABS} value={tab} onChange={setTab} style={styles.tabs} />}
       <View style={paneStyle('scene')}>
-        <SceneTreeDock />
+        <FaultBoundary>
+          <SceneTreeDock />
+        </FaultBoundary>
       </View>
       <View style={[paneStyle('files'), stacked && styles.below]}>
-        <FilesDock />
+        <FaultBoundary>
+          <FilesDock />
+        </FaultBoundary>
       </View>
     </>
   );

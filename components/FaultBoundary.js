@@ -1,0 +1,31 @@
+import { Component } from 'react';
+import { StyleSheet } from 'react-native';
+import { colors } from '../global/theme';
+import EmptyState from './EmptyState';
+
+/** Keeps a fault in one panel from taking the rest of the Editor, and Save, with it. */
+export default class FaultBoundary extends Component {
+  state = { error: null };
+
+  static getDerivedStateFromError(error) {
+    return { error };
+  }
+
+  render() {
+    if (!this.state.error) return this.props.children;
+    return (
+      <EmptyState
+        compact
+        tone="error"
+        title="This panel failed"
+        message={this.state.error.message}
+        actions={[{ label: 'Try Again', onPress: () => this.setState({ error: null }) }]}
+        style={styles.panel}
+      />
+    );
+  }
+}
+
+const styles = StyleSheet.create({
+  panel: { backgroundColor: colors.surface },
+});
