@@ -1,16 +1,16 @@
 // What the overlay shows of a scene. A mark is `{ path, origin, role, lines, center, radius,
 // isMarker, isForeign, label, resource }` in the world; `center` and `radius` enclose it.
 import { placeholderLabel } from '../engine/stage/placeholders.js';
+import { hasAncestorIn, pairUp, topsOf } from '../engine/stage/section-diff.js';
 import { isTextResource } from '../files/kinds.js';
 import { changedSections } from '../formats/document.js';
-import { isUnder, sectionPath } from '../scene/node-paths.js';
+import { resourcesOf } from '../formats/resources.js';
+import { ROOT_PATH, isUnder, sectionPath, writtenPath } from '../scene/node-paths.js';
 import { IDENTITY_2D, IDENTITY_3D, compose2D, originOf } from './matrices.js';
 import { FIGURES, resourceOf } from './node-figures.js';
 import { boxLines } from './outlines.js';
 import { boxAround, centerOf, lengthOf, sizeOf, transformPoint } from './points.js';
-import { controlRect, globalTransform, multiply } from './transforms.js';
-
-const MAX_EDITED_BRANCHES = 20;
+import { controlRect, localTransform, multiply, parentTransform } from './transforms.js';
 
 // By class: true if the engine draws such a node, or the property that it needs in order to.
 const DRAWN = new Map(
@@ -44,11 +44,17 @@ export function createMarks(workspace, reader) {
     return typeof needs === 'string' ? Boolean(node.stored(needs)) : Boolean(needs);
   }
 
-  /** A placeholder has no class to give it a transform, only what its file says. */
-  function placeOf(node, { mode, windowSize }) {
+  function placeOf(node, pass) {
+    const { mode, parents, windowSize } = pass;
     if (!node) return mode === '2d' ? IDENTITY_2D : IDENTITY_3D;
-    if (reader.isInMode(node, mode)) return globalTransform(node, valueOf, windowSize);
-    const above = placeOf(node.parent, { mode, windowSize });
+    if (reader.isInMode(node, mode)) {
+      const key = node.stored('top_level') ? node.path : node.parent;
+      if (!parents.has(key))
+        parents.set(key, parentTransform(node, node.parent, valueOf, windowSize));
+      return multiply(parents.get(key), localTransform(node, valueOf, windowSize));
+    }
+    // A placeholder has no class to give it a transform, only what its file says.
+    const above = placeOf(node.parent, pass);
     const own = node.stored(mode === '2d' ? 'position' : 'transform')?.value;
     if (own?.type === 'Vector2') return multiply(above, compose2D({ position: own.value }));
     return own?.type === 'Transform3D' ? multiply(above, own.value) : above;
@@ -77,15 +83,15 @@ export function createMarks(workspace, reader) {
     const lines = linesOf(node, figure, resource, pass)
       .filter((line) => line.length > 1)
       .map((line) => line.map((point) => transformPoint(global, point)));
-    const box = boxAround([origin, ...lines.flat()]);
+    const box = boxAround(lines.length > 0 ? [origin, ...lines.flat()] : []);
     const isLight = classes.inherits(node.type, `Light${pass.mode.toUpperCase()}`);
     return {
       path: node.path,
       origin,
       role: label ? 'placeholder' : (figure?.role ?? (isLight ? 'light' : 'marker')),
       lines,
-      center: centerOf(box),
-      radius: lengthOf(sizeOf(box)) / 2,
+      center: box ? centerOf(box) : origin,
+      radius: box ? lengthOf(sizeOf(box)) / 2 : 0,
       isMarker: Boolean(label) || (isMarker && !(lines.length > 0 && figure?.role === 'collision')),
       isForeign: !node.editable,
       label,
@@ -111,45 +117,68 @@ export function createMarks(workspace, reader) {
     node.children.forEach((child) => collect(child, pass, marks));
   }
 
-  /** The paths of the branches that differ from the last pass, or null if it is not that simple. */
-  function editedBranches({ tree, mode, hasPicture, files, windowSize }) {
+  /** The node paths that a changed section bears on. */
+  function pathsOf([before, after]) {
+    const { tag, id, attrs } = after ?? before;
+    if (tag === 'node') return [before, after].filter(Boolean).map(sectionPath);
+    if (tag === 'editable') return writtenPath(attrs.path);
+    if (tag === 'ext_resource') return before && after ? ROOT_PATH : [];
+    return last.marks.filter((mark) => mark.resource?.section?.id === id).map(({ path }) => path);
+  }
+
+  /** The paths of the branches whose marks may differ from the last pass. */
+  function editedBranches({ tree, conditions }) {
     const isAlike =
-      last?.tree.path === tree.path &&
-      last.mode === mode &&
-      last.hasPicture === hasPicture &&
-      last.files === files &&
-      String(last.windowSize) === String(windowSize) &&
-      [...tree.instances].every(([id, now]) => now.tree === last.tree.instances.get(id)?.tree) &&
+      last?.conditions === conditions &&
+      [...tree.instances].every(
+        ([id, now]) => now.tree === (last.tree.instances.get(id) ?? now).tree,
+      ) &&
       last.sources.every(([path, document]) => documents.get(path) === document);
-    if (!isAlike) return null;
+    if (!isAlike) return [ROOT_PATH];
     if (last.tree === tree) return [];
-    const { before, after } = changedSections(last.tree.document, tree.document);
-    const isInPlace = (section, i) => section.attrs === before[i].attrs;
-    if (before.length !== after.length || !after.every(isInPlace)) return null;
-    const paths = after
-      .filter((section, i) => section !== before[i])
-      .flatMap((section) =>
-        section.tag === 'node'
-          ? sectionPath(section)
-          : last.marks.filter((m) => m.resource?.section?.id === section.id).map((m) => m.path),
-      );
-    if (paths.length > MAX_EDITED_BRANCHES) return null;
-    return [...new Set(paths)].filter((p) => !paths.some((top) => top !== p && isUnder(p, top)));
+    return topsOf(
+      new Set(pairUp(changedSections(last.tree.document, tree.document)).flatMap(pathsOf)),
+    );
+  }
+
+  function missingFiles(tree) {
+    const ids = [...resourcesOf(tree.document).ExtResource.keys()];
+    return ids.filter((value) => !catalog.get(tree.resourcePath({ type: 'ExtResource', value })));
   }
 
   return function marksOf(tree, mode, hasPicture) {
     if (!tree?.root) return [];
-    const files = catalog.store.getState().entries;
-    const pass = { tree, mode, hasPicture, files, windowSize: reader.windowSize() };
-    const branches = editedBranches(pass) ?? ['.'];
+    const windowSize = reader.windowSize();
+    const files = catalog.store.getState();
+    const isSettled = last?.tree === tree && last.files === files;
+    const missing = isSettled ? last.missing : files.ready && missingFiles(tree).join();
+    const conditions = [tree.path, mode, hasPicture, windowSize, missing || ''].join();
+    const pass = {
+      tree,
+      mode,
+      hasPicture,
+      windowSize,
+      files,
+      missing,
+      conditions,
+      parents: new Map(),
+    };
+    const branches = editedBranches(pass);
     if (branches.length === 0) return Object.assign(last, pass).marks;
 
-    const marks = (last?.marks ?? []).filter((m) => !branches.some((top) => isUnder(m.path, top)));
+    const edited = new Set(branches);
+    const isEdited = ({ path }) =>
+      branches.length === 1
+        ? isUnder(path, branches[0])
+        : edited.has(path) || hasAncestorIn(edited, path);
+    const marks = (last?.marks ?? []).filter((mark) => !isEdited(mark));
     const tops = branches.map((path) => tree.nodeAt(path)).filter((top) => top && isShown(top));
     tops.forEach((top) => collect(top, pass, marks));
-    const paths = new Set(marks.map(({ resource }) => resource?.path));
-    const others = [...paths].filter((path) => path && path !== tree.path);
-    last = { ...pass, marks, sources: others.map((path) => [path, documents.get(path)]) };
+    const paths = new Set(
+      marks.filter(({ resource }) => resource).map(({ resource }) => resource.path),
+    );
+    paths.delete(tree.path);
+    last = { ...pass, marks, sources: Array.from(paths, (path) => [path, documents.get(path)]) };
     return marks;
   };
 }

@@ -7,12 +7,13 @@ import { along, subtract, transformPoint, unit } from './points.js';
 
 // Past these, more marks would cost frames and tell nothing.
 const MAX_POINTS = 4000;
+const MARKER_POINTS = 16;
 const MAX_LABELS = 8;
 const MIN_FIGURE_POINTS = 2;
 const COMPASS_INSET = 26;
 
-const CROSS = pointsOf(pointsOf([-5, 0, 5, 0, 0, -5, 0, 5], 2), 2);
-const DIAMOND = pointsOf([0, -7, 7, 0, 0, 7, -7, 0, 0, -7], 2);
+const CROSS = 'm-5 0h10m-5 -5v10';
+const DIAMOND = 'm0 -7l7 7l-7 7l-7 -7z';
 const [BLOCK] = boxLines(centeredBox([15, 15]));
 
 function isInSight({ center, radius }, view) {
@@ -44,9 +45,10 @@ function drawMarks(pen, { view, marks, subjects }) {
     }
     const at = mark.isMarker && view.toScreen(mark.origin);
     if (!at) continue;
-    const sign = mark.role === 'marker' || mark.role === 'path' ? CROSS : [DIAMOND];
-    for (const line of sign) ['halo', role].forEach((layer) => pen.stamp(layer, at, line));
-    budget -= 10;
+    const sign = mark.role === 'marker' || mark.role === 'path' ? CROSS : DIAMOND;
+    pen.sign('halo', at, sign);
+    pen.sign(role, at, sign);
+    budget -= MARKER_POINTS;
     if (mark.label) labels.push({ key: mark.path, text: mark.label, at });
   }
   return labels.slice(0, MAX_LABELS);

@@ -7,12 +7,20 @@ const NUMBERS = new Set(['int', 'float']);
 
 /** What the viewport asks of a workspace's nodes. */
 export function createSceneReader({ classes, documents }) {
+  const defaults = new Map();
+
+  function defaultOf(type, key) {
+    const known = defaults.get(type) ?? defaults.set(type, new Map()).get(type);
+    if (!known.has(key)) known.set(key, classes.defaultOf(type, key));
+    return known.get(key);
+  }
+
   return {
     windowSize: () => gameWindowOf(documents.get(PROJECT_FILE)),
     isInMode: (node, mode) => classes.inherits(node.type, MODE_BASES[mode]),
     isLocked: (node) => Boolean(node.stored(LOCK_KEY)?.value.value),
     isGrouped: (node) => Boolean(node.stored(GROUP_KEY)?.value.value),
-    valueOf: (node, key) => orDefault(node.stored(key)?.value, classes.defaultOf(node.type, key)),
+    valueOf: (node, key) => orDefault(node.stored(key)?.value, defaultOf(node.type, key)),
   };
 }
 

@@ -23,7 +23,7 @@ export function createViewport(workspace, { backdrop }) {
   const store = createStore(() => ({ activeHandle: null, readout: null, changes: 0 }));
   const reader = createSceneReader(workspace);
   const marks = createMarks(workspace, reader);
-  const marksOf = (tree) => marks(tree, cameras.mode(), Boolean(stage.store.getState().frame));
+  const marksOf = (tree) => marks(tree, cameras.mode(), !stage.store.getState().reason);
   const cameras = createCameras(workspace, reader, marksOf);
   const gridStep = () => prefs.get(GRID_STEPS[cameras.mode()]);
   const snapStep = () => (prefs.get(SNAP) ? gridStep() : 0);

@@ -7,6 +7,8 @@ import { UserError } from '../../core/errors.js';
 import { parseVariant } from '../../core/formats/parse-variant.js';
 import { link, newResource } from '../../core/inspector/links.js';
 import { descendants } from '../../core/scene/scene-tree.js';
+import { createMarks } from '../../core/view/marks.js';
+import { createSceneReader } from '../../core/view/scene-reader.js';
 import { askGodot, waitFor } from '../support/engine.js';
 import { DEEP, FLAT, openViewport } from '../support/viewport.js';
 import { fixture } from '../support/workspace.js';
@@ -78,7 +80,7 @@ test('camera moves made during a frame go as one message', async (t) => {
   assert.deepEqual(workspace.stage.store.getState().frame.view.camera.center, [250, 150]);
 });
 
-test('after any edits the stage equals a fresh build of the scene', async () => {
+test('after any edits the stage and the overlay equal a fresh build of the scene', async () => {
   const { documents, properties, sceneOps, scenes, stage, tabs } = workspace;
   const setting = (key, value) => (node) =>
     properties.valueOf(node, key) &&
@@ -111,6 +113,12 @@ test('after any edits the stage equals a fresh build of the scene', async () => 
       ...n,
       properties: Object.entries(n.properties).filter(isKept),
     }));
+  const newMarks = () => createMarks(workspace, createSceneReader(workspace));
+  const keptMarks = newMarks();
+  const marksFrom = (marksOf) =>
+    new Map(
+      marksOf(scenes.tree(FLAT), '2d', true).map(({ resource, ...mark }) => [mark.path, mark]),
+    );
   const step = fc.tuple(fc.nat(edits.length - 1), fc.nat(40), fc.nat(40), fc.boolean());
   const property = fc.asyncProperty(fc.array(step, { minLength: 8 }), async (steps) => {
     while (documents.canUndo(FLAT)) documents.undo(FLAT);
@@ -121,8 +129,9 @@ test('after any edits the stage equals a fresh build of the scene', async () => 
       } catch (error) {
         if (!(error instanceof UserError)) throw error;
       }
-      if (isDrawn) await stage.whenDrawn();
+      if (isDrawn) await stage.whenDrawn().then(() => marksFrom(keptMarks));
     }
+    assert.deepEqual(marksFrom(keptMarks), marksFrom(newMarks()));
     const edited = await dump();
     tabs.closeScene(FLAT);
     await stage.whenDrawn();

@@ -9,6 +9,7 @@ import { declares } from '../../scene/scene-index.js';
 import { descendants } from '../../scene/scene-tree.js';
 import { SIDES } from '../../view/transforms.js';
 import { encodeTable } from './scene-table.js';
+import { hasAncestorIn, pairUp, topsOf } from './section-diff.js';
 import { MAIN } from './section-encoder.js';
 
 /** Among the steps, says that the edit cannot be made in place. */
@@ -38,14 +39,6 @@ function changedKeys(before, after) {
   const changed = (after?.props ?? []).filter(({ key, raw }) => gone.get(key) !== raw);
   after?.props.forEach(({ key }) => gone.delete(key));
   return [...gone.keys(), ...changed.map(({ key }) => key)];
-}
-
-/** `[before, after]` for each section that differs; either may be missing. */
-function pairUp({ before, after }) {
-  const gone = new Map(before.map((section) => [section.id, section]));
-  const pairs = after.map((section) => [gone.get(section.id), section]);
-  after.forEach(({ id }) => gone.delete(id));
-  return [...Array.from(gone.values(), (old) => [old]), ...pairs].filter(([a, b]) => a !== b);
 }
 
 const clearedValue = (classes, type, key) =>
@@ -110,11 +103,6 @@ function createStep({ encoder }, top) {
   return { do: 'create', parent: top.parent.path, table: encodeTable([spare, ...records]) };
 }
 
-function hasAncestorIn(paths, path) {
-  const [parent] = splitNodePath(path);
-  return parent !== '.' && (paths.has(parent) || hasAncestorIn(paths, parent));
-}
-
 /** The parents whose children stand in another order than before. */
 function reorderedParents(stretch, pairs) {
   const ids = (sections) => new Set(sections.map(({ id }) => id));
@@ -131,7 +119,6 @@ function nodeSteps(context, stretch, pairs) {
   const replaced = pairs.filter(isReplaced);
   const pathsOf = (side) =>
     new Set(replaced.filter((p) => p[side] && declares(p[side])).map((p) => sectionPath(p[side])));
-  const topsOf = (paths) => [...paths].filter((path) => !hasAncestorIn(paths, path));
   const [freed, made] = [pathsOf(0), pathsOf(1)];
   const tops = topsOf(made).map((path) => tree.nodeAt(path));
   if (freed.has('.') || made.has('.') || tops.includes(undefined)) return [REBUILD];
