@@ -168,7 +168,7 @@ noise={"type": "sampler2D", "value": "res://dot.png"}`,
       'text.csv': '\uFEFFkeys,en,de\r\nGREETING,Hello,"Grüß dich, du"',
     }),
   );
-  assert.deepEqual(await linesOf(workspace), ['6true', 'JetBrains Mono', '6', 'Grüß dich, du']);
+  assert.deepEqual(await linesOf(workspace), ['6true', 'IBM Plex Mono', '6', 'Grüß dich, du']);
 });
 
 test('the game is silent in the background, and sounds again after', async (t) => {

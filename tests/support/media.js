@@ -5,7 +5,7 @@ import { PNG } from 'pngjs';
 const { resolve } = createRequire(import.meta.url);
 
 export const FONT = fs.readFileSync(
-  resolve('@expo-google-fonts/jetbrains-mono/400Regular/JetBrainsMono_400Regular.ttf'),
+  resolve('@expo-google-fonts/ibm-plex-mono/400Regular/IBMPlexMono_400Regular.ttf'),
 );
 
 /** Every pixel differs, and every third is clear. */
