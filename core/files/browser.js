@@ -24,7 +24,7 @@ export function createFileBrowser({ catalog }) {
     selecting: false,
     query: '',
     kind: null,
-    revealed: null,
+    reveals: 0,
   }));
   const set = store.setState;
   // Sorted lists and searches, kept until the files change.
@@ -81,7 +81,13 @@ export function createFileBrowser({ catalog }) {
     setQuery: (query) => set({ query }),
     setKind: (kind) => set({ kind }),
     showAll: () => set({ query: '', kind: null }),
-    enter: (folder) => set({ folder, selection: [], query: '', kind: null }),
+    enter: (folder) =>
+      set(({ selecting, selection }) => ({
+        folder,
+        selection: selecting ? selection : [],
+        query: '',
+        kind: null,
+      })),
     focus: (path) => set({ selection: [path], folder: folderFor(path) }),
     unfold: (path) => set(({ unfolded }) => ({ unfolded: [...new Set([...unfolded, path])] })),
     startSelecting: (selection) => set({ selecting: true, selection }),
@@ -96,14 +102,14 @@ export function createFileBrowser({ catalog }) {
 
     /** Selects these paths and brings the first into view. */
     reveal: (paths) =>
-      set(({ unfolded }) => ({
+      set(({ unfolded, reveals }) => ({
         folder: folderOf(paths[0]),
         unfolded: [...new Set([...unfolded, ...paths.flatMap(foldersAbove)])],
         selection: paths,
         selecting: false,
         query: '',
         kind: null,
-        revealed: { path: paths[0] },
+        reveals: reveals + 1,
       })),
 
     /** After files moved. */

@@ -3,6 +3,7 @@ import { isRespelling, parentOf } from '../adapters/app-paths.js';
 import { fileName, ROOT } from '../projects/res-paths.js';
 import { journalPath } from '../workspace/journal.js';
 import { joinBytes, looseText, sameBytes, toBytes } from './bytes.js';
+import { composed } from './composed.js';
 
 const VERSION = 1;
 
@@ -32,7 +33,7 @@ export function createDiskChange({ services, project, files: projectFiles }) {
     if (!isRespelling(from, to)) return !(await files.stat(from));
     // A disk that is blind to case finds both names, so only its listing tells.
     const listed = await files.list(parentOf(to));
-    return !listed.some(({ name }) => name.normalize() === fileName(from).normalize());
+    return !listed.some(({ name }) => composed(name) === composed(fileName(from)));
   }
 
   async function putBack(backup, target) {

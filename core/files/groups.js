@@ -1,5 +1,6 @@
 import { UserError } from '../errors.js';
 import { folderOf, PROJECT_FILE, ROOT } from '../projects/res-paths.js';
+import { composed } from './composed.js';
 import { SIDECAR_ENDINGS } from './kinds.js';
 
 /** The folders above a path, nearest first, without the root. */
@@ -30,11 +31,11 @@ export const withSidecars = (catalog, pairs) =>
 
 /** Gives where a path is once the files and folders of `pairs`, `[from, to]`, have moved. */
 export function createPathMap(pairs) {
-  const targets = new Map(pairs.map(([from, to]) => [from.normalize(), to]));
+  const targets = new Map(pairs.map(([from, to]) => [composed(from), to]));
   return (path) => {
     if (!path.startsWith(ROOT)) return path;
-    const moved = [path, ...foldersAbove(path)].find((part) => targets.has(part.normalize()));
-    return moved ? targets.get(moved.normalize()) + path.slice(moved.length) : path;
+    const moved = [path, ...foldersAbove(path)].find((part) => targets.has(composed(part)));
+    return moved ? targets.get(composed(moved)) + path.slice(moved.length) : path;
   };
 }
 

@@ -1,4 +1,5 @@
 import { resolvePath, ROOT } from '../projects/res-paths.js';
+import { composed, isAscii } from './composed.js';
 import { kindOf } from './kinds.js';
 
 /** The entry of a file as the disk lists it. `old` is kept if the file is as it was. */
@@ -33,11 +34,7 @@ export function createLookup(entries, index) {
 
   function resolve({ uid, path }) {
     if (path?.startsWith('uid://')) return byUid.get(path) ?? null;
-    let named = path;
-    if (path && !entries.has(path)) {
-      const composed = path.normalize();
-      named = entries.has(composed) ? composed : byComposedPath.get(composed);
-    }
+    const named = path && !entries.has(path) ? byComposedPath.get(composed(path)) : path || null;
     // Copies made outside share a UID, and then the path tells them apart.
     if (!uid || entries.get(named)?.uid === uid) return named ?? null;
     return byUid.get(uid) ?? named ?? null;
@@ -58,7 +55,7 @@ export function createLookup(entries, index) {
   return {
     resolve,
     add({ path, uid, kind, ignored, scriptClass }) {
-      if (/[^ -~]/.test(path)) byComposedPath.set(path.normalize(), path);
+      if (!isAscii(path)) byComposedPath.set(composed(path), path);
       if (ignored) return;
       if (uid && !(byUid.get(uid) < path)) byUid.set(uid, path);
       if (scriptClass && kind === 'script') namedScripts.push(path);

@@ -1,10 +1,10 @@
 import { extensionOf, fileName } from '../projects/res-paths.js';
+import { isAscii } from './composed.js';
 
 // Plain strings compare far quicker than a collator does on a phone. Padding puts 2 before 10,
 // and the low separator keeps a folder's contents right after it.
 const naturalKey = (text) =>
-  text
-    .normalize('NFD')
+  (isAscii(text) ? text : text.normalize('NFD'))
     .toLowerCase()
     .replace(/\d+|\//g, (found) => (found === '/' ? '\x01' : found.padStart(10, '0')));
 

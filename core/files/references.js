@@ -2,6 +2,7 @@ import { decodeText } from '../projects/project-files.js';
 import { extensionOf, PROJECT_FILE, resolvePath, ROOT } from '../projects/res-paths.js';
 import { readBinaryResource, writeBinaryResource } from './binary-resource.js';
 import { looseText } from './bytes.js';
+import { composed } from './composed.js';
 import { glbJson, withGlbJson } from './glb.js';
 import { foldersAbove } from './groups.js';
 import { isBinaryResource } from './kinds.js';
@@ -54,8 +55,7 @@ function rewritten(written, target, old, from) {
   if (written.startsWith('uid://')) return target.uid ?? target.path;
   // Our paths stop at the root, but Godot's climb past it and fail.
   const climbsOut = old !== from && written.split('../').length - 1 > foldersAbove(from).length;
-  if (!climbsOut && resolvePath(from, written).normalize() === target.path.normalize())
-    return written;
+  if (!climbsOut && composed(resolvePath(from, written)) === composed(target.path)) return written;
   const path = written.startsWith(ROOT) ? target.path : relativePath(from, target.path);
   return written.endsWith('/') ? `${path}/` : path;
 }

@@ -1,6 +1,7 @@
 import { UserError } from '../errors.js';
 import { MAX_DEPTH } from '../limits.js';
 import { joinPath, ROOT } from '../projects/res-paths.js';
+import { composed } from './composed.js';
 
 // Godot passes over a folder that is marked so, or that holds another project.
 const isIgnored = (path, items) =>
@@ -10,11 +11,11 @@ const isIgnored = (path, items) =>
 // people type it and scenes name it, keeps one file from having two paths.
 async function listComposed(files, folder) {
   const items = await files.list(folder);
-  const decomposed = items.filter(({ name }) => name !== name.normalize());
+  const decomposed = items.filter(({ name }) => name !== composed(name));
   const names = new Set(decomposed.length > 0 ? items.map(({ name }) => name) : []);
-  const alone = decomposed.filter(({ name }) => !names.has(name.normalize()));
-  if (alone.length > 0 && (await files.stat(joinPath(folder, alone[0].name.normalize())))) {
-    for (const item of alone) item.name = item.name.normalize();
+  const alone = decomposed.filter(({ name }) => !names.has(composed(name)));
+  if (alone.length > 0 && (await files.stat(joinPath(folder, composed(alone[0].name))))) {
+    for (const item of alone) item.name = composed(item.name);
   }
   return items;
 }

@@ -1,6 +1,8 @@
 import { printDocument } from '../formats/document.js';
 import { extensionOf, isWithin } from '../projects/res-paths.js';
+import { composed } from './composed.js';
 import { listReferences } from './file-facts.js';
+import { foldersAbove } from './groups.js';
 import { ownerOf } from './kinds.js';
 
 // A path that a script builds, or one that Godot generates, is not a file that has gone missing.
@@ -36,8 +38,9 @@ export function createUsage({ workspace, catalog, index, slicer, whenLinked }) {
 
   /** A test for references that lead to one of these files, or into one of these folders. */
   function leadsInto(paths) {
-    const composed = paths.map((path) => path.normalize());
-    const isInside = (path) => composed.some((folder) => isWithin(path.normalize(), folder));
+    const wanted = new Set(paths.map(composed));
+    const isInside = (path) =>
+      [path, ...foldersAbove(path)].some((part) => wanted.has(composed(part)));
     const answers = new Map();
     return (reference) => {
       const target = catalog.resolve(reference) ?? reference.path;

@@ -3,6 +3,7 @@ import Dialog from '../../components/Dialog';
 import Notice from '../../components/Notice';
 import Skeleton from '../../components/Skeleton';
 import { countOf } from '../../core/amounts';
+import { findDependants } from '../../core/files/dependants';
 import { filesOf, outermost } from '../../core/files/groups';
 import { KEPT_DAYS } from '../../core/files/trash';
 import { useWorkspace } from '../../global/hooks';
@@ -11,13 +12,16 @@ import FileLinks from './FileLinks';
 import { useLoaded } from './use-loaded';
 
 export default function DeleteDialog({ paths, onClose }) {
-  const { catalog } = useWorkspace();
+  const workspace = useWorkspace();
+  const { catalog, documents } = workspace;
   const { value: users, error } = useLoaded(
-    useCallback(() => catalog.usedBy(paths), [catalog, paths]),
+    useCallback(() => findDependants(workspace, paths), [workspace, paths]),
   );
-  const { length } = outermost(paths)
+  const inside = outermost(paths)
     .flatMap((path) => filesOf(catalog, path))
     .filter(({ kind }) => kind !== 'sidecar');
+  const { length } = inside;
+  const unsaved = inside.map(({ path }) => path).filter(documents.isDirty);
   const them = length > 1 ? `these ${countOf(length, 'file')}` : 'it';
   const unused = users?.length === 0 ? `No other file names ${them}. ` : '';
 
@@ -31,6 +35,12 @@ export default function DeleteDialog({ paths, onClose }) {
       ]}
       onClose={onClose}
     >
+      {unsaved.length > 0 && (
+        <Notice
+          tone="warning"
+          message={`Unsaved edits to ${nameAll(unsaved)} are kept only until the project closes.`}
+        />
+      )}
       {error && <Notice tone="error" message={error.message} />}
       {!users && !error && <Skeleton rows={1} />}
       {users?.length > 0 && (

@@ -5,6 +5,7 @@ import Dialog from '../../components/Dialog';
 import Notice from '../../components/Notice';
 import Skeleton from '../../components/Skeleton';
 import { countOf, formatBytes } from '../../core/amounts';
+import { findDependants } from '../../core/files/dependants';
 import { readDetails } from '../../core/files/details';
 import { filesOf } from '../../core/files/groups';
 import { KIND_LABELS, kindOf, MEDIA_KINDS } from '../../core/files/kinds';
@@ -16,13 +17,17 @@ import FilePreview from './FilePreview';
 import { useLoaded } from './use-loaded';
 
 export default function FileDetails({ path, actions, onClose }) {
-  const { catalog, files, tabs } = useWorkspace();
+  const workspace = useWorkspace();
+  const { catalog, files, tabs } = workspace;
   const [item] = useState(() => catalog.item(path) ?? { path, kind: kindOf(path) });
   const [pixels, setPixels] = useState(null);
   const [repairs, setRepairs] = useState(0);
   const content = useLoaded(useCallback(() => readDetails(files, item), [files, item]));
   const links = useLoaded(
-    useCallback(() => Promise.all([catalog.uses(path), catalog.usedBy(path)]), [catalog, path]),
+    useCallback(
+      () => Promise.all([workspace.catalog.uses(path), findDependants(workspace, [path])]),
+      [workspace, path],
+    ),
     repairs,
   );
   const [uses = [], users] = links.value ?? [];

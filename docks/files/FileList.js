@@ -1,4 +1,5 @@
 import { useEffect, useMemo, useRef } from 'react';
+import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 import TreeList from '../../components/TreeList';
 import { getSetting } from '../../core/formats/settings';
@@ -18,8 +19,8 @@ export default function FileList({ items, view, folder, width, actions }) {
   const { catalog, documents, fileOps, services } = workspace;
   const { browser } = fileOps;
   const list = useRef(null);
-  const shownReveal = useRef(null);
-  const { query, kind, selection, selecting, unfolded, revealed } = view;
+  const shownFor = useRef(null);
+  const { query, kind, selection, selecting, unfolded, reveals } = view;
   const isFlat = Boolean(query.trim() || kind);
 
   const mainName = useStore(
@@ -35,17 +36,23 @@ export default function FileList({ items, view, folder, width, actions }) {
     return [{ kind: 'folder', path: folderOf(folder), upFrom: folder }, ...items];
   }, [items, folder, isFlat]);
 
+  const columns = folder ? Math.max(2, Math.floor(width / TILE_WIDTH)) : 1;
+  const listKey = `${!isFlat && folder} ${columns} ${kind} ${query}`;
+
+  // The selection comes into view when asked for, and in each new list but a search's.
   useEffect(() => {
-    if (shownReveal.current === revealed) return;
-    shownReveal.current = revealed;
-    list.current.reveal(rows.findIndex((item) => item.path === revealed.path));
-  }, [revealed, rows]);
+    const occasion = `${reveals} ${listKey}`;
+    if (shownFor.current === occasion) return;
+    shownFor.current = occasion;
+    if (!isFlat) list.current.reveal(rows.findIndex((item) => item.path === selection[0]));
+  });
 
   /** What a hold or a drag on this item acts on. */
   const groupOf = ({ path }) => (selecting && selection.includes(path) ? selection : [path]);
   const showMenu = (item) => !item.upFrom && actions.showMenu(groupOf(item));
 
   function press(item) {
+    Keyboard.dismiss();
     if (selecting && !item.upFrom) browser.toggleSelected(item.path);
     else if (item.kind !== 'folder') {
       browser.focus(item.path);
@@ -60,12 +67,11 @@ export default function FileList({ items, view, folder, width, actions }) {
     }
   }
 
-  const columns = folder ? Math.max(2, Math.floor(width / TILE_WIDTH)) : 1;
   const Item = folder ? FileTile : FileRow;
   return (
     <TreeList
       ref={list}
-      key={`${!isFlat && folder} ${columns} ${kind} ${query}`}
+      key={listKey}
       label="Project files"
       rows={rows}
       columns={columns}

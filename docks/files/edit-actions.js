@@ -9,8 +9,9 @@ import DeleteDialog from './DeleteDialog';
 import { nameAll, shortName } from './describe-item';
 
 export function createEditActions({ workspace, dialogs }) {
-  const { catalog, fileOps, services, tabs } = workspace;
+  const { catalog, fileOps, sceneOps, scenes, services, tabs } = workspace;
   const { reveal } = fileOps.browser;
+  let lastAdded;
 
   async function askName(path, { value = fileName(path), isCopy, ...props }) {
     const item = catalog.item(path);
@@ -97,14 +98,17 @@ export function createEditActions({ workspace, dialogs }) {
       if (path) await dialogs.attempt(() => fileOps.repair(user, missing, path));
     },
 
+    /** Adds under the selected node, unless that is selected only for being the last one added. */
     async addToScene(paths) {
-      // Each new node becomes the selection, so several would otherwise nest in each other.
-      const parentId =
-        paths.length > 1 ? workspace.scenes.store.getState().tree.root?.id : undefined;
-      for (const path of paths) await workspace.sceneOps.addFile(path, { parentId });
-      if (tabs.store.getState().mode === 'script')
-        await workspace.open(tabs.store.getState().scenePath);
-      dialogs.toast(`Added ${nameAll(paths)} to the scene`);
+      for (const path of paths) {
+        const [selected] = scenes.selectedNodes();
+        const parent = selected?.id === lastAdded?.id ? selected?.parent : selected;
+        await sceneOps.addFile(path, { parentId: parent?.id });
+        [lastAdded] = scenes.selectedNodes();
+      }
+      const { mode, scenePath } = tabs.store.getState();
+      if (mode === 'script') await workspace.open(scenePath);
+      dialogs.toast(`Added ${nameAll(paths)} to ${lastAdded.parent?.name ?? 'the scene'}`);
     },
 
     async copyText(text) {

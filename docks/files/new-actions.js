@@ -7,14 +7,9 @@ import { classOfFile } from '../../core/inspector/file-types';
 import { snakeCase } from '../../core/inspector/values/words';
 import { stemOf } from '../../core/projects/res-paths';
 import { classChoices } from '../../core/scene/choices';
-import { inheritedSceneText, newSceneText } from '../../core/scene/new-scene';
+import { inheritedSceneText, newSceneText, USUAL_ROOTS } from '../../core/scene/new-scene';
 import { nodeNameFor } from '../../core/scene/node-names';
 
-const USUAL_ROOTS = [
-  { name: 'Node2D', subtitle: '2D scene' },
-  { name: 'Node3D', subtitle: '3D scene' },
-  { name: 'Control', subtitle: 'User interface' },
-];
 const USUAL_BASES = ['Node', 'Node2D', 'Node3D', 'Control', 'Resource', 'RefCounted'];
 
 export function createNewActions({ workspace, dialogs }) {

@@ -63,7 +63,7 @@ test('names are checked as typed', async (t) => {
 });
 
 test('details tell what a sound, font or model holds', async (t) => {
-  const font = '@expo-google-fonts/jetbrains-mono/400Regular/JetBrainsMono_400Regular.ttf';
+  const font = '@expo-google-fonts/ibm-plex-mono/400Regular/IBMPlexMono_400Regular.ttf';
   const hex = (text) => Buffer.from(text.replaceAll(' ', ''), 'hex');
   const { catalog, files } = await openFor(t, {
     'a.wav': hex(
@@ -83,7 +83,7 @@ test('details tell what a sound, font or model holds', async (t) => {
   assert.equal(await facts('a.wav'), '0.50 s; 44,100 Hz; Stereo');
   assert.equal(await facts('a.ogg'), '1:05; 22,050 Hz; Mono');
   assert.equal(await facts('a.mp3'), '2.00 s; 44,100 Hz; Stereo');
-  assert.match(await facts('a.ttf'), /^JetBrains Mono; Regular; [\d,]+$/);
+  assert.match(await facts('a.ttf'), /^IBM Plex Mono; Regular; [\d,]+$/);
   assert.equal(await facts('a.gltf'), '1; 12; 0; run');
   await assert.rejects(details('b.ttf'), /b\.ttf is damaged/);
 });

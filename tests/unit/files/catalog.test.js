@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { fileError } from '../../../core/adapters/file-errors.js';
+import { findDependants } from '../../../core/files/dependants.js';
 import { openFor, sceneUsing } from '../../support/project-files.js';
 import { fixture, openTestWorkspace } from '../../support/workspace.js';
 
@@ -85,6 +86,15 @@ test('a folder that cannot be listed hides no other', async (t) => {
   const { catalog } = await openFor(t, { 'locked/a.txt': '', 'open/b.txt': '' }, { wrapFiles });
   assert.match(catalog.problemOf('res://locked'), /not allowed/);
   assert.ok(catalog.get('res://open/b.txt'));
+});
+
+test('a script is needed by those that name its class', async (t) => {
+  const workspace = await openFor(t, {
+    'lib/item.gd': 'class_name Item',
+    'bag.gd': 'var a: Item',
+    'note.gd': 'var Items = "Item" # Item',
+  });
+  assert.deepEqual(await findDependants(workspace, ['res://lib']), ['res://bag.gd']);
 });
 
 test('unsaved edits count as uses', async (t) => {

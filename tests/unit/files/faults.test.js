@@ -25,8 +25,17 @@ const CHANGES = {
   },
 };
 
-async function openEdited(fault) {
-  const workspace = await openTestWorkspace(fixture('cases/moves'), { wrapFiles: fault?.wrap });
+// As on a disk that is blind to case, either spelling finds the folder.
+const caseBlind = (files) => ({
+  ...files,
+  stat: async (path) =>
+    (await files.stat(path.replace('Looks', 'looks'))) ??
+    files.stat(path.replace('looks', 'Looks')),
+});
+
+async function openEdited(fault = createFault()) {
+  const wrapFiles = (files) => fault.wrap(caseBlind(files));
+  const workspace = await openTestWorkspace(fixture('cases/moves'), { wrapFiles });
   const { documents } = workspace;
   await documents.load(SCRIPT);
   documents.setText(SCRIPT, documents.text(SCRIPT) + EDIT);
@@ -64,7 +73,7 @@ for (const [name, change] of Object.entries(CHANGES)) {
           fault.arm(kind, Infinity);
         }
         await workspace.close();
-        const reopened = await workspace.reopen();
+        const reopened = await workspace.reopen({ wrapFiles: caseBlind });
         const found = await stateOf(reopened);
         await reopened.close();
         assert.deepEqual(found, isDeepStrictEqual(found.disk, after.disk) ? after : before);
