@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import IconButton from '../components/IconButton';
 import { useDialogs } from '../components/use-dialogs';
+import { useKeyboardHeight } from '../components/use-keyboard-height';
 import { activePath } from '../core/workspace/tabs';
 import { useWorkspace } from '../global/hooks';
 import { colors } from '../global/theme';
@@ -14,6 +15,8 @@ export default function HistoryButtons() {
   const canUndo = useStore(documents.store, () => Boolean(path) && documents.canUndo(path));
   const canRedo = useStore(documents.store, () => Boolean(path) && documents.canRedo(path));
   const unsaved = useStore(documents.store, () => documents.dirtyPaths().length > 0);
+  // A field may hold text that is not in its document yet.
+  const inField = useKeyboardHeight() > 0;
 
   // Code is committed as it is typed, so its keyboard can stay up.
   const settle = async () => tabs.store.getState().typing || finishTyping();
@@ -37,6 +40,7 @@ export default function HistoryButtons() {
         <IconButton
           icon="content-save-outline"
           label="Save"
+          disabled={!unsaved && !inField}
           onPress={handler(documents.saveAll, 'Your changes were not saved')}
         />
         {unsaved && <View style={styles.dot} />}

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { UserError } from '../errors.js';
 import { createInTurn } from '../in-turn.js';
+import { PROJECT_FILE } from '../projects/res-paths.js';
 import { openWorkspace } from '../workspace/open-workspace.js';
 import { LAST_PROJECT_ID } from './prefs.js';
 
@@ -9,6 +10,11 @@ function sizeOf({ catalog }) {
   const sizeBytes = [...entries.values()].reduce((sum, entry) => sum + entry.sizeBytes, 0);
   return ready ? { sizeBytes } : {};
 }
+
+const showDamage = (workspace) =>
+  workspace.opened
+    .then(() => workspace.open(PROJECT_FILE))
+    .catch((error) => workspace.notify(error.message));
 
 /** Holds the one open project. `store` is `{ workspace, openCount }`. */
 export function createEditor(services) {
@@ -45,6 +51,7 @@ export function createEditor(services) {
       store.setState({ workspace, openCount: openCount + 1 });
       prefs.set(LAST_PROJECT_ID, id);
       clearMarkOnceDrawn(workspace);
+      if (project.problem) showDamage(workspace);
       return workspace;
     } catch (error) {
       store.setState({ workspace: null });

@@ -126,6 +126,19 @@ test('an untrusted project opens in Recovery, and unsaved edits survive leaving 
   await editor.close();
 });
 
+test('a project with a damaged project file opens on the faulty line', async () => {
+  const { launch, files } = createDevice();
+  await files.write('Projects/Cut/project.godot', '[application]\nconfig/name="Cu');
+  const { projects, editor } = await launch();
+  const { tabs } = await editor.open(projects.store.getState().projects[0].id);
+  const path = await waitFor(() => tabs.store.getState().textPath);
+  assert.deepEqual(
+    [path, tabs.store.getState().views[path].reveal],
+    ['res://project.godot', { line: 2 }],
+  );
+  await editor.close();
+});
+
 test('a dock is 20 to 45% of any screen', () => {
   const wanted = fc.option(fc.double({ min: -500, max: 5000, noNaN: true }));
   const property = fc.property(wanted, fc.integer({ min: 480, max: 3000 }), (points, screen) => {
