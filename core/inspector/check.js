@@ -18,7 +18,8 @@ function checkResource(workspace, { className }, value) {
   const fits = subject
     ? classFits(workspace, subject.className, className)
     : fileFits(workspace, entry, className);
-  if (!fits) throw new UserError(`This needs a ${className.split(',')[0] || 'resource'}.`);
+  if (!fits)
+    throw new UserError(`This needs a resource of type ${className.split(',')[0] || 'Resource'}.`);
 }
 
 function checkItems(workspace, field, value, old) {
@@ -40,7 +41,9 @@ export function checkValue(workspace, field, value, old) {
   if (field.type === 'Object') {
     const types = field.hint === HINT.nodeType ? ['NodePath'] : ['Resource', 'NewResource'];
     if (![...types, 'Nil', old?.type].includes(value.type)) {
-      throw new UserError(`This needs a ${field.className || 'resource'}, not a ${value.type}.`);
+      throw new UserError(
+        `This needs a value of type ${field.className || 'Resource'}, not ${value.type}.`,
+      );
     }
     if (value.type === 'Resource') checkResource(workspace, field, value);
     return value;

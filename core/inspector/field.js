@@ -1,4 +1,4 @@
-import { USAGE } from '../classes/description.js';
+import { HINT, USAGE } from '../classes/description.js';
 import { ANY_TYPE } from './hints.js';
 
 /** A property that no class or script declares, in the form that theirs have. */
@@ -9,6 +9,9 @@ export const makeField = (name, type, more) => ({
   usage: USAGE.editor | USAGE.storage,
   ...more,
 });
+
+export const resourceField = (name, className, more) =>
+  makeField(name, 'Object', { hint: HINT.resourceType, hintString: className, className, ...more });
 
 /** A row that only has a button. The dock knows each `command`. */
 export const makeButton = (command, label, more) =>

@@ -31,7 +31,7 @@ export function createInspector(workspace) {
   let file = null;
   // The top bar's Undo acts on the inspected path, so a page in another file borrows that.
   let borrowed = null;
-  let seen = [];
+  let seen = {};
 
   function follow() {
     const { inspectedPath } = tabs.store.getState();
@@ -74,12 +74,16 @@ export function createInspector(workspace) {
 
   // One edit stirs several stores; the rows are worked out for the first that tells of it.
   function refreshIfStale() {
-    const now = [
-      documents.store.getState().revision,
-      tabs.store.getState().inspectedPath,
+    const { inspectedPath, scenePath } = tabs.store.getState();
+    const now = {
       ...[scenes, catalog, classes, properties.sources].map((part) => part.store.getState()),
-    ];
+      inspectedPath,
+      revision: documents.store.getState().revision,
+      selection: documents.selectionOf(scenePath),
+    };
     if (shallow(now, seen)) return;
+    // Selecting the same node again leads back to it from inside one of its resources.
+    if (now.selection !== seen.selection && now.revision === seen.revision) steps = [];
     seen = now;
     refresh();
   }
@@ -111,7 +115,8 @@ export function createInspector(workspace) {
     watch() {
       const stores = [documents, tabs, scenes, catalog, classes, properties.sources];
       const stops = stores.map((part) => part.store.subscribe(refreshIfStale));
-      refresh();
+      seen = {};
+      refreshIfStale();
       return () => {
         stops.forEach((stop) => stop());
         borrow(null);

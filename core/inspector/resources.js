@@ -42,10 +42,18 @@ export function describeResource(workspace, value) {
   };
 }
 
+// The engine can make a bare Texture2D or Mesh, but only so that scripts can extend it.
+const isOnlyBase = (classes, name) =>
+  name !== 'Resource' &&
+  classes.names().some((other) => classes.parentOf(other) === name) &&
+  classes.methodsOf(name).some(({ owner, isVirtual }) => isVirtual && owner === name);
+
 /** The classes, the project's own too, that a field's new resource may have, for the class picker. */
 export const newResourceChoices = (workspace, className) =>
   classChoices(workspace, 'Resource')
-    .items.filter(({ name }) => classFits(workspace, name, className))
+    .items.filter(
+      ({ name }) => classFits(workspace, name, className) && !isOnlyBase(workspace.classes, name),
+    )
     .map((item) => ({ ...item, isCode: CODE_CLASSES.includes(item.type) }))
     .sort((a, b) => (a.name < b.name ? -1 : 1));
 

@@ -44,30 +44,18 @@ export function fieldRow(workspace, page, declared, depth = 0) {
   };
 }
 
-/** Fields gathered under their sections and groups, each where it first occurs. */
-function outlineOf(fields) {
-  const root = { id: '', children: [], groups: new Map() };
-  function enter(parent, group) {
-    const key = group.key ?? group.name;
-    if (!parent.groups.has(key)) {
-      const node = {
-        id: `${parent.id}>${key}`,
-        group,
-        children: [],
-        groups: new Map(),
-        fields: [],
-      };
-      parent.groups.set(key, node);
-      parent.children.push(node);
-    }
-    return parent.groups.get(key);
-  }
+/** One level of the outline: `{ field }`, or `{ group, fields }` where that group first occurs. */
+function gather(fields, groupOf) {
+  const entries = [];
+  const byKey = new Map();
   for (const field of fields) {
-    let node = field.section ? enter(root, { name: field.section, isSection: true }) : root;
-    for (const group of field.groups) (node = enter(node, group)).fields.push(field);
-    node.children.push({ field });
+    const group = groupOf(field);
+    const key = group && (group.key ?? group.name);
+    if (group && !byKey.has(key)) entries.push({ group, key, fields: byKey.set(key, []).get(key) });
+    if (group) byKey.get(key).push(field);
+    else entries.push({ field });
   }
-  return root;
+  return entries;
 }
 
 function matches(field, words) {
@@ -87,19 +75,25 @@ export function rowsOf(workspace, page, { query, changedOnly, folds }) {
     (!changedOnly || page.isChanged(field));
 
   const rows = [];
-  function visit({ id, field, group, children, fields }, depth) {
-    if (field) return rows.push(fieldRow(workspace, page, field, depth));
-    const { name: label, isSection, startsOpen = false, item } = group;
-    const isOpen = isSection || isFiltered || (folds.get(id) ?? startsOpen);
-    const hasChanges = !isOpen && fields.some(page.isChanged);
-    rows.push(
-      isSection
-        ? { id, kind: 'section', label }
-        : { id, kind: 'group', label, depth, isOpen, hasChanges, item, isFixed: isFiltered },
-    );
-    if (isOpen) children.forEach((child) => visit(child, isSection ? 0 : depth + 1));
+  function addRows(members, parentId, depth) {
+    for (const { field, group, key, fields } of gather(members, ({ groups }) => groups[depth])) {
+      if (field) {
+        rows.push(fieldRow(workspace, page, field, depth));
+        continue;
+      }
+      const id = `${parentId}>${key}`;
+      const { name: label, startsOpen = false, item } = group;
+      const isOpen = isFiltered || (folds.get(id) ?? startsOpen);
+      const hasChanges = !isOpen && fields.some(page.isChanged);
+      rows.push({ id, kind: 'group', label, depth, isOpen, hasChanges, item, isFixed: isFiltered });
+      if (isOpen) addRows(fields, id, depth + 1);
+    }
   }
-  outlineOf(page.fields.filter(isShown)).children.forEach((child) => visit(child, 0));
+  const sectionOf = ({ section = '' }) => ({ name: section });
+  for (const { key, fields } of gather(page.fields.filter(isShown), sectionOf)) {
+    if (key) rows.push({ id: `>${key}`, kind: 'section', label: key });
+    addRows(fields, `>${key}`, 0);
+  }
   return rows;
 }
 

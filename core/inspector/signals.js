@@ -81,10 +81,11 @@ export function handlerName(node, target, signal) {
   return `_on_${sender}${signal.name}`.replace(/[^\p{L}\d_]/gu, '');
 }
 
-/** Whether a script's function can be called with the signal's arguments. */
-export function takesSignal({ params }, { args }) {
-  const required = params.filter((param) => !param.initializer);
-  return required.length <= args.length && args.length <= params.length;
+/** Whether a script's function, or an engine method, can be called with the signal's arguments. */
+export function takesSignal(method, { args }) {
+  const params = method.params ?? method.args;
+  const required = params.filter((param) => !param.initializer && !param.initial);
+  return required.length <= args.length && (args.length <= params.length || method.isVararg);
 }
 
 function withHandler({ classes, catalog }, text, name, signal) {
@@ -116,11 +117,19 @@ export function checkConnection(workspace, { signal, target, method }) {
     throw new UserError(`It is already connected to ${method}.`);
   }
   const existing = methodOf(workspace, target, method);
-  if (existing?.params && !takesSignal(existing, signal)) {
-    throw new UserError(`${method} does not take the ${signal.args.length} values that it sends.`);
+  if (existing && !takesSignal(existing, signal)) {
+    throw new UserError(`${method} does not take the values that the signal sends.`);
   }
   if (!existing && scopesOf(workspace, target).length === 0) {
     throw new UserError(`${target.name} has no script to hold the method. Attach one first.`);
+  }
+  const members = scopesOf(workspace, target).flatMap((scope) =>
+    ['variables', 'constants', 'signals', 'enums', 'classes'].flatMap(
+      (list) => scope.members[list],
+    ),
+  );
+  if (members.some(({ name }) => name === method)) {
+    throw new UserError(`The script already has something else named ${method}.`);
   }
 }
 

@@ -2,14 +2,21 @@ import { USAGE } from '../classes/description.js';
 import { isTextResource, kindOf } from '../files/kinds.js';
 import { parseVariant } from '../formats/parse-variant.js';
 import { subResourceOf } from '../formats/resources.js';
-import { getProp } from '../formats/section.js';
+import { getProp, propValue } from '../formats/section.js';
 import { NIL } from '../formats/variant.js';
 import { splitBuiltIn } from '../workspace/document-text.js';
+import { resourceField } from './field.js';
 import { withLinks } from './links.js';
 import { SHADER_PREFIX, uniformsOf } from './shader-uniforms.js';
 import { itemAt } from './stored-as/lists.js';
 import { ruleFor } from './stored-as/rules.js';
 import { convert } from './values/convert.js';
+
+export const SURFACE = 'surface_material_override/';
+
+// A tile atlas has thousands of keys, and each of its rows looks one up.
+const MANY_KEYS = 64;
+const propsByKey = new WeakMap();
 
 /**
  * A node or a resource as it is now, read by the keys that the inspector shows. Its values hold
@@ -65,6 +72,7 @@ export class Subject {
 
   declared(key) {
     if (key.startsWith(SHADER_PREFIX)) return this.uniforms.find(({ name }) => name === key);
+    if (key.startsWith(SURFACE)) return resourceField(key, 'BaseMaterial3D,ShaderMaterial');
     const ofClass = this.workspace.classes.propertyOf(this.type, key);
     return ofClass ?? this.script?.properties.get(key) ?? itemAt(this, key)?.field;
   }
@@ -77,7 +85,13 @@ export class Subject {
 
   /** What this file stores, as it is written there. */
   own(key) {
-    return this.section ? getProp(this.section, key) : undefined;
+    const { section } = this;
+    if (!section || section.props.length < MANY_KEYS)
+      return section ? getProp(section, key) : undefined;
+    if (!propsByKey.has(section))
+      propsByKey.set(section, new Map(section.props.map((prop) => [prop.key, prop])));
+    const prop = propsByKey.get(section).get(key);
+    return prop && propValue(section, prop);
   }
 
   stored(key) {

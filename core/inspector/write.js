@@ -1,5 +1,5 @@
 import { UserError } from '../errors.js';
-import { replaceSection } from '../formats/document.js';
+import { mapSections } from '../formats/document.js';
 import { settleResources } from '../formats/resources.js';
 import { setAttrs, setProp } from '../formats/section.js';
 import { variant, visitVariant } from '../formats/variant.js';
@@ -60,52 +60,79 @@ function refuseCircle(subject, value, seen = new Set()) {
   });
 }
 
-function store(start, subject, key, wanted) {
-  const property = subject.declared(key);
-  const isDefault = !wanted || (!property?.keepsDefault && sameValue(wanted, subject.base(key)));
-  if (start.format === 'config') return storeSetting(start, key, isDefault ? undefined : wanted);
+/** One file in the middle of an edit. Edited sections go in at the end, in one pass over it. */
+function createDraft(start) {
+  let document = start;
+  const edited = new Map();
 
-  const isNode = Boolean(property && holdsNodes(property));
-  const { document, value } = isDefault
-    ? { document: start }
-    : withReferences(subject.workspace, subject.path, start, isNode ? untyped(wanted) : wanted);
-  if (!subject.node) {
-    const section = document.sections.find(({ id }) => id === subject.section.id);
-    return replaceSection(document, withProp(subject, section, key, value));
+  function store(subject, key, wanted) {
+    const { workspace, path, node, section } = subject;
+    const property = subject.declared(key);
+    const isDefault = !wanted || (!property?.keepsDefault && sameValue(wanted, subject.base(key)));
+    let value = isDefault ? undefined : wanted;
+    if (start.format === 'config') {
+      document = storeSetting(document, key, value);
+      return;
+    }
+
+    const isNode = Boolean(value && property && holdsNodes(property));
+    if (value)
+      ({ document, value } = withReferences(
+        workspace,
+        path,
+        document,
+        isNode ? untyped(value) : value,
+      ));
+    function change(old) {
+      const next = withProp(subject, old, key, value);
+      return node && (property || isDefault) ? withNodePath(next, key, isNode) : next;
+    }
+    if (node?.foreign) document = editNodeSection(document, node, change);
+    else edited.set(section.id, change(edited.get(section.id) ?? section));
   }
-  return editNodeSection(document, subject.node, (section) => {
-    const next = withProp(subject, section, key, value);
-    return property || isDefault ? withNodePath(next, key, isNode && !isDefault) : next;
-  });
+
+  function finish() {
+    if (start.format === 'config') return document;
+    return settleResources(
+      start,
+      mapSections(document, (old) => edited.get(old.id) ?? old),
+    );
+  }
+
+  return { store, finish };
+}
+
+/** The keys that an edit stores. One without a value is left out of the file. */
+function keysOf({ subject, key, value, isStored }, get) {
+  if (isStored) return { [key]: value };
+  const wanted = value ?? subject.defaultValue(key);
+  const rule = wanted && ruleFor(subject, key);
+  if (rule) return rule.write(get, wanted, subject);
+  const staysWritten = subject.declared(key)?.keepsDefault && !subject.inherited(key);
+  return { [key]: staysWritten ? wanted : value };
 }
 
 /**
- * The next documents, by path, after `[{ subject, key, value }]`. No value means Revert. A value
- * that the file need not state is left out of it.
+ * The next documents, by path, after `[{ subject, key, value }]`. No value means Revert, and with
+ * `isStored` the key is one of the file's own. A value that the file need not state is left out.
  */
 export function changesOf(edits) {
-  const changes = {};
-  const originals = new Map();
+  const drafts = new Map();
   const written = new Map();
-  for (const { subject, key, value } of edits) {
+  for (const edit of edits) {
+    const { subject, key, value } = edit;
     const { id, path } = subject;
+    if (!drafts.has(path)) drafts.set(path, createDraft(subject.document));
     if (!written.has(id)) written.set(id, new Map());
     const get = (other) => written.get(id).get(other) ?? subject.raw(other);
-    const rule = ruleFor(subject, key);
-    const wanted = value ?? subject.defaultValue(key);
     if (value) refuseCircle(subject, value);
 
-    const keys = rule && wanted ? rule.write(get, wanted, subject) : { [key]: value };
-    for (const [storedKey, stored] of Object.entries(keys)) {
+    for (const [storedKey, stored] of Object.entries(keysOf(edit, get))) {
       // A rule restates keys that it does not change, and their lines must stay as they are.
-      if (rule && storedKey !== key && stored && sameValue(stored, get(storedKey))) continue;
+      if (storedKey !== key && stored && sameValue(stored, get(storedKey))) continue;
       written.get(id).set(storedKey, stored ?? subject.base(storedKey));
-      originals.set(path, subject.document);
-      changes[path] = store(changes[path] ?? subject.document, subject, storedKey, stored);
+      drafts.get(path).store(subject, storedKey, stored);
     }
   }
-  for (const [path, before] of originals) {
-    if (before.format === 'resource') changes[path] = settleResources(before, changes[path]);
-  }
-  return changes;
+  return Object.fromEntries([...drafts].map(([path, draft]) => [path, draft.finish()]));
 }

@@ -70,7 +70,7 @@ const BY_EXTENSION = {
   fnt: 'font_data_bmfont',
 };
 const BY_KIND = { image: 'texture', model: 'scene', font: 'font_data_dynamic' };
-const NEWEST_NAMING = 'gltf/naming_version=2\n';
+const NEWEST_NAMING = '\ngltf/naming_version=2\n';
 
 export const defaultImporter = (path) => BY_EXTENSION[extensionOf(path)] ?? BY_KIND[kindOf(path)];
 
@@ -93,6 +93,6 @@ export function newImportText(workspace, mediaPath) {
   const importer = defaultImporter(mediaPath);
   const remap = { importer, type: classOfFile(workspace, mediaPath), uid: newUid() };
   const lines = Object.entries(remap).map(([key, value]) => `${key}=${quote(value)}\n`);
-  const params = importer === 'scene' ? `\n[params]\n\n${NEWEST_NAMING}` : '';
+  const params = `\n[params]\n${importer === 'scene' ? NEWEST_NAMING : ''}`;
   return `[remap]\n\n${lines.join('')}\n[deps]\n\nsource_file=${quote(mediaPath)}\n${params}`;
 }

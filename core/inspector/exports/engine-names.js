@@ -4,17 +4,26 @@ import { parseVariant } from '../../formats/parse-variant.js';
 import { variant } from '../../formats/variant.js';
 import { constant } from './evaluate.js';
 
+const indexes = new WeakMap();
+
+function indexOf(constants) {
+  if (!indexes.has(constants)) {
+    const enums = new Map();
+    for (const { name, value, enumName } of constants.filter((item) => item.enumName)) {
+      if (!enums.has(enumName)) enums.set(enumName, { name: 'int', enumValues: [] });
+      enums.get(enumName).enumValues.push([name, value]);
+    }
+    indexes.set(constants, { enums, byName: new Map(constants.map((item) => [item.name, item])) });
+  }
+  return indexes.get(constants);
+}
+
 function amongConstants(constants, name) {
-  const enumType = (enumName) => {
-    const members = constants.filter((item) => item.enumName === enumName);
-    const enumValues = members.map((item) => [item.name, item.value]);
-    return members.length > 0 ? { name: 'int', enumValues } : undefined;
-  };
-  const found = constants.find((item) => item.name === name);
-  if (!found) return enumType(name) && { names: enumType(name) };
+  const { enums, byName } = indexOf(constants);
+  const found = byName.get(name);
+  if (!found) return enums.has(name) ? { names: enums.get(name) } : undefined;
   if (typeof found.value === 'string') return constant(parseVariant(found.value));
-  const type = found.enumName ? enumType(found.enumName) : { name: 'int' };
-  return { type, value: variant('int', found.value) };
+  return { type: enums.get(found.enumName) ?? { name: 'int' }, value: variant('int', found.value) };
 }
 
 /** A constant, enum or property of an engine class or a built-in type. */

@@ -131,7 +131,8 @@ export function exportsOf(classes, scope) {
         const { type, value } = scope.read(variable);
         const hinted = hintOf(classes, annotation.name, args, type);
         const zero = typed(zeroOf(hinted.type), type);
-        const unassigned = variable.type && !type ? undefined : type ? zero : zeroOf('Nil');
+        const isUntyped = (variable.type ?? 'Variant') === 'Variant';
+        const unassigned = isUntyped ? zeroOf('Nil') : type && zero;
         const initial = variable.initializer ? typed(value, type) : unassigned;
         const { name, doc, line } = variable;
         const about = { name, doc, line, owner, category, scriptPath: scope.path };

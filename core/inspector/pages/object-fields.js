@@ -1,17 +1,18 @@
 // The fields of a node or resource, in the order shown. A field is a property with its place:
 // `label`, a `title` that stands without its group, `section`, and `groups`, each `{ name, key?, startsOpen?, item? }`.
 import { HINT, USAGE } from '../../classes/description.js';
-import { makeButton, makeField } from '../field.js';
+import { makeButton, makeField, resourceField } from '../field.js';
 import { SHADER_PREFIX } from '../shader-uniforms.js';
 import { itemAt, listsOf } from '../stored-as/lists.js';
 import { ruleFor } from '../stored-as/rules.js';
+import { SURFACE } from '../subject.js';
 import { labelOf } from '../values/words.js';
 import { listFields } from './list-fields.js';
 import { withObjectHints } from './object-hints.js';
 
 export const METADATA = 'metadata/';
 const THEME = 'theme_override_';
-const SURFACE = 'surface_material_override/';
+const MANY_OTHERS = 200;
 const OPEN_GROUPS = new Set(['Transform', 'Layout', 'Albedo', 'Shader Parameters']);
 
 // Godot sets these through panels and lists of its own.
@@ -20,8 +21,6 @@ const ALSO_SHOWN = new Set(['autoplay', '_spawnable_scenes']);
 const NEVER_SHOWN = /^(_|editor_settings\/|fetch_bones$)/;
 
 const groupNamed = (name) => ({ name, startsOpen: OPEN_GROUPS.has(name) });
-const resourceField = (name, className, more) =>
-  makeField(name, 'Object', { hint: HINT.resourceType, hintString: className, className, ...more });
 
 const placed = new WeakMap();
 
@@ -36,7 +35,7 @@ function place(property) {
     const prefix = headings.at(-1)?.prefix ?? '';
     const short = name.startsWith(prefix) && name !== prefix ? name.slice(prefix.length) : name;
     const words = short.split('/').map(labelOf);
-    const label = property.label ?? words.at(-1);
+    const label = words.at(-1) || 'Default';
     const groups = [...headings.map((heading) => heading.name), ...words.slice(0, -1)].map(
       groupNamed,
     );
@@ -69,9 +68,11 @@ function surfaceFields(subject) {
   const unread = subject.value('mesh').type === 'Nil' ? 0 : known + 1;
   const length = Math.max(known, mesh ? (mesh.stored('_surfaces')?.value.length ?? 1) : unread);
   const more = { section: 'MeshInstance3D', groups: [groupNamed('Surface Material Override')] };
-  return Array.from({ length }, (_, i) =>
-    resourceField(SURFACE + i, 'BaseMaterial3D,ShaderMaterial', { ...more, label: `Surface ${i}` }),
-  );
+  return Array.from({ length }, (_, i) => ({
+    ...subject.declared(SURFACE + i),
+    ...more,
+    label: `Surface ${i}`,
+  }));
 }
 
 const uniformField = (uniform) => ({
@@ -97,7 +98,7 @@ function classFields(subject) {
   return [...fields, ...subject.uniforms.map(uniformField)];
 }
 
-/** What files store that nothing declares: an extension's properties, or a removed export. */
+/** What files store that nothing declares: a skeleton's bones, an extension's, a removed export. */
 function otherFields(subject, fields) {
   const shown = new Set(fields.map(({ name }) => name));
   const isOther = (key) =>
@@ -106,10 +107,17 @@ function otherFields(subject, fields) {
     !key.startsWith(METADATA) &&
     !NEVER_SHOWN.test(key) &&
     !subject.declared(key);
-  return subject
-    .keys()
-    .filter(isOther)
-    .map((key) => place(makeField(key, 'Nil', { owner: 'Other', isExtra: true })));
+  const keys = subject.keys().filter(isOther);
+  if (keys.length > MANY_OTHERS) {
+    const bulk = makeField('', 'Nil', {
+      section: 'Other',
+      groups: [groupNamed('Stored Data')],
+      isExtra: true,
+    });
+    return keys.map((name) => ({ ...bulk, name, label: name }));
+  }
+  const ownerOf = (key) => (key.includes('/') ? subject.type : 'Other');
+  return keys.map((key) => place(makeField(key, 'Nil', { owner: ownerOf(key), isExtra: true })));
 }
 
 export function objectFields(subject) {

@@ -77,6 +77,7 @@ export function objectPage(subjects, title) {
           subject,
           key,
           value,
+          isStored: true,
         }));
       }),
 

@@ -49,7 +49,7 @@ const shifted = (get, distances) =>
     ),
   );
 
-/** As in Godot, the Control keeps its size except along an axis that the preset stretches. */
+/** The Control keeps its size except along an axis that the preset stretches. */
 function applyPreset(get, preset, subject) {
   const size = rectOf(get, subject).slice(2);
   const changes = { anchors_preset: int(preset) };

@@ -33,6 +33,10 @@ export function parseExpression(source) {
   }
   const expect = (text) => take(text) || fail(`A closing “${text}” is missing.`);
 
+  function deepen() {
+    if (++depth > MAX_DEPTH) throw new UserError(`It is nested more than ${MAX_DEPTH} deep.`);
+  }
+
   function listUntil(close, readItem) {
     const items = [];
     while (!take(close)) {
@@ -61,9 +65,11 @@ export function parseExpression(source) {
   }
 
   function readAbove(level) {
-    if (++depth > MAX_DEPTH) throw new UserError(`It is nested more than ${MAX_DEPTH} deep.`);
+    const outer = depth;
+    deepen();
     let node = readOperand();
-    for (;;) {
+    // Each link of a chain such as 1 + 2 + 3 makes the tree one deeper too.
+    for (; ; deepen()) {
       const operator = tokens[at]?.text;
       if (take('.')) node = { kind: 'member', object: node, name: tokens[at++]?.text };
       else if (take('(')) node = { kind: 'call', callee: node, args: listUntil(')', read) };
@@ -72,7 +78,7 @@ export function parseExpression(source) {
         node = { kind: 'binary', operator, left: node, right: readAbove(PRECEDENCE.get(operator)) };
       } else break;
     }
-    depth--;
+    depth = outer;
     return node;
   }
 

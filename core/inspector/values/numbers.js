@@ -13,14 +13,21 @@ const NAMES = new Map([
 const SIGNS = { ',': '.', '×': '*', '÷': '/', '−': '-', '^': '**' };
 const OPERATORS = new Set(['+', '-', '*', '/', '%', '**']);
 const LARGEST_SINGLE = 3.4028234e38;
+const TOO_LARGE = 'That number is too large.';
 const POINTS_PER_STEP = 4;
 const POINTS_PER_RANGE = 240;
 const WIDEST_SLIDE = 720;
 
+/** Only the word `inf` may give infinity. */
+function finite(result) {
+  if (Math.abs(Number(result?.value)) === Infinity) throw new UserError(TOO_LARGE);
+  return result;
+}
+
 function calculate(node) {
   const name = node.text?.toLowerCase();
   if (NAMES.has(name)) return variant('float', NAMES.get(name));
-  if (node.kind === 'number') return numberOf(node.text);
+  if (node.kind === 'number') return finite(numberOf(node.text));
   if (!OPERATORS.has(node.operator)) return undefined;
   const [a, b] = (node.operand ? [node.operand] : [node.left, node.right]).map(calculate);
   if (node.operand) return a && applyPrefix(node.operator, a);
@@ -30,7 +37,7 @@ function calculate(node) {
   }
   // Unlike in GDScript, 1/2 is a half.
   const isReal = node.operator === '/' || node.operator === '**';
-  return applyOperator(node.operator, isReal ? variant('float', Number(a.value)) : a, b);
+  return finite(applyOperator(node.operator, isReal ? variant('float', Number(a.value)) : a, b));
 }
 
 export function formatNumber(number) {
@@ -55,7 +62,7 @@ export function checkNumber(number, { range, isWhole }) {
   const overflows = isWhole
     ? BigInt.asIntN(64, BigInt(number)) !== BigInt(number)
     : Number.isFinite(number) && Math.abs(number) > LARGEST_SINGLE;
-  if (overflows) throw new UserError('That number is too large.');
+  if (overflows) throw new UserError(TOO_LARGE);
 }
 
 /** The number that typed arithmetic comes to, with a point or a comma. Throws why there is none. */
