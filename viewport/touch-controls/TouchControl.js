@@ -5,7 +5,7 @@ import { dark, overlay } from '../../global/theme';
 
 const KNOB = 52;
 
-/** The picture of one stick or button. The surface under it takes the touches. */
+/** The picture of one stick or button. The surface around it takes the touches. */
 export default function TouchControl({ control, router }) {
   const { key, label, stick, x, y, radius } = control;
   const push = useStore(router.store, (held) => held[key]);
@@ -71,7 +71,6 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderColor: overlay.controlBorder,
     backgroundColor: overlay.control,
-    pointerEvents: 'none',
   },
   held: { backgroundColor: overlay.controlActive, transform: [{ scale: 0.94 }] },
   label: {
