@@ -25,9 +25,7 @@ export default function CodeMarks({ buffer, first, last, selection, problems, ma
   return (
     <>
       {lineMark('current', buffer.lineAt(selection.end), syntax.currentLine)}
-      {[...problems.values()]
-        .filter(({ line }) => line > first && line <= last + 1)
-        .map(({ line, severity }) => lineMark(line, line - 1, LINE_GROUNDS[severity]))}
+      {Array.from(problems, ([line, { severity }]) => lineMark(line, line, LINE_GROUNDS[severity]))}
       {matches
         .filter(({ start }) => start >= from && start <= to)
         .filter(({ start }, index) => index < MAX_MATCH_MARKS || start === selection.start)

@@ -25,7 +25,7 @@ const COLUMNS_AROUND_CARET = 4;
 export default function CodeView({ editor, matches, focused, onTap, inputProps }) {
   const { buffer } = editor;
   const { selection, input, columns } = useStore(editor.store);
-  const problems = useProblems(editor.path);
+  const allProblems = useProblems(editor.path);
   const isType = useIsType(editor.language);
   const scroll = useCodeScroll(editor.path);
   const font = useCodeMetrics();
@@ -41,6 +41,7 @@ export default function CodeView({ editor, matches, focused, onTap, inputProps }
   const last = Math.min(lineCount - 1, Math.ceil(scroll.drawn.bottom / lineHeight));
   const first = Math.min(last, Math.max(0, Math.floor(scroll.drawn.top / lineHeight)));
   const lines = Array.from({ length: last - first + 1 }, (_, index) => buffer.line(first + index));
+  const problems = editor.problemsAt(allProblems, first, last);
   const drawnColumns = {
     fromColumn: Math.max(0, Math.floor(scroll.drawn.left / letterWidth)),
     toColumn: Math.ceil(scroll.drawn.right / letterWidth),
@@ -106,7 +107,7 @@ export default function CodeView({ editor, matches, focused, onTap, inputProps }
                 key={line.id}
                 {...{ line, isType, metrics }}
                 {...(line.text.length > LONG_LINE && drawnColumns)}
-                problem={problems.get(first + index + 1)}
+                problem={problems.get(first + index)}
               />
             ))}
           </View>

@@ -6,7 +6,7 @@ import Label from '../../components/Label';
 import TextField from '../../components/TextField';
 import { useDialogs } from '../../components/use-dialogs';
 import { countOf } from '../../core/amounts';
-import { straightQuotes } from '../../core/script/editing/typing';
+import { straightQuotes } from '../../core/script/editing/smart-punctuation';
 import { findMatches, nextMatch, replaceMatches } from '../../core/script/find';
 import { colors, space, type } from '../../global/theme';
 

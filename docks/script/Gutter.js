@@ -30,24 +30,21 @@ function Gutter({ first, last, current, digits, problems, metrics }) {
           </Text>
         ))}
       </View>
-      {numbers
-        .filter((number) => problems.has(number))
-        .map((number) => {
-          const { severity, message } = problems.get(number);
-          const title = `${severity === 'error' ? 'Error' : 'Warning'} on line ${number}`;
-          const top = (number - 0.5) * lineHeight - sizes.target / 2;
-          return (
-            <Pressable
-              key={number}
-              role="button"
-              aria-label={title}
-              onPress={() => dialogs.alert({ title, message, tone: severity })}
-              style={({ pressed }) => [styles.mark, { top }, pressed && styles.pressed]}
-            >
-              <Icon name={tones[severity].icon} size={MARK_SIZE} color={dark[severity]} />
-            </Pressable>
-          );
-        })}
+      {Array.from(problems, ([line, { severity, message }]) => {
+        const title = `${severity === 'error' ? 'Error' : 'Warning'} on line ${line + 1}`;
+        const top = (line + 0.5) * lineHeight - sizes.target / 2;
+        return (
+          <Pressable
+            key={line}
+            role="button"
+            aria-label={title}
+            onPress={() => dialogs.alert({ title, message, tone: severity })}
+            style={({ pressed }) => [styles.mark, { top }, pressed && styles.pressed]}
+          >
+            <Icon name={tones[severity].icon} size={MARK_SIZE} color={dark[severity]} />
+          </Pressable>
+        );
+      })}
     </View>
   );
 }

@@ -93,7 +93,6 @@ const styles = StyleSheet.create({
   pressed: { opacity: opacity.pressed },
   symbol: {
     fontFamily: fonts.mono,
-    fontVariant: ['no-contextual'],
     fontSize: 17,
     color: dark.text,
   },

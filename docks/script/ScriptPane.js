@@ -37,7 +37,8 @@ function useTypingField() {
   useEffect(() => {
     // Android's Back hides the keyboard and leaves the field focused.
     const hiding =
-      Platform.OS === 'android' && Keyboard.addListener('keyboardDidHide', Keyboard.dismiss);
+      Platform.OS === 'android' &&
+      Keyboard.addListener('keyboardDidHide', () => Keyboard.dismiss());
     return () => {
       if (hiding) hiding.remove();
       tabs.setTyping(false);
@@ -68,7 +69,7 @@ export default function ScriptPane({ editor }) {
   const actions = useMemo(() => {
     const openFind = () =>
       setSearch((open) => ({ ...open, query: selectedQuery(editor) || (open?.query ?? '') }));
-    return createScriptActions({ workspace, dialogs, editor, openFind, leave: Keyboard.dismiss });
+    return createScriptActions({ workspace, dialogs, editor, openFind });
   }, [workspace, dialogs, editor]);
 
   useEffect(() => {

@@ -6,7 +6,7 @@ import Label from '../../components/Label';
 import Row from '../../components/Row';
 import SearchField from '../../components/SearchField';
 import { countOf } from '../../core/amounts';
-import { straightQuotes } from '../../core/script/editing/typing';
+import { straightQuotes } from '../../core/script/editing/smart-punctuation';
 import { MAX_RESULTS, searchProject } from '../../core/script/find';
 import { useWorkspace } from '../../global/hooks';
 import { colors, space, type } from '../../global/theme';

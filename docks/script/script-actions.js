@@ -1,3 +1,4 @@
+import { Keyboard } from 'react-native';
 import { stepLines, stepSideways } from '../../core/script/editing/caret-moves';
 import {
   duplicateLines,
@@ -55,7 +56,7 @@ export function shortcutOf({ key, ctrlKey, metaKey, shiftKey, altKey, isComposin
 
 /**
  * All that the toolbar, the menu and the keys can do, as `{ name: { label, icon, onPress } }`.
- * `context` is `{ workspace, dialogs, editor, openFind, leave }`.
+ * `context` is `{ workspace, dialogs, editor, openFind }`.
  */
 export function createScriptActions(context) {
   const { workspace, dialogs, editor } = context;
@@ -80,7 +81,7 @@ export function createScriptActions(context) {
     redo: action('Redo', 'redo', editor.redo),
     paste: action('Paste', 'content-paste', async () => editor.paste(await clipboard.read())),
     copy: action('Copy', 'content-copy', () => clipboard.write(editor.selectedText())),
-    done: action('Done', 'keyboard-close', context.leave),
+    done: action('Done', 'keyboard-close', () => Keyboard.dismiss()),
     save: action('Save', 'content-save-outline', () => workspace.documents.save(editor.path)),
     run: action('Run', 'play', workspace.scripts.askToRun),
 

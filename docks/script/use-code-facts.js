@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useWorkspace } from '../../global/hooks';
 
-/** A file's errors from typing, from the last run and from its format, as a Map by line number. */
+/** A file's errors from typing, from the last run and from its format. */
 export function useProblems(path) {
   const { documents, output } = useWorkspace();
   const ofFile = useShallow(({ errors }) => errors.filter(({ file }) => file === path));
@@ -11,12 +11,8 @@ export function useProblems(path) {
   const damage = useStore(documents.store, () => documents.get(path)?.error);
 
   return useMemo(() => {
-    const problems = new Map();
-    const own = damage ? [{ line: damage.line, message: damage.reason, severity: 'error' }] : [];
-    for (const problem of [...own, ...errors]) {
-      if (problems.get(problem.line)?.severity !== 'error') problems.set(problem.line, problem);
-    }
-    return problems;
+    if (!damage) return errors;
+    return [{ line: damage.line, message: damage.reason, severity: 'error' }, ...errors];
   }, [errors, damage]);
 }
 

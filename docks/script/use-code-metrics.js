@@ -23,8 +23,6 @@ export function useCodeMetrics() {
       fontFamily: fonts.mono,
       fontSize,
       lineHeight: isAndroid ? lineHeight - 0.001 : lineHeight,
-      // The font would join `!=` and `->` into signs that no keyboard has.
-      fontVariant: ['no-contextual'],
       includeFontPadding: false,
       textAlign: 'left',
       writingDirection: 'ltr',

@@ -6,6 +6,8 @@ import { createBuffer } from './buffer.js';
 import { widestLine } from './display.js';
 import { createInputSync } from './input-sync.js';
 import { indentLines, mapOffset } from './line-commands.js';
+import { createProblemPins } from './problem-pins.js';
+import { straighten } from './smart-punctuation.js';
 import { assistTyping, caretAt, withCaret } from './typing.js';
 import { createUndoSteps } from './undo-steps.js';
 
@@ -13,7 +15,7 @@ import { createUndoSteps } from './undo-steps.js';
 const TYPING_PAUSE_MS = 4000;
 
 /** More than a keyboard enters at once, which is a word and the character after it. */
-const isPasted = ({ insert }) => /[\s!-/:-@[-^{-~]./s.test(insert) && insert !== '. ';
+const isPasted = ({ insert }) => /[\s!-/:-@[-^{-~]./s.test(insert);
 
 /**
  * One open text. `store` is `{ text, selection, input, columns, wasTyped }`: `input` is what the
@@ -30,6 +32,7 @@ export function createEditor({ workspace, path, copiedText }) {
   const editor = { path, language, buffer, store, indent: detectIndent(buffer.text) };
   // What the documents held when we last looked; null while our own edit goes in.
   let known = look();
+  let lastInserts = [];
 
   function look() {
     return { document: documents.get(path), caret: documents.caretOf(path) };
@@ -99,6 +102,7 @@ export function createEditor({ workspace, path, copiedText }) {
   }
 
   function select(selection) {
+    lastInserts = [];
     steps.close();
     publish(selection);
   }
@@ -127,6 +131,7 @@ export function createEditor({ workspace, path, copiedText }) {
 
   return Object.assign(editor, {
     select,
+    problemsAt: createProblemPins(buffer),
     dispose: documents.store.subscribe(follow),
     undo: () => documents.undo(path),
     redo: () => documents.redo(path),
@@ -145,8 +150,12 @@ export function createEditor({ workspace, path, copiedText }) {
       settle: sync.settle,
       noteKey: sync.noteKey,
       changeText(value) {
-        const edit = sync.readText(value);
-        if (edit) (isPasted(edit) ? paste : type)(edit);
+        const reported = sync.readText(value);
+        if (!reported) return;
+        const edit = straighten(editor, reported, lastInserts);
+        lastInserts = [edit.insert, lastInserts[0]];
+        if (isPasted(edit)) paste(edit);
+        else type(edit);
       },
       changeSelection(range) {
         const selection = sync.readSelection(range);

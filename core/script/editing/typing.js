@@ -1,19 +1,9 @@
 import { GDSCRIPT, PLAIN } from '../languages.js';
 import { isStringToken } from '../strings.js';
 import { isInString, isNameCharacter } from '../tokenize.js';
-import { diffText } from './text-diff.js';
 
 const CLOSERS = new Map(['()', '[]', '{}', '""', "''"].map((pair) => [...pair]));
 const OPENERS = new Map([...CLOSERS].map(([opener, closer]) => [closer, opener]));
-
-// What keyboards put in place of typed punctuation: [removed, inserted, what was typed].
-const SUBSTITUTIONS = [
-  ...Array.from('“”„«»', (quote) => ['', quote, '"']),
-  ...Array.from('‘’‚', (quote) => ['', quote, "'"]),
-  ['-', '—', '--'],
-  ['..', '…', '...'],
-  [' ', '. ', '  '],
-];
 
 export const caretAt = (offset) => ({ start: offset, end: offset });
 export const indentOf = (line) => /^[ \t]*/.exec(line)[0];
@@ -35,15 +25,6 @@ export function placeAt(buffer, offset) {
     ? isStringToken(previous) && (column < previous.end || isUnclosed)
     : isInString(line.before);
   return { index, line, column, previous, inString, inComment: previous?.kind === 'comment' };
-}
-
-function straighten({ buffer, selection }, edit) {
-  // The full stop of a double space lands before the first space, which the diff leaves out.
-  const isDoubleSpace = edit.insert === '.' && edit.to === selection.start - 1;
-  const whole = isDoubleSpace ? { ...edit, to: edit.to + 1, insert: '. ' } : edit;
-  const removed = buffer.text.slice(whole.from, Math.min(whole.to, selection.start));
-  const typed = SUBSTITUTIONS.find(([old, put]) => old === removed && put === whole.insert)?.[2];
-  return typed ? { ...whole, insert: typed } : edit;
 }
 
 function breakLine({ buffer, indent, language }, edit) {
@@ -110,8 +91,7 @@ function deleteBackwards({ buffer, indent, language }, edit) {
  * `{ buffer, selection, indent, language }`. The input does not say when a word is being composed,
  * so only a line break, punctuation or a deletion is ever rewritten.
  */
-export function assistTyping(editor, typedEdit) {
-  const edit = straighten(editor, typedEdit);
+export function assistTyping(editor, edit) {
   const { start, end } = editor.selection;
   if (edit.insert === '' && start === end && edit.from === start - 1 && edit.to === end) {
     return deleteBackwards(editor, edit);
@@ -122,11 +102,4 @@ export function assistTyping(editor, typedEdit) {
   if (edit.insert === '\t') return withCaret({ ...edit, insert: editor.indent });
   const isPaired = CLOSERS.has(edit.insert) || OPENERS.has(edit.insert);
   return isPaired && editor.language !== PLAIN ? typePunctuation(editor, edit) : withCaret(edit);
-}
-
-/** The next text of a plain field, with a curly quote that was just typed made straight. */
-export function straightQuotes(before, after) {
-  const { from, to, insert } = diffText(before, after);
-  const typed = SUBSTITUTIONS.find(([old, put]) => old === '' && put === insert)?.[2] ?? insert;
-  return before.slice(0, from) + typed + before.slice(to);
 }

@@ -63,6 +63,18 @@ test('smart dashes, ellipses and double-space full stops become what was typed',
   assert.equal((await replay('|', events)).text, 'a  --...|');
 });
 
+test('a double-space full stop that comes as a deletion and an insertion is undone too', async () => {
+  assert.equal((await replay('|', [['a'], [' '], ['', 1], ['. ']])).text, 'a  |');
+});
+
+test('Android, which moves the caret before it replaces a selection, still replaces it', async () => {
+  const editor = await open('\t|old| old');
+  editor.input.changeSelection({ start: 7, end: 7 });
+  editor.input.changeText('    o old');
+  editor.input.changeSelection({ start: 5, end: 5 });
+  assert.equal(editor.marked(), '\to| old');
+});
+
 const PROGRAM =
   'func hit(by: Node) -> void:\nif by.is_in_group("foes"):\nlives[0] -= f(g(1))\n\bflash({})';
 const TYPED_PROGRAM =

@@ -59,6 +59,18 @@ test('an edit from another dock shows, and the caret stays with its text', async
   assert.equal(editor.marked(), 'var a = $Cart/Hero\nvar c|b');
 });
 
+test('an error moves with its line, and goes once that line is edited', async () => {
+  const editor = await openMarked(workspace, 'a|\nb');
+  const problems = [{ line: 2, severity: 'error' }];
+  const marked = () => [...editor.problemsAt(problems, 0, editor.buffer.lineCount() - 1).keys()];
+  assert.deepEqual(marked(), [1]);
+  editor.phone.type('\n');
+  assert.deepEqual(marked(), [2]);
+  editor.phone.select(4);
+  editor.phone.type('c');
+  assert.deepEqual(marked(), []);
+});
+
 test('find takes plain text, with case and whole words as options, and wraps around', () => {
   const text = 'a.b axb A.B éa.b a.b';
   const starts = (options) =>
