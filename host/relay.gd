@@ -78,8 +78,10 @@ func _handle(kind: int, text: String) -> void:
 
 
 func _resize(size: Dictionary) -> void:
-	get_window().size = Vector2i(int(size["width"]), int(size["height"]))
-	_has_drawn = false
+	var wanted := Vector2i(int(size["width"]), int(size["height"]))
+	if get_window().size != wanted:
+		get_window().size = wanted
+		_has_drawn = false
 
 
 func _on_message(json: String) -> void:

@@ -19,6 +19,11 @@ export function exitOnSignals() {
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
     process.on(signal, () => process.exit(128 + os.constants.signals[signal]));
   }
+  // npm passes a signal only to its shell, which ends without passing it on.
+  const shell = process.ppid;
+  if (process.env.npm_lifecycle_event) {
+    setInterval(() => process.ppid !== shell && process.exit(1), 500).unref();
+  }
 }
 
 /** Runs a program to its end and gives its output. A failure's message holds its stderr. */
