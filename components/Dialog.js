@@ -35,6 +35,7 @@ export default function Dialog({
     <Button
       key={action.label}
       kind={index === shown.length - 1 ? 'primary' : 'quiet'}
+      slim={cramped}
       style={!cramped && (shown.length > 2 ? styles.growing : styles.equal)}
       {...action}
     />

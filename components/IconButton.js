@@ -34,6 +34,7 @@ export default function IconButton({
     <Pressable
       role="button"
       aria-label={label}
+      accessibilityHint={badge > 0 ? String(badge) : undefined}
       aria-selected={active}
       disabled={disabled}
       style={[styles.target, disabled && styles.disabled, style]}

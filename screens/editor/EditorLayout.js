@@ -95,7 +95,7 @@ export default function EditorLayout({ runner }) {
               tone="warning"
               icon="shield-outline"
               message="Recovery: tool scripts and plugins are turned off."
-              numberOfLines={1}
+              slim
               style={styles.banner}
             />
           )}
@@ -145,7 +145,7 @@ const styles = StyleSheet.create({
   clipped: { flex: 1, overflow: 'hidden' },
   away: { display: 'none' },
   frame: { flex: 1, borderColor: colors.surface },
-  banner: { height: 24, borderRadius: 0, paddingLeft: 15 },
+  banner: { borderRadius: 0, paddingLeft: 15 },
   body: { flex: 1, flexDirection: 'row' },
   dock: { overflow: 'hidden', borderColor: colors.divider, backgroundColor: colors.surface },
   left: { borderRightWidth: 1 },

@@ -244,6 +244,17 @@ test('the editor ends above the keyboard, and gives the code all the room on a p
   expect([screen.queryByTestId('left-dock'), screen.queryByLabelText('Run')]).toEqual([null, null]);
 });
 
+test('a project that was opening when the app died is offered in Recovery', async () => {
+  const { services } = await renderApp({ projects: { Game: GAME } });
+  const { id } = await services.projects.trust(listed(services)[0].id);
+  await services.projects.note(id, { opening: true });
+  await tap('Open Game');
+  await find('Game didn’t finish opening');
+  await tap('Open in Recovery');
+  await find(/^Recovery: /);
+  expect(workspaceOf(services).trusted).toBe(false);
+});
+
 test('damaged stored values stop nothing, and settings are kept', async () => {
   for (const key of ['projects', 'preferences', 'entitlement']) await storage.setItem(key, '{"ver');
   const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
