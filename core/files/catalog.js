@@ -89,19 +89,21 @@ export function createCatalog(workspace) {
     if (paths.length === 0) return;
     const state = store.getState();
     const [entries, folders] = [new Map(state.entries), new Map(state.folders)];
+    let affectsOthers = false;
     for (const path of paths) {
       const folder = folders.get(folderOf(path));
       const stat = await files.stat(path);
       if (!state.ready || !folder || !stat || stat.isFolder || path.includes('/.')) {
         return scan(paths);
       }
-      if (!entries.has(path)) {
-        folders.set(folder.path, { ...folder, children: [...folder.children, path] });
-      }
-      entries.set(path, toEntry(path, stat, folder.ignored));
-      index.forget(path);
+      const isNew = !entries.has(path);
+      if (isNew) folders.set(folder.path, { ...folder, children: [...folder.children, path] });
+      const entry = toEntry(path, stat, folder.ignored);
+      if ((await index.reread(entry)) || isNew) affectsOthers = true;
+      entries.set(path, withIdentity(entry, index));
     }
-    await publish(entries, folders);
+    if (affectsOthers) await publish(entries, folders);
+    else store.setState({ entries });
   }
 
   /** Resolves when the references of these files, or else of all files, have been read. */

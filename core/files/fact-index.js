@@ -15,6 +15,9 @@ const LINE = z.object({
 
 const stampOf = (entry) => `${entry.sizeBytes}@${entry.modifiedAt}`;
 
+const identityOf = ({ uid, resourceType, scriptClass, script = {} } = {}) =>
+  JSON.stringify([uid, resourceType, scriptClass, Object.entries(script).sort()]);
+
 /**
  * What is known of each file's content, kept between sessions so that only changed files are read
  * again. It is stored as short JSON lines, which can be parsed a slice at a time.
@@ -86,6 +89,14 @@ export function createFactIndex({ services, project, files }, slicer) {
       await slicer.eachAsync(unread, async (entry) =>
         put(entry, await readIdentity(files, entry, slicer)),
       );
+    },
+
+    /** Reads one file again, and tells whether its UID, type or class is now another. */
+    async reread(entry) {
+      const before = identityOf(records.get(entry.path));
+      forget(entry.path);
+      if (hasIdentity(entry.path)) put(entry, await readIdentity(files, entry, slicer));
+      return identityOf(records.get(entry.path)) !== before;
     },
 
     /** Reads the references of the files that have not told them yet. */

@@ -105,6 +105,16 @@ export const readIdentity = (files, { path, sizeBytes }, slicer) =>
     return facts;
   });
 
+async function decodeInSlices(bytes, slicer) {
+  const decoder = new TextDecoder();
+  let text = '';
+  for (let at = 0; at < bytes.length; at += HEAD_BYTES) {
+    await slicer.pause();
+    text += decoder.decode(bytes.subarray(at, at + HEAD_BYTES), { stream: true });
+  }
+  return text;
+}
+
 export const readReferences = (files, { path, sizeBytes }, slicer) =>
   orProblem(async () => {
     const isGlb = extensionOf(path) === 'glb';
@@ -112,6 +122,6 @@ export const readReferences = (files, { path, sizeBytes }, slicer) =>
       throw new UserError(`${path} is over ${MAX_SCENE_BYTES / MIB} MiB, so it is not searched.`);
     }
     const bytes = await (isGlb ? readGlbHead(files, path) : files.readBytes(path));
-    await slicer.pause();
-    return { references: await listReferences(path, bytes, slicer) };
+    const data = isGlb || isBinaryResource(path) ? bytes : await decodeInSlices(bytes, slicer);
+    return { references: await listReferences(path, data, slicer) };
   });

@@ -37,11 +37,12 @@ const URI = {
 };
 
 // What may open a whole path, and the text that then belongs to it. A colon begins a locale or
-// a sub-resource, and a backslash before a quote marks a script inside a scene.
+// a sub-resource, and a backslash before a quote marks a script inside a scene. No path is longer
+// than 4,096 characters, and the bound keeps a damaged file from overflowing the matcher's stack.
 const OPENINGS = [
-  { mark: /\\"$/, body: /(?:[^"\\\n:]|\\\\.)*/y, coding: nested(QUOTED, QUOTED) },
-  { mark: /"\*?$/, body: /(?:[^"\\\n:]|\\.)*/y, coding: QUOTED },
-  { mark: /'$/, body: /(?:[^'"\\\n:]|\\\\?.)*/y, coding: nested(inQuotes("'"), QUOTED) },
+  { mark: /\\"$/, body: /(?:[^"\\\n:]|\\\\.){0,4096}/y, coding: nested(QUOTED, QUOTED) },
+  { mark: /"\*?$/, body: /(?:[^"\\\n:]|\\.){0,4096}/y, coding: QUOTED },
+  { mark: /'$/, body: /(?:[^'"\\\n:]|\\\\?.){0,4096}/y, coding: nested(inQuotes("'"), QUOTED) },
   { mark: /\]$/, body: /[^["\\\n:]*/y, coding: QUOTED },
 ];
 
@@ -68,7 +69,7 @@ function* matches(text, pattern, coding) {
   }
 }
 
-const EXTERNAL = /\[ext_resource\s(?:[^\]"]|"(?:[^"\\]|\\.)*")*\]/y;
+const EXTERNAL = /\[ext_resource\s(?:[^[\]"]|"(?:[^"\\\n]|\\.){0,4096}"){0,512}\]/y;
 const ATTRIBUTE = /(\w+)\s*=\s*"((?:[^"\\]|\\.)*)"/g;
 
 // A script or shader inside a scene names its neighbours from the scene's folder.
@@ -125,7 +126,7 @@ function* scriptSites(text) {
 
 const shaderSites = (text) => matches(text, /^\uFEFF?[ \t]*#include\s*"([^"\n]+)/gm, PLAIN);
 const modelSites = (text) =>
-  matches(text, /"uri"\s*:\s*"(?!data:)((?:[^"\\]|\\.)+)/g, nested(URI, QUOTED));
+  matches(text, /"uri"\s*:\s*"(?!data:)((?:[^"\\]|\\.){1,4096})/g, nested(URI, QUOTED));
 
 const FINDERS = new Map(
   Object.entries({
@@ -143,8 +144,8 @@ const FINDERS = new Map(
     cs: wholePaths,
     gltf: modelSites,
     glb: modelSites,
-    obj: (text) => matches(text, /^mtllib[ \t]+(.*\S)/gm, PLAIN),
-    mtl: (text) => matches(text, /^[ \t]*map_\w+[ \t]+(?:-bm \S+ )?(.*\S)/gm, PLAIN),
+    obj: (text) => matches(text, /^mtllib[ \t]+(\S(?:.*\S)?)/gm, PLAIN),
+    mtl: (text) => matches(text, /^[ \t]*map_\w+[ \t]+(?:-bm \S+ )?(\S(?:.*\S)?)/gm, PLAIN),
     fnt: (text) => matches(text, /^page .*file="([^"\n]+)/gm, PLAIN),
   }),
 );

@@ -2,7 +2,7 @@ import { printDocument } from '../formats/document.js';
 import { extensionOf, isWithin } from '../projects/res-paths.js';
 import { composed } from './composed.js';
 import { listReferences } from './file-facts.js';
-import { foldersAbove } from './groups.js';
+import { filesOf, foldersAbove } from './groups.js';
 import { ownerOf } from './kinds.js';
 
 // A path that a script builds, or one that Godot generates, is not a file that has gone missing.
@@ -41,11 +41,10 @@ export function createUsage({ workspace, catalog, index, slicer, whenLinked }) {
     const wanted = new Set(paths.map(composed));
     const isInside = (path) =>
       [path, ...foldersAbove(path)].some((part) => wanted.has(composed(part)));
-    const answers = new Map();
+    const files = new Set(paths.flatMap((path) => filesOf(catalog, path)).map(({ path }) => path));
     return (reference) => {
-      const target = catalog.resolve(reference) ?? reference.path;
-      if (target && !answers.has(target)) answers.set(target, isInside(target));
-      return answers.get(target) ?? false;
+      const found = catalog.resolve(reference);
+      return found ? files.has(found) : Boolean(reference.path) && isInside(reference.path);
     };
   }
 

@@ -109,6 +109,20 @@ test('unsaved edits count as uses', async (t) => {
   assert.deepEqual(await catalog.usedBy('res://y.png'), ['res://a.tscn']);
 });
 
+test('a save updates the classes and uses of its file', async (t) => {
+  const { catalog, documents } = await openFor(t, { 'a.gd': 'class_name A', 'b.png': '' });
+  await documents.load('res://a.gd');
+  async function save(text) {
+    documents.setText('res://a.gd', text);
+    await documents.saveAll();
+  }
+  await save('class_name A extends Node');
+  assert.equal(catalog.scriptClasses()[0].base, 'Node');
+  await save('class_name A extends Node\nvar b = preload("b.png")');
+  assert.deepEqual(await catalog.usedBy('res://b.png'), ['res://a.gd']);
+  assert.equal(catalog.get('res://a.gd').scriptClass, 'A');
+});
+
 test('a refresh that finds nothing new tells nobody', async (t) => {
   const { catalog } = await openFor(t, fixture('cases/moves'));
   const before = catalog.store.getState();

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { openFor, sceneUsing } from '../../support/project-files.js';
 import { filesUnder } from '../../support/projects.js';
+import { TWINS } from '../../support/twins/twins.js';
 import { fixture } from '../../support/workspace.js';
 
 test('a move changes only the paths, and sidecars go along', async (t) => {
@@ -106,3 +107,33 @@ test('repair points a missing reference at another file, in one undo step', asyn
   documents.undo('res://a.tscn');
   assert.equal(documents.text('res://a.tscn'), text);
 });
+
+for (const [platform, openTwin] of TWINS) {
+  test(`awkward names are moved, copied, deleted and restored on ${platform}`, async (t) => {
+    const twin = await openTwin({ hasEngine: false });
+    const project = {
+      'project.godot': '',
+      'art/a.png': 'A',
+      'Main.tscn': sceneUsing('res://art/a.png'),
+    };
+    for (const [name, text] of Object.entries(project))
+      await twin.files.write(`Projects/Game/${name}`, text);
+    const { catalog, fileOps, files } = await openFor(t, {}, { wrapFiles: () => twin.files });
+    t.after(twin.close);
+
+    const name = 'é #1 [50%] %20';
+    const picture = `res://${name}/${name}.png`;
+    await fileOps.rename('res://art/a.png', `${name}.png`);
+    await fileOps.rename('res://art', name);
+    await fileOps.rename('res://Main.tscn', 'main.tscn');
+    const [copy] = await fileOps.duplicate([`res://${name}`]);
+    await fileOps.restore(await fileOps.remove([picture]));
+    assert.equal(await files.readText('res://main.tscn'), sceneUsing(picture));
+    assert.deepEqual([...catalog.store.getState().entries.keys()].sort(), [
+      'res://main.tscn',
+      'res://project.godot',
+      picture,
+      `${copy}/${name}.png`,
+    ]);
+  });
+}
