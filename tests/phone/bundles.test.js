@@ -9,7 +9,7 @@ import { temporaryFolder } from '../support/engine.js';
 
 const PROJECTS = ['examples/platformer2d', 'examples/platformer3d', 'templates/2d', 'templates/3d'];
 const FONTS = [
-  '@expo-google-fonts/jetbrains-mono/400Regular/JetBrainsMono_400Regular.ttf',
+  '@expo-google-fonts/ibm-plex-mono/400Regular/IBMPlexMono_400Regular.ttf',
   '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialCommunityIcons.ttf',
 ];
 const DESKTOP_ONLY =

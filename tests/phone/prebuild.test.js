@@ -124,6 +124,11 @@ test('the installed engine module has what the adapter calls', () => {
   );
 });
 
+test("a native build fetches the engine's binaries before it looks for them", () => {
+  assert.match(read('ios/Podfile'), /download-prebuilt\.js[^]*use_native_modules!/);
+  assert.match(read('android/build.gradle'), /download-prebuilt\.js[^]*libgodot-android/);
+});
+
 test('prebuild leaves package.json alone', () => {
   assert.equal(read('package.json'), read(path.join(REPOSITORY, 'package.json')));
 });

@@ -4,7 +4,7 @@ import { buffer } from 'node:stream/consumers';
 import { after, beforeEach, describe, test } from 'node:test';
 import yazl from 'yazl';
 import { entriesToZip } from '../../../core/adapters/zip-rules.js';
-import { TWINS } from '../../support/twins/twins.js';
+import { openPhoneTwin, TWINS } from '../../support/twins/twins.js';
 
 const [ZIP, OUT] = ['Cache/my game 100%.zip', 'Private/un packed'];
 const CENTRAL_RECORD = 'PK\x01\x02';
@@ -116,3 +116,15 @@ for (const [platform, open] of TWINS) {
     });
   });
 }
+
+test('a phone stops a ZIP that takes far more space than it declares', async (t) => {
+  const { files, zip, disk } = openPhoneTwin('ios', { hasEngine: false });
+  await files.write(ZIP, sample('two-projects'));
+  t.mock.timers.enable({ apis: ['setInterval'] });
+  function onProgress() {
+    disk.freeBytes -= 2 ** 30;
+    t.mock.timers.tick(1000);
+  }
+  await assert.rejects(zip.extract(ZIP, OUT, { onProgress }), /damaged/);
+  assert.equal(await files.stat(OUT), null);
+});
