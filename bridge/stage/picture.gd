@@ -44,10 +44,11 @@ func look(view: Dictionary) -> void:
 	viewport.disable_3d = not is_3d
 	viewport.size_2d_override = Vector2i.ZERO if is_3d else Vector2i(game_window.size)
 	RenderingServer.viewport_set_disable_2d(viewport.get_viewport_rid(), is_3d)
-	RenderingServer.set_default_clear_color(
-		game_window.color if is_3d else Color.from_string(view.backdrop, game_window.color)
-	)
+	var backdrop := Color(view.backdrop)
+	RenderingServer.set_default_clear_color(game_window.color if is_3d else backdrop)
 	if is_3d:
+		if not viewport.world_3d.fallback_environment:
+			viewport.world_3d.fallback_environment = _daylight(backdrop)
 		_look_3d(view.lens)
 	else:
 		var zoom: float = view.zoom * size.y / view.size[1]
@@ -57,8 +58,6 @@ func look(view: Dictionary) -> void:
 
 
 func _look_3d(lens: Dictionary) -> void:
-	if not viewport.world_3d.fallback_environment:
-		viewport.world_3d.fallback_environment = _daylight()
 	_sun.visible = not get_tree().has_group(SUNS)
 	_camera.transform = JSON.to_native(lens.transform)
 	if lens.height:
@@ -73,11 +72,13 @@ func _note_sun(node: Node) -> void:
 		node.add_to_group(SUNS)
 
 
-static func _daylight() -> Environment:
+static func _daylight(ground: Color) -> Environment:
+	var sky := ProceduralSkyMaterial.new()
+	sky.ground_bottom_color = ground.lightened(0.08)
 	var daylight := Environment.new()
 	daylight.background_mode = Environment.BG_SKY
 	daylight.sky = Sky.new()
-	daylight.sky.sky_material = ProceduralSkyMaterial.new()
+	daylight.sky.sky_material = sky
 	daylight.sky.radiance_size = Sky.RADIANCE_SIZE_32
 	daylight.sky.process_mode = Sky.PROCESS_MODE_QUALITY
 	return daylight

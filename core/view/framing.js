@@ -46,7 +46,7 @@ function opening2D(marks, extent, camera, windowSize) {
     [...(extent ? cornersOf(extent) : []), ...level],
     shapes.length > 1 ? level : [],
   ];
-  const window = camera ? boxAt(camera.origin, windowSize) : [0, 0, ...windowSize];
+  const window = camera ? boxAround(camera.lines[0]) : [0, 0, ...windowSize];
   return choices.map(boxAround).find(fits) ?? window;
 }
 

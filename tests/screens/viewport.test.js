@@ -18,14 +18,14 @@ const touch = (event, x, y) =>
 test('with no engine the viewport says why, and a framed node can be dragged', async () => {
   const { workspace, services } = await openYard();
   await screen.findByLabelText('No picture');
-  await tap('Hero');
+  await tap('Ground');
   await tap('Frame Selected');
   expect(services.haptics.tick).toHaveBeenCalled();
   await touch('onTouchesDown', 200, 150);
   await touch('onTouchesMove', 240, 150);
-  expect(screen.getByText(/^2\d\d, 200$/)).toBeTruthy();
+  expect(screen.getByText(/^2\d\d, 240$/)).toBeTruthy();
   await touch('onTouchesUp', 240, 150);
-  expect(workspace.documents.text('res://flat.tscn')).not.toContain('Vector2(200, 200)');
+  expect(workspace.documents.text('res://flat.tscn')).not.toContain('Vector2(200, 240)');
 });
 
 test('the view menu gives axis views, and Fly shows the joystick', async () => {

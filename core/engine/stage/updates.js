@@ -19,7 +19,7 @@ const loadsByPath = (step) =>
 function encodeView({ mode, size, backdrop, camera, lens }) {
   if (mode === '2d') return { mode, size, backdrop, ...camera };
   const transform = encodeValue({ type: 'Transform3D', value: lens.transform });
-  return { mode, size, lens: { ...lens, transform } };
+  return { mode, size, backdrop, lens: { ...lens, transform } };
 }
 
 /**
