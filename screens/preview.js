@@ -39,6 +39,7 @@ export default function PreviewScreen({ navigation }) {
   const output = useSwitch(
     useStore(workspace.output.store, (state) => errorsOfRun(state, session.id).some(isParseError)),
   );
+  const extras = useSwitch(false);
   const barAtLeft = useSwitch(false);
 
   usePreventRemove(isLive(session), run.stop);
@@ -87,8 +88,14 @@ export default function PreviewScreen({ navigation }) {
               </View>
             )}
           </View>
-          <PreviewBar session={session} output={output} controls={controls} atLeft={barAtLeft} />
-          {isRunning && <ExtraButtons input={run.input} extras={shown.extras} />}
+          <PreviewBar
+            session={session}
+            output={output}
+            controls={controls}
+            extras={shown.extras.length > 0 ? extras : null}
+            atLeft={barAtLeft}
+          />
+          {isRunning && extras.isOn && <ExtraButtons input={run.input} extras={shown.extras} />}
         </View>
       </SafeAreaView>
     </EngineHole>

@@ -20,7 +20,8 @@ function FrameRate({ run }) {
   return <Label style={styles.fps}>{`${fps ?? '–'} FPS`}</Label>;
 }
 
-export default function PreviewBar({ session, output, controls, atLeft }) {
+/** Each prop but the session is a switch, `{ isOn, toggle }`; `extras` is null where there are none. */
+export default function PreviewBar({ session, output, controls, extras, atLeft }) {
   const workspace = useWorkspace();
   const { run } = workspace;
   const dialogs = useDialogs();
@@ -58,6 +59,15 @@ export default function PreviewBar({ session, output, controls, atLeft }) {
   return (
     <View style={styles.bar}>
       {session.debugFlags.includes('fps') && <FrameRate run={run} />}
+      {extras && (
+        <IconButton
+          onDark
+          icon="gamepad-circle-outline"
+          label="More game buttons"
+          active={extras.isOn}
+          onPress={extras.toggle}
+        />
+      )}
       <IconButton
         onDark
         icon="console-line"
