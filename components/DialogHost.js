@@ -13,6 +13,7 @@ export default function DialogHost({ children }) {
   const [dialogs] = useState(createDialogs);
   const { stack, toast } = useStore(dialogs.store);
   const top = stack.at(-1);
+  const toastView = toast && <Toast key={toast.id} {...toast} onDone={dialogs.hideToast} />;
 
   useEffect(() => {
     if (!top || Platform.OS !== 'android') return undefined;
@@ -28,6 +29,8 @@ export default function DialogHost({ children }) {
       <View collapsable={false} aria-hidden={Boolean(top)} style={styles.app}>
         {children}
       </View>
+      {/* A toast's button must never take a tap that was meant for a dialog's. */}
+      {toast?.action && toastView}
       {stack.map((entry) => (
         <View
           key={entry.id}
@@ -38,7 +41,7 @@ export default function DialogHost({ children }) {
           {entry.element}
         </View>
       ))}
-      {toast && <Toast key={toast.id} {...toast} onDone={dialogs.hideToast} />}
+      {!toast?.action && toastView}
     </DialogsContext>
   );
 }

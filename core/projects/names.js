@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { folded } from '../adapters/app-paths.js';
 
-export const MAX_NAME_LENGTH = 64;
+const MAX_NAME_LENGTH = 64;
 
 // A disk takes 255 bytes in a name; this leaves room for " (999)" and ".zip".
 const MAX_FOLDER_BYTES = 240;

@@ -3,7 +3,7 @@ import { countOf, formatBytes } from '../amounts.js';
 import { UserError } from '../errors.js';
 import { MAX_IMPORT_BYTES, MAX_IMPORT_FILES, MIB } from '../limits.js';
 
-export const MIN_FREE_BYTES = 200 * MIB;
+const MIN_FREE_BYTES = 200 * MIB;
 
 /** Folders being made and ZIPs being written lie here until whole. Each launch empties it. */
 export const DRAFTS = 'Private/drafts';

@@ -2,7 +2,7 @@ import { nameSome } from '../amounts.js';
 import { COMPATIBILITY, RENDERER_KEY, rendererName } from './project-summary.js';
 
 /** The version of the engine inside the phone app. */
-export const ENGINE_VERSION = '4.5';
+const ENGINE_VERSION = '4.5';
 
 const FILE_RULES = [
   { pattern: /\.cs$/i, says: 'C# (.NET) scripts will not run' },
