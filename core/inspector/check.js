@@ -1,7 +1,7 @@
 import { HINT } from '../classes/description.js';
 import { FormatError, UserError } from '../errors.js';
 import { parseVariant } from '../formats/parse-variant.js';
-import { isReference, partsOf, TUPLE_SIZES, variant } from '../formats/variant.js';
+import { isReference, partsOf, sameVariant, TUPLE_SIZES, variant } from '../formats/variant.js';
 import { fileName } from '../projects/res-paths.js';
 import { classFits, fileFits } from './file-types.js';
 import { itemTypesOf, optionsOf } from './hints.js';
@@ -52,6 +52,7 @@ export function checkValue(workspace, field, value, old) {
   const fitted = value.type === old?.type ? value : convert(value, field.type);
   if (!fitted) throw new UserError(`This needs a value of type ${field.type}, not ${value.type}.`);
   const { type } = fitted;
+  if (type === 'Resource' && !sameVariant(fitted, old)) checkResource(workspace, field, fitted);
   if (type === 'Array' || type === 'Dictionary') return checkItems(workspace, field, fitted, old);
   if (type === 'int' && field.hint === HINT.enum && field.hintString) {
     const isListed = optionsOf(field).some((option) => option.value === fitted.value);

@@ -1,3 +1,4 @@
+import { USAGE } from '../classes/description.js';
 import { UserError } from '../errors.js';
 import { printVariant } from '../formats/print-variant.js';
 import { checkValue, readPasted } from './check.js';
@@ -37,6 +38,7 @@ export function createCommands(workspace, view) {
 
   function plan(name, change, page = view.page()) {
     const field = fieldOf(name, page);
+    if (field.usage & USAGE.readOnly) throw new UserError(`${field.label} is read-only.`);
     const next = typeof change === 'function' ? change : () => change;
     const edits = page.edits(field, (old, subject) =>
       checkValue(workspace, field, next(old, subject), old),

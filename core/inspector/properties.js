@@ -1,6 +1,7 @@
 import { createScriptTypes } from './exports/script-types.js';
 import { createSources } from './sources.js';
 import { nodeSubject } from './subject.js';
+import { fitted } from './values/convert.js';
 import { changesOf } from './write.js';
 
 /**
@@ -14,7 +15,12 @@ export function createProperties(workspace) {
   return {
     sources,
     scripts: createScriptTypes(workspace, sources),
-    valueOf: (node, key) => subjectOf(node).value(key),
+    /** An engine property always comes in its own type, whatever a file holds. */
+    valueOf(node, key) {
+      const value = subjectOf(node).value(key);
+      const usual = value && workspace.classes.defaultOf(node.type, key);
+      return usual && usual.type !== value.type ? fitted(value, usual) : value;
+    },
     /** From the instanced scene, the script or the class. */
     defaultOf: (node, key) => subjectOf(node).defaultValue(key),
 

@@ -29,7 +29,7 @@ export function describeResource(workspace, value) {
   const type = subject?.type ?? classOfFile(workspace, path);
   const atlas =
     subject?.is('AtlasTexture') && workspace.catalog.get(subject.stored('atlas')?.value);
-  const name = subject?.stored('resource_name')?.value || subject?.className;
+  const name = subject?.raw('resource_name')?.value || subject?.className;
   return {
     title: isBuiltIn(value) ? (name ?? 'Resource') : fileName(path),
     type,

@@ -10,7 +10,7 @@ import { withLinks } from './links.js';
 import { SHADER_PREFIX, uniformsOf } from './shader-uniforms.js';
 import { itemAt } from './stored-as/lists.js';
 import { ruleFor } from './stored-as/rules.js';
-import { convert } from './values/convert.js';
+import { fitted } from './values/convert.js';
 
 export const SURFACE = 'surface_material_override/';
 
@@ -117,7 +117,7 @@ export class Subject {
   /** A stored key or its default, always of the default's type: rules do arithmetic on these. */
   raw(key, stored = this.stored(key)) {
     const initial = this.initial(key);
-    return (stored && initial ? convert(stored, initial.type) : stored) ?? initial;
+    return initial ? fitted(stored, initial) : (stored ?? undefined);
   }
 
   value(key) {
@@ -152,10 +152,12 @@ export function resourceSubject(workspace, target) {
   const { sections } = document;
   const section = id ? subResourceOf(document, id) : sections.find(({ tag }) => tag === 'resource');
   const type = (id ? section : sections[0])?.attrs.type;
-  return section && new Subject(workspace, path, document, section, type);
+  const isResource = section && !workspace.classes.inherits(type, 'Node');
+  return isResource ? new Subject(workspace, path, document, section, type) : undefined;
 }
 
 function codeAt(workspace, path) {
   if (kindOf(path) === 'shader') return workspace.properties.sources.documentAt(path)?.text;
-  return resourceSubject(workspace, path)?.stored('code')?.value;
+  const code = resourceSubject(workspace, path)?.stored('code');
+  return code?.type === 'String' ? code.value : undefined;
 }

@@ -2,7 +2,7 @@ import { UserError } from '../errors.js';
 import { mapSections } from '../formats/document.js';
 import { settleResources } from '../formats/resources.js';
 import { setAttrs, setProp } from '../formats/section.js';
-import { variant, visitVariant } from '../formats/variant.js';
+import { sameVariant, variant, visitVariant } from '../formats/variant.js';
 import { editNodeSection } from '../scene/node-sections.js';
 import { storeSetting } from './config/config-subject.js';
 import { holdsNodes } from './hints.js';
@@ -107,6 +107,9 @@ function keysOf({ subject, key, value, isStored }, get) {
   if (isStored) return { [key]: value };
   const wanted = value ?? subject.defaultValue(key);
   const rule = wanted && ruleFor(subject, key);
+  const now = rule?.read ? rule.read(get, subject) : get(key);
+  if (value && !rule?.isAction && sameVariant(value, now) && sameVariant(value, subject.value(key)))
+    return {};
   if (rule) return rule.write(get, wanted, subject);
   const staysWritten = subject.declared(key)?.keepsDefault && !subject.inherited(key);
   return { [key]: staysWritten ? wanted : value };

@@ -1,6 +1,11 @@
 import assert from 'node:assert/strict';
+import { sectionsOf } from '../../core/formats/document.js';
 import { parseVariant } from '../../core/formats/parse-variant.js';
 import { printVariant } from '../../core/formats/print-variant.js';
+import { objectPage } from '../../core/inspector/pages/object-page.js';
+import { fieldRow } from '../../core/inspector/rows.js';
+import { nodeSubject, resourceSubject } from '../../core/inspector/subject.js';
+import { descendants } from '../../core/scene/scene-tree.js';
 import { openTestWorkspace } from './workspace.js';
 
 export const MAIN = 'res://main.tscn';
@@ -44,4 +49,19 @@ export async function openInspector(t, scene, files = {}) {
       assert.equal(documents.store.getState().revision, revision);
     },
   };
+}
+
+/** `{ page, rows }` for each node and built-in resource of a scene, with every field as a row. */
+export function everyPage(workspace, path) {
+  const { root, document } = workspace.scenes.tree(path);
+  const subjects = [
+    ...descendants(root, (node) => node.shown).map((node) => nodeSubject(workspace, node)),
+    ...sectionsOf(document, 'sub_resource').map(({ attrs }) =>
+      resourceSubject(workspace, `${path}::${attrs.id}`),
+    ),
+  ];
+  return subjects.map((subject) => {
+    const page = objectPage([subject]);
+    return { page, rows: page.fields.map((field) => fieldRow(workspace, page, field)) };
+  });
 }

@@ -6,6 +6,12 @@ import { capitalize } from '../values/words.js';
 
 const ALL_DEVICES = -1;
 const NOT_INPUTS = /_(NONE|SPECIAL|UNKNOWN|INVALID|MAX)$/;
+const USUAL_FIRST = [
+  /^KEY_(LEFT|RIGHT|UP|DOWN|SPACE|ENTER|ESCAPE)$/,
+  /^KEY_[A-Z]$/,
+  /^KEY_\d$/,
+  /./,
+];
 const MODIFIERS = ['ctrl', 'alt', 'shift', 'meta'];
 
 const int = (value) => variant('int', value);
@@ -67,7 +73,9 @@ function makeEvent(classes, type, values) {
 
 /** `{ title, event() }` for each key, button or axis direction of a kind. */
 export function eventChoices(classes, kind) {
-  return inputsOf(classes, kind).flatMap((input) => {
+  const rankOf = ({ name }) => USUAL_FIRST.findIndex((pattern) => pattern.test(name));
+  const inputs = inputsOf(classes, kind).sort((a, b) => rankOf(a) - rankOf(b) || a.value - b.value);
+  return inputs.flatMap((input) => {
     const values = { device: int(ALL_DEVICES), [kind.key]: int(input.value) };
     const choice = (title, more) => ({
       title,

@@ -13,7 +13,13 @@ import { withObjectHints } from './object-hints.js';
 export const METADATA = 'metadata/';
 const THEME = 'theme_override_';
 const MANY_OTHERS = 200;
-const OPEN_GROUPS = new Set(['Transform', 'Layout', 'Albedo', 'Shader Parameters']);
+const OPEN_GROUPS = new Set([
+  'Transform',
+  'Layout',
+  'Albedo',
+  'Shader Parameters',
+  'Process Material',
+]);
 
 // Godot sets these through panels and lists of its own.
 const ALSO_SHOWN = new Set(['autoplay', '_spawnable_scenes']);
@@ -65,8 +71,8 @@ function surfaceFields(subject) {
   const mesh = subject.resourceIn('mesh');
   const used = subject.keys().filter((key) => key.startsWith(SURFACE));
   const known = Math.max(0, ...used.map((key) => Number(key.slice(SURFACE.length)) + 1));
-  const unread = subject.value('mesh').type === 'Nil' ? 0 : known + 1;
-  const length = Math.max(known, mesh ? (mesh.stored('_surfaces')?.value.length ?? 1) : unread);
+  const unread = subject.value('mesh').type === 'Nil' && !subject.node.base ? 0 : known + 1;
+  const length = Math.max(known, mesh ? (mesh.stored('_surfaces')?.value?.length ?? 1) : unread);
   const more = { section: 'MeshInstance3D', groups: [groupNamed('Surface Material Override')] };
   return Array.from({ length }, (_, i) => ({
     ...subject.declared(SURFACE + i),

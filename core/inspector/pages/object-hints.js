@@ -95,6 +95,7 @@ const BY_OWNER = new Map(
     Gradient: all('offsets colors', () => ({ isHidden: true, shownWhen: [] })),
     Light3D: all('light_intensity_lumens light_intensity_lux light_temperature', ifPhysical),
     BaseMaterial3D: { emission_intensity: ifPhysical },
+    Font: { fallbacks: () => ({ isHidden: false }) },
     AnimationPlayer: {
       autoplay: (s) => ({ hint: HINT.enumSuggestion, choices: ['', ...playerAnimations(s)] }),
     },

@@ -101,6 +101,8 @@ export const CONTROL_RULES = {
     }),
   },
   anchors_preset: {
+    // Choosing the preset that it has already puts a moved Control back in place.
+    isAction: true,
     read: (get) =>
       int(get('anchors_preset').value === CUSTOM_PRESET ? CUSTOM_PRESET : presetOf(get)),
     write: (get, preset, subject) => ({

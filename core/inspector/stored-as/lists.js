@@ -8,6 +8,7 @@ import { UserError } from '../../errors.js';
 import { parseVariant } from '../../formats/parse-variant.js';
 import { NIL, variant } from '../../formats/variant.js';
 import { rangeOf } from '../hints.js';
+import { fitted, zeroOf } from '../values/convert.js';
 import { labelOf } from '../values/words.js';
 import { PACKED_LISTS } from './packed-lists.js';
 
@@ -117,10 +118,13 @@ export function itemAt(subject, key) {
 export function itemsIn(subject, list) {
   subject.knownItems ??= new Map();
   if (!subject.knownItems.has(list)) {
-    subject.knownItems.set(
-      list,
-      list.read((key) => subject.raw(key), subject),
-    );
+    const items = list.read((key) => subject.raw(key), subject);
+    // A damaged file may hold anything inside a value.
+    for (const { name, type } of list.hasOwnKeys ? [] : list.fields) {
+      for (const item of items)
+        if (item[name]?.type !== type) item[name] = fitted(item[name], zeroOf(type));
+    }
+    subject.knownItems.set(list, items);
   }
   return subject.knownItems.get(list);
 }

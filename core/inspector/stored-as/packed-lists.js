@@ -4,7 +4,7 @@ import { UserError } from '../../errors.js';
 import { variant } from '../../formats/variant.js';
 import { tidy } from '../../view/matrices.js';
 import { makeField } from '../field.js';
-import { itemsOf, withItems, zeroOf } from '../values/convert.js';
+import { fitted, itemsOf, withItems, zeroOf } from '../values/convert.js';
 import { entryOf, withEntries } from '../values/dictionaries.js';
 import { freeName } from '../values/words.js';
 
@@ -53,7 +53,7 @@ function pathPoints(owner, vector) {
     fields,
     picture: 'points',
     read(get) {
-      const listAt = (key) => itemsOf(entryOf(get('_data'), key) ?? zeroOf('Array'));
+      const listAt = (key) => fitted(entryOf(get('_data'), key), zeroOf('Array')).value;
       const tilts = listAt('tilts');
       const withTilt = (item, i) => ({ ...item, '/tilt': tilts[i] ?? zeroOf('float') });
       return unpack(listAt('points'), order).map(withTilt);

@@ -5,6 +5,7 @@ import { UserError } from '../../errors.js';
 import { USAGE } from '../../classes/description.js';
 import { variant } from '../../formats/variant.js';
 import { tidy } from '../../view/matrices.js';
+import { fitted } from '../values/convert.js';
 import { CONTROL_RULES } from './control-layout.js';
 import { listRuleFor } from './lists.js';
 import { PATH_FOLLOW_RULES } from './path-progress.js';
@@ -12,7 +13,25 @@ import { NODE_3D_RULES } from './transform-parts.js';
 
 const float = (value) => variant('float', tidy(value));
 
+// The engine refuses a frame that lies beyond the sheet.
+const sheetSide = (key, other) => ({
+  write: (get, count) => ({
+    [key]: count,
+    ...(get('frame').value >= count.value * get(other).value && { frame: variant('int', 0) }),
+  }),
+});
+
+// Two keys for one thing: on load the later one would win, so only the one that was set stays.
+const inPlaceOf = (key, other) => ({ write: (_, value) => ({ [key]: value, [other]: undefined }) });
+
+const TEXT_RULES = {
+  visible_characters: inPlaceOf('visible_characters', 'visible_ratio'),
+  visible_ratio: inPlaceOf('visible_ratio', 'visible_characters'),
+};
+
 const SPRITE_RULES = {
+  hframes: sheetSide('hframes', 'vframes'),
+  vframes: sheetSide('vframes', 'hframes'),
   frame_coords: {
     read(get) {
       const [frame, columns] = [get('frame').value, get('hframes').value || 1];
@@ -49,10 +68,13 @@ const scaled = (key, factor) => ({
   write: (get, { value }) => ({ [key]: float(value / factor(get)) }),
 });
 
+const limitsOf = (get) =>
+  [0, 1, 0, 1].map((usual, i) => fitted(get('_limits').value[i], float(usual)));
+
 const curveLimit = (index) => ({
-  read: (get) => get('_limits').value[index],
+  read: (get) => limitsOf(get)[index],
   write(get, value) {
-    const limits = get('_limits').value.map((limit, i) => (i === index ? value : limit));
+    const limits = limitsOf(get).map((limit, i) => (i === index ? value : limit));
     const first = index - (index % 2);
     if (limits[first].value < limits[first + 1].value) return { _limits: variant('Array', limits) };
     throw new UserError('The minimum must be below the maximum.');
@@ -66,6 +88,8 @@ const RULES = {
   Control: CONTROL_RULES,
   PathFollow2D: PATH_FOLLOW_RULES,
   PathFollow3D: PATH_FOLLOW_RULES,
+  Label: TEXT_RULES,
+  RichTextLabel: TEXT_RULES,
   Sprite2D: SPRITE_RULES,
   Sprite3D: SPRITE_RULES,
   CapsuleShape2D: CAPSULE_RULES,

@@ -75,6 +75,12 @@ export function convert(value, type) {
   return items.includes(undefined) ? undefined : withItems({ type }, items);
 }
 
+/** A value from a file, as the type of `usual` and small enough for arithmetic, or else `usual`. */
+export function fitted(value, usual) {
+  const converted = value && convert(value, usual.type);
+  return converted && typeof converted.value !== 'bigint' ? converted : usual;
+}
+
 /** A container without the types of its items. */
 export const untyped = ({ elementType, keyType, valueType, ...value }) => value;
 

@@ -4,6 +4,7 @@ import EmptyState from '../../../components/EmptyState';
 import Label from '../../../components/Label';
 import SearchField from '../../../components/SearchField';
 import Thumbnail from '../../../components/Thumbnail';
+import { stemOf } from '../../../core/projects/res-paths';
 import { space } from '../../../global/theme';
 import Tile from '../parts/Tile';
 import EditDialog from './EditDialog';
@@ -37,9 +38,9 @@ export default function ImagesDialog({ items, onClose }) {
         ListEmptyComponent={<EmptyState compact icon="image-off-outline" message={message} />}
         renderItem={({ item }) => (
           <Tile label={item.title} style={styles.tile} {...tileProps(item.path)}>
-            <Thumbnail kind={item.kind} uri={item.uri} version={item.modifiedAt} size={48} />
+            <Thumbnail {...item.thumbnail()} size={48} />
             <Label numberOfLines={2} style={styles.name}>
-              {item.title}
+              {stemOf(item.path)}
             </Label>
           </Tile>
         )}

@@ -11,7 +11,7 @@ import Line from '../parts/Line';
 import NumberBox from '../parts/NumberBox';
 import { useRowWidth } from '../use-inspector';
 
-const PART_WIDTH = 72;
+const PART_WIDTH = 84;
 
 /** Vectors, rectangles, boxes and transforms: a box for each number, stacked where it is narrow. */
 export default function NumbersEditor({ row, editing }) {

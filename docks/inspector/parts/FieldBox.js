@@ -4,7 +4,7 @@ import Label from '../../../components/Label';
 import { colors, radius, sizes, space, type } from '../../../global/theme';
 import { useRowWidth, WIDE } from '../use-inspector';
 
-const ROOM_FOR_ICON = 130;
+const ROOM_FOR_ICON = 140;
 
 /**
  * The tappable box of a field, with its label and its value as `text`. `name` is what a screen
@@ -21,6 +21,7 @@ export default function FieldBox({
   textStyle,
   isInline,
   isMarked,
+  isBesideButton,
   style,
   ...props
 }) {
@@ -42,7 +43,9 @@ export default function FieldBox({
             {inline && leading}
             <Label style={[styles.text, isFaint && styles.faint, textStyle]}>{text}</Label>
           </View>
-          {icon && width >= ROOM_FOR_ICON && <Icon name={icon} size={16} color={colors.caption} />}
+          {icon && width - (isBesideButton ? sizes.target : 0) >= ROOM_FOR_ICON && (
+            <Icon name={icon} size={16} color={colors.caption} />
+          )}
         </View>
       )}
     </Pressable>
@@ -54,6 +57,7 @@ export const boxOf = (row, editing, text) => ({
   label: row.field.label,
   name: row.field.title,
   text: row.isMixed ? 'Mixed' : text,
+  isBesideButton: row.isChanged || Boolean(row.field.item),
   isFaint: row.isMixed || row.isUnset,
   onLongPress: () => editing.openMenu(),
 });
@@ -81,7 +85,7 @@ const styles = StyleSheet.create({
   words: { flex: 1 },
   inline: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   label: type.caption,
-  inlineLabel: { flexGrow: 1, flexShrink: 0, maxWidth: '62%' },
+  inlineLabel: { flexShrink: 0, maxWidth: '72%', marginRight: 'auto' },
   text: { flexShrink: 1, fontVariant: ['tabular-nums'] },
   faint: { color: colors.caption, fontStyle: 'italic' },
 });
