@@ -54,7 +54,7 @@ async function sideFilesOf(files, { name, staged }, path) {
  * Gives `{ added: [path], missing: [{ path, user }], notes: [{ name, advice, kept }] }`, or null
  * if cancelled.
  */
-export async function addFiles({ catalog, services }, change, folder, picked, options) {
+export async function addFiles({ catalog, services }, { change, trash }, folder, picked, options) {
   const { onClash, onProgress, signal, wanted = [] } = options;
   const { files } = services;
   const totalBytes = picked.reduce((sum, { size }) => sum + (size ?? 0), 0);
@@ -91,7 +91,7 @@ export async function addFiles({ catalog, services }, change, folder, picked, op
     const name = freeName(arrival.name, (other) => isTaken(other) || clashOf(catalog, home, other));
     arrival.path = arrival.choice === 'keep' ? joinPath(home, name) : clash;
     taken.add(folded(arrival.path));
-    if (arrival.choice === 'replace') moves.push([clash, change.scratch()]);
+    if (arrival.choice === 'replace') moves.push(...(await trash.plan([clash])).moves);
     if (arrival.choice !== 'skip') moves.push([arrival.staged, arrival.path]);
 
     arrival.needs = await sideFilesOf(files, arrival, arrival.path);

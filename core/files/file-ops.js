@@ -117,7 +117,7 @@ export function createFileOps(workspace) {
     emptyTrash: () => inTurn(trash.empty),
 
     add: (folder, picked, options = {}) =>
-      operate(() => addFiles(workspace, change, folder, picked, options)),
+      operate(() => addFiles(workspace, { change, trash }, folder, picked, options)),
     repair: (...args) => inTurn(() => repairReference(workspace, ...args)),
 
     async createFolder(path) {

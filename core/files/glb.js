@@ -8,7 +8,7 @@ export const isGlb = (bytes) =>
   bytes.length >= JSON_AT && viewOf(bytes).getUint32(0, true) === MAGIC;
 
 /** Where the JSON of a .glb file ends. The first 20 bytes are enough to tell. */
-export function glbJsonEnd(bytes, path) {
+function glbJsonEnd(bytes, path) {
   if (!isGlb(bytes)) {
     throw new UserError(`${path} is damaged, or is not a glTF model.`);
   }

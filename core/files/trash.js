@@ -62,8 +62,21 @@ export function createTrash(workspace, change) {
     return notes.flat().sort((a, b) => b.deletedAt - a.deletedAt);
   }
 
+  /** `{ id, moves }`, where making the moves is the deletion. */
+  async function plan(paths, parts = paths) {
+    const id = workspace.services.newId();
+    const entries = parts.flatMap((part) => filesOf(catalog, part));
+    const sizeBytes = entries.reduce((sum, entry) => sum + entry.sizeBytes, 0);
+    const note = { version: VERSION, deletedAt: Date.now(), sizeBytes, paths, parts };
+    const staged = change.scratch();
+    await files.write(`${staged}/note.json`, JSON.stringify(note));
+    const moves = parts.map((part, index) => [part, `${folder}/${id}/${index}`]);
+    return { id, moves: [[staged, `${folder}/${id}`], ...moves] };
+  }
+
   return {
     list,
+    plan,
     empty: () => files.remove(folder),
 
     async dropOld(now = Date.now()) {
@@ -73,20 +86,11 @@ export function createTrash(workspace, change) {
     },
 
     async put(paths) {
-      const id = workspace.services.newId();
-      const group = withSidecars(
-        catalog,
-        paths.map((path) => [path, path]),
-      ).map(([path]) => path);
-      const parts = group.filter(catalog.item);
-      const entries = parts.flatMap((part) => filesOf(catalog, part));
-      const sizeBytes = entries.reduce((sum, entry) => sum + entry.sizeBytes, 0);
-      const note = { version: VERSION, deletedAt: Date.now(), sizeBytes, paths, parts };
-      const staged = change.scratch();
-      await files.write(`${staged}/note.json`, JSON.stringify(note));
+      const pairs = paths.map((path) => [path, path]);
+      const group = withSidecars(catalog, pairs).map(([path]) => path);
+      const { id, moves } = await plan(paths, group.filter(catalog.item));
       await documents.inTurn(async () => {
-        const moves = parts.map((part, index) => [part, `${folder}/${id}/${index}`]);
-        await change.apply({ moves: [[staged, `${folder}/${id}`], ...moves] });
+        await change.apply({ moves });
         reopeners.set(id, closeDocuments(group));
       });
       await catalog.refresh();

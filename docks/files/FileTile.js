@@ -11,6 +11,9 @@ export const TILE_WIDTH = 70;
 export const TILE_HEIGHT = 88;
 const PICTURE = 48;
 
+// A name has no spaces, so it would otherwise wrap in the middle of a word.
+const withBreaks = (name) => name.replaceAll('_', '_\u200b').replaceAll('.', '\u200b.');
+
 export default function FileTile({ item, width, isMain, selected, selecting, onPress, onMenu }) {
   const name = fileName(item.upFrom ?? item.path);
   return (
@@ -40,7 +43,7 @@ export default function FileTile({ item, width, isMain, selected, selecting, onP
         maxFontSizeMultiplier={1.15}
         style={[styles.name, item.upFrom && type.label]}
       >
-        {name}
+        {withBreaks(name)}
       </Label>
     </Pressable>
   );

@@ -6,7 +6,7 @@ import SearchField from '../../components/SearchField';
 import { useWorkspace } from '../../global/hooks';
 import { colors, sizes, space, type } from '../../global/theme';
 
-const ROOMY_WIDTH = 240;
+const ROOMY_WIDTH = 210;
 
 export default function FilesToolbar({ view, width, actions }) {
   const { browser } = useWorkspace().fileOps;
@@ -38,7 +38,7 @@ export default function FilesToolbar({ view, width, actions }) {
         <SearchField
           label="Find files"
           autoFocus={searching}
-          {...(!isRoomy && { icon: null })}
+          {...((!isRoomy || query !== '') && { icon: null })}
           value={query}
           style={styles.field}
           onChangeText={browser.setQuery}
@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderColor: colors.divider,
   },
-  padded: { paddingVertical: space.xs },
+  padded: { paddingVertical: 2 },
   first: { marginRight: 'auto', flexShrink: 1 },
   field: { flex: 1, marginHorizontal: space.xs },
   count: { ...type.strong, flex: 1, textAlign: 'center' },

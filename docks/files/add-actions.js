@@ -21,7 +21,7 @@ export function createAddActions({ workspace, dialogs, actions }) {
         {
           label: 'Replace',
           icon: 'file-replace-outline',
-          detail: 'The old one is lost',
+          detail: 'The old one is deleted',
           choice: 'replace',
         },
         { label: 'Skip', icon: 'debug-step-over', detail: 'The old one stays', choice: 'skip' },

@@ -39,7 +39,10 @@ export function createEditActions({ workspace, dialogs }) {
       showMoved(pairs, `Moved ${nameAll(paths)} to ${shortName(folder)}`);
     });
 
-  const restore = async (id) => reveal(await fileOps.restore(id));
+  async function restore(id) {
+    dialogs.hideToast();
+    reveal(await fileOps.restore(id));
+  }
 
   return {
     moveTo,

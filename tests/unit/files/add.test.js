@@ -41,7 +41,7 @@ test('a model follows a side file that had to take another name', async (t) => {
 });
 
 test('a clash is skipped, replaced with its UID kept, or cancels everything', async (t) => {
-  const { add, catalog, folder, onDisk } = await openAdder(t, {
+  const { add, catalog, fileOps, folder, onDisk } = await openAdder(t, {
     'a.svg': 'old',
     'a.svg.import': 'uid="uid://a1"',
   });
@@ -52,6 +52,9 @@ test('a clash is skipped, replaced with its UID kept, or cancels everything', as
   assert.deepEqual(filesUnder(folder), before);
   await add({ 'A.svg': 'new' }, { onClash: () => 'replace' });
   assert.deepEqual([onDisk('res://a.svg'), catalog.get('res://a.svg').uid], ['new', 'uid://a1']);
+  await fileOps.rename('res://a.svg', 'b.svg');
+  await fileOps.restore((await fileOps.deleted())[0].id);
+  assert.equal(onDisk('res://a.svg'), 'old');
 });
 
 test('a format that cannot be loaded is named, with what to convert it to', async (t) => {
