@@ -5,6 +5,7 @@ import { createStage } from '../engine/stage/stage.js';
 import { createCatalog } from '../files/catalog.js';
 import { createFileOps } from '../files/file-ops.js';
 import { createProperties } from '../inspector/properties.js';
+import { createInspector } from '../inspector/inspector.js';
 import { createProjectFiles } from '../projects/project-files.js';
 import { PROJECT_FILE } from '../projects/res-paths.js';
 import { createSceneOps } from '../scene/scene-ops.js';
@@ -26,6 +27,7 @@ const PARTS = {
   scenes: createScenes,
   properties: createProperties,
   sceneOps: createSceneOps,
+  inspector: createInspector,
   fileOps: createFileOps,
   lastTabs: createLastTabs,
   output: createOutput,

@@ -4,8 +4,7 @@ export { default as QuickOpenButton } from '../../docks/files/QuickOpenButton';
 
 export { default as FilesDock } from '../../docks/files/FilesDock';
 
-// export { default as InspectorDock } from '../../docks/inspector/InspectorDock';
-export const InspectorDock = () => null;
+export { default as InspectorDock } from '../../docks/inspector/InspectorDock';
 
 export { default as SceneTabs } from '../../docks/scene-tree/SceneTabs';
 
