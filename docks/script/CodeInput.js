@@ -20,6 +20,7 @@ export default function CodeInput({ editor, input, style, ...props }) {
     <TextInput
       aria-label="Code"
       multiline
+      dir="ltr"
       value={input.value}
       selection={input.selection}
       onChangeText={editor.input.changeText}

@@ -1,13 +1,13 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
-import { Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
+import { useMemo, useState } from 'react';
+import { ScrollView, StyleSheet, Text, View } from 'react-native';
 import { useStore } from 'zustand';
-import { offsetAt, positionOf, wordAround } from '../../core/script/editing/caret-moves';
-import { caretAt } from '../../core/script/editing/typing';
 import { sizes, space } from '../../global/theme';
+import CodeGround from './CodeGround';
 import CodeInput from './CodeInput';
 import CodeLine from './CodeLine';
 import CodeMarks from './CodeMarks';
 import Gutter from './Gutter';
+import { useCaretInView } from './use-caret-in-view';
 import { useIsType, useProblems } from './use-code-facts';
 import { useCodeMetrics } from './use-code-metrics';
 import { useCodeScroll } from './use-code-scroll';
@@ -16,13 +16,12 @@ const SAMPLE = '0'.repeat(30);
 const LONG_LINE = 300;
 // Room after the longest line, so that the input never wraps and an error has space for its words.
 const SPARE_COLUMNS = 40;
-const COLUMNS_AROUND_CARET = 4;
 
 /**
  * The code: coloured lines near the screen, under a text input that holds the lines near the
  * caret. Until it has the focus the input takes no touches, so that a flick only scrolls.
  */
-export default function CodeView({ editor, matches, focused, onTap, inputProps }) {
+export default function CodeView({ editor, matches, field, onTap, onHold, inputProps }) {
   const { buffer } = editor;
   const { selection, input, columns } = useStore(editor.store);
   const allProblems = useProblems(editor.path);
@@ -30,11 +29,8 @@ export default function CodeView({ editor, matches, focused, onTap, inputProps }
   const scroll = useCodeScroll(editor.path);
   const font = useCodeMetrics();
   const [letterWidth, setLetterWidth] = useState(font.fontSize * 0.6);
-  const metrics = useMemo(() => ({ ...font, letterWidth, inset: space.sm }), [font, letterWidth]);
+  const metrics = useMemo(() => ({ ...font, letterWidth, inset: space.xs }), [font, letterWidth]);
   const { lineHeight, inset } = metrics;
-  const [firstSelection] = useState(selection);
-  const touch = useRef(null);
-  const shown = useRef(null);
 
   const lineCount = buffer.lineCount();
   const height = lineCount * lineHeight + 2 * sizes.target;
@@ -47,36 +43,7 @@ export default function CodeView({ editor, matches, focused, onTap, inputProps }
     toColumn: Math.ceil(scroll.drawn.right / letterWidth),
   };
 
-  // The caret is brought into view when it moves, and when the keyboard takes room from it.
-  useEffect(() => {
-    if (scroll.width === 0 || scroll.height === 0) return;
-    const before = shown.current;
-    shown.current = { selection, height: scroll.height, lineHeight };
-    if (!before) scroll.restore();
-    const hasMoved = before
-      ? before.selection !== selection || before.lineHeight !== lineHeight
-      : !scroll.wasKept || selection !== firstSelection;
-    if (!hasMoved && !(focused && before?.height !== scroll.height)) return;
-
-    const movedEnd = before?.selection.end === selection.end ? selection.start : selection.end;
-    const { line, column } = positionOf(buffer, movedEnd);
-    const [left, right] = [-1, 1].map(
-      (side) => inset + (column + side * COLUMNS_AROUND_CARET) * letterWidth,
-    );
-    // The room below the line is for the completion chips.
-    const bottom = (line + 1) * lineHeight + sizes.target;
-    scroll.show({ left, right, top: line * lineHeight, bottom }, height);
-  });
-
-  function pick(selectionAt) {
-    const { locationX, locationY } = touch.current;
-    const position = {
-      line: Math.floor(locationY / lineHeight),
-      column: (locationX - inset) / letterWidth,
-    };
-    editor.select(selectionAt(offsetAt(buffer, position)));
-    onTap();
-  }
+  useCaretInView({ buffer, selection, scroll, metrics, contentHeight: height, isTyping: !!field });
 
   return (
     <ScrollView
@@ -121,17 +88,7 @@ export default function CodeView({ editor, matches, focused, onTap, inputProps }
           >
             {SAMPLE}
           </Text>
-          <Pressable
-            accessible={false}
-            tabIndex={-1}
-            testID="code-ground"
-            style={[StyleSheet.absoluteFill, styles.ground]}
-            onPressIn={({ nativeEvent: { locationX, locationY } }) =>
-              (touch.current = { locationX, locationY })
-            }
-            onPress={() => pick(caretAt)}
-            onLongPress={() => pick((offset) => wordAround(buffer, offset))}
-          />
+          <CodeGround {...{ buffer, metrics, onTap, onHold }} />
           <View
             style={[
               styles.layer,
@@ -139,7 +96,7 @@ export default function CodeView({ editor, matches, focused, onTap, inputProps }
                 top: input.firstLine * lineHeight,
                 height: input.lineCount * lineHeight + space.sm,
               },
-              !focused && styles.untouchable,
+              field !== 'code' && styles.untouchable,
             ]}
           >
             <CodeInput

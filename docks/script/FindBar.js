@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import IconButton from '../../components/IconButton';
@@ -10,8 +10,10 @@ import { straightQuotes } from '../../core/script/editing/smart-punctuation';
 import { findMatches, nextMatch, replaceMatches } from '../../core/script/find';
 import { colors, space, type } from '../../global/theme';
 
-/** `search` is `{ query, matchCase, wholeWord }`. The current match is the one that is selected. */
-export default function FindBar({ editor, search, matches, onSearch, onClose, fieldProps }) {
+/** `find` comes from useFind. The current match is the one that is selected. */
+export default function FindBar({ editor, find, onClose, fieldProps }) {
+  const { search, matches, openings } = find;
+  const field = useRef(null);
   const dialogs = useDialogs();
   const selection = useStore(editor.store, (state) => state.selection);
   const [replacement, setReplacement] = useState(null);
@@ -21,13 +23,15 @@ export default function FindBar({ editor, search, matches, onSearch, onClose, fi
   );
   const disabled = matches.length === 0;
 
+  useEffect(() => field.current.focus(), [openings]);
+
   function go(direction, wanted = search) {
     const match = nextMatch(findMatches(editor.buffer.text, wanted), editor.selection, direction);
     if (match) editor.select(match);
   }
 
   function change(patch) {
-    onSearch({ ...search, ...patch });
+    find.setSearch({ ...search, ...patch });
     go(0, { ...search, ...patch });
   }
 
@@ -54,7 +58,7 @@ export default function FindBar({ editor, search, matches, onSearch, onClose, fi
       <View style={styles.group}>
         <TextField
           {...fieldProps}
-          autoFocus
+          ref={field}
           selectTextOnFocus
           hideLabel
           mono
@@ -136,7 +140,7 @@ const styles = StyleSheet.create({
     paddingVertical: 2,
     backgroundColor: colors.page,
   },
-  group: { flexGrow: 1, flexBasis: 220, flexDirection: 'row', paddingLeft: space.xs },
+  group: { flexGrow: 1, flexBasis: 188, flexDirection: 'row', paddingLeft: space.xs },
   field: { flex: 1 },
   options: { flexDirection: 'row' },
   count: { ...type.caption, marginRight: space.sm },

@@ -13,7 +13,7 @@ function Gutter({ first, last, current, digits, problems, metrics }) {
   const numbers = Array.from({ length: last - first + 1 }, (_, index) => first + index + 1);
 
   return (
-    <View style={{ width: Math.max(sizes.target, digits * letterWidth + MARK_SIZE + space.md) }}>
+    <View style={{ width: Math.max(sizes.target, digits * letterWidth + MARK_SIZE + space.lg) }}>
       <View aria-hidden style={{ top: first * lineHeight }}>
         {numbers.map((number) => (
           <Text
@@ -53,7 +53,7 @@ export default memo(Gutter);
 
 const styles = StyleSheet.create({
   number: {
-    paddingRight: space.xs,
+    paddingRight: space.sm,
     textAlign: 'right',
     color: syntax.lineNumber,
     userSelect: 'none',

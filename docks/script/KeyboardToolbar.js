@@ -12,7 +12,7 @@ const LAST_KEYS = ['up', 'down', 'comment', 'moveUp', 'moveDown', 'duplicate', '
 // The most used first, since a small phone shows only six without scrolling.
 const SYMBOLS = [...'_(.:="$),[]-+*/<>!#@%{}\'&|\\;^~', '->', ':='];
 
-/** The row above the keyboard. `actions` are those of useScriptActions. */
+/** The row above the keyboard. `actions` are those of createScriptActions. */
 function KeyboardToolbar({ editor, actions }) {
   const { documents } = useWorkspace();
   const canUndo = useStore(documents.store, () => documents.canUndo(editor.path));

@@ -1,20 +1,19 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useDialogs } from '../../components/use-dialogs';
-import { lineStart } from '../../core/script/editing/caret-moves';
-import { findMatches } from '../../core/script/find';
+import { isTablet } from '../../core/app/dock-layout';
+import { lineStart, wordAround } from '../../core/script/editing/caret-moves';
+import { caretAt } from '../../core/script/editing/typing';
 import { useWorkspace } from '../../global/hooks';
 import CodeView from './CodeView';
 import FindBar from './FindBar';
 import KeyboardToolbar from './KeyboardToolbar';
 import { createScriptActions, shortcutOf } from './script-actions';
-import { selectedQuery } from './script-dialogs';
 import ScriptTabs from './ScriptTabs';
 import Suggestions from './Suggestions';
-
-// Long enough for the focus to pass from one field to another without the docks coming back.
-const HANDOVER_MS = 60;
+import { useFind } from './use-find';
+import { useTypingField } from './use-typing-field';
 
 // A browser moves the focus to whatever is pressed, which would put the keyboard away.
 const KEEP_FOCUS = Platform.select({
@@ -22,35 +21,6 @@ const KEEP_FOCUS = Platform.select({
     onMouseDown: (event) => event.target.matches('input, textarea') || event.preventDefault(),
   },
 });
-
-/** Which field is typed in: 'code', 'find' or null. The docks give way while there is one. */
-function useTypingField() {
-  const { tabs } = useWorkspace();
-  const [field, setField] = useState(null);
-
-  useEffect(() => {
-    if (field) return tabs.setTyping(true);
-    const timer = setTimeout(() => tabs.setTyping(false), HANDOVER_MS);
-    return () => clearTimeout(timer);
-  }, [tabs, field]);
-
-  useEffect(() => {
-    // Android's Back hides the keyboard and leaves the field focused.
-    const hiding =
-      Platform.OS === 'android' &&
-      Keyboard.addListener('keyboardDidHide', () => Keyboard.dismiss());
-    return () => {
-      if (hiding) hiding.remove();
-      tabs.setTyping(false);
-    };
-  }, [tabs]);
-
-  const propsFor = (name) => ({
-    onFocus: () => setField(name),
-    onBlur: () => setField((current) => (current === name ? null : current)),
-  });
-  return [field, propsFor];
-}
 
 /** One open text with its tabs, find bar, suggestions and keyboard toolbar. */
 export default function ScriptPane({ editor }) {
@@ -60,17 +30,14 @@ export default function ScriptPane({ editor }) {
   const input = useRef(null);
   const [field, propsFor] = useTypingField();
   const [taps, setTaps] = useState(0);
-  const [search, setSearch] = useState(null);
+  const find = useFind(editor);
   const typing = useStore(tabs.store, (state) => state.typing);
   const reveal = useStore(tabs.store, (state) => state.views[editor.path]?.reveal);
-  const searched = useStore(editor.store, (state) => search && state.text);
-  const matches = useMemo(() => (search ? findMatches(searched, search) : []), [searched, search]);
-
-  const actions = useMemo(() => {
-    const openFind = () =>
-      setSearch((open) => ({ ...open, query: selectedQuery(editor) || (open?.query ?? '') }));
-    return createScriptActions({ workspace, dialogs, editor, openFind });
-  }, [workspace, dialogs, editor]);
+  const isCramped = !isTablet(useWindowDimensions());
+  const actions = useMemo(
+    () => createScriptActions({ workspace, dialogs, editor, openFind: find.open }),
+    [workspace, dialogs, editor, find.open],
+  );
 
   useEffect(() => {
     if (!reveal) return;
@@ -83,6 +50,36 @@ export default function ScriptPane({ editor }) {
     if (taps > 0) input.current.focus();
   }, [taps]);
 
+  function onTap(offset) {
+    editor.select(caretAt(offset));
+    if (isCramped) find.close();
+    setTaps(taps + 1);
+  }
+
+  function onHold(offset) {
+    editor.select(wordAround(editor.buffer, offset));
+    const word = editor.selectedText();
+    const items = [
+      word && editor.assistant && actions.goToDefinition,
+      ...(word ? [actions.find, actions.searchFiles, actions.copy] : []),
+      actions.paste,
+      {
+        label: word ? 'Select' : 'Type here',
+        icon: 'cursor-text',
+        onPress: () => setTaps(taps + 1),
+      },
+    ];
+    workspace.services.haptics.tick();
+    dialogs.menu({ title: word || `Line ${editor.buffer.lineAt(offset) + 1}`, items });
+  }
+
+  function closeFind() {
+    if (field === 'find') Keyboard.dismiss();
+    // A field that is taken away reports no blur.
+    propsFor('find').onBlur();
+    find.close();
+  }
+
   function onKeyPress(event) {
     editor.input.noteKey(event.nativeEvent.key);
     const action = actions[shortcutOf(event.nativeEvent)];
@@ -93,23 +90,13 @@ export default function ScriptPane({ editor }) {
 
   return (
     <View style={styles.pane} {...KEEP_FOCUS}>
-      {!typing && <ScriptTabs editor={editor} actions={actions} />}
-      {search && (
-        <FindBar
-          {...{ editor, search, matches }}
-          fieldProps={propsFor('find')}
-          onSearch={setSearch}
-          onClose={() => {
-            Keyboard.dismiss();
-            propsFor('find').onBlur();
-            setSearch(null);
-          }}
-        />
+      {!(typing && isCramped) && <ScriptTabs editor={editor} actions={actions} />}
+      {find.openings > 0 && (
+        <FindBar editor={editor} find={find} fieldProps={propsFor('find')} onClose={closeFind} />
       )}
       <CodeView
-        {...{ editor, matches }}
-        focused={field === 'code'}
-        onTap={() => setTaps(taps + 1)}
+        {...{ editor, field, onTap, onHold }}
+        matches={find.matches}
         inputProps={{ ref: input, onKeyPress, ...propsFor('code') }}
       />
       {field === 'code' && editor.assistant && <Suggestions editor={editor} />}

@@ -7,11 +7,9 @@ import { classChoices } from '../../core/scene/choices';
 import { lineStart } from '../../core/script/editing/caret-moves';
 import SearchDialog from './SearchDialog';
 import { CODE_TEXT_SIZE, TEXT_SIZES } from './use-code-metrics';
+import { selectedQuery } from './use-find';
 
 // Each of these takes `{ workspace, dialogs, editor }`.
-
-/** The selection, where it is short enough to be something that one looks for. */
-export const selectedQuery = (editor) => /^.{0,80}$/.exec(editor.selectedText())?.[0] ?? '';
 
 export async function newScript({ workspace, dialogs }) {
   const usual = ['Node', 'Node2D', 'Node3D', 'Control', 'Resource', 'RefCounted'].map((name) => ({

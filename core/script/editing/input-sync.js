@@ -4,6 +4,7 @@ import { diffText } from './text-diff.js';
 // The input holds only the lines around the selection, so a key costs the same in any file.
 const LINES_AROUND = 100;
 const LINES_AT_LEAST = 45;
+const SETTLED_VIEWS = 8;
 
 const sameRange = (a, b) => a.start === b.start && a.end === b.end;
 
@@ -23,6 +24,12 @@ function explain(view, value, wasBackspace) {
   };
 }
 
+/** No keyboard replaces lines that were not selected. */
+function rewritesLines({ view: { value, selection }, edit }) {
+  const unselected = value.slice(edit.from, selection.start) + value.slice(selection.end, edit.to);
+  return edit.insert !== '' && edit.from < edit.to && unselected.includes('\n');
+}
+
 /**
  * Keeps a text input and a buffer in step. The input reports only its whole text, and on a phone
  * it drops a text that we hand it if the user has typed again meanwhile. So until `settle()`, a
@@ -33,6 +40,7 @@ export function createInputSync(buffer) {
   // A view is `{ value, selection }` as the input has them; ours also have `{ from, text }`.
   let current = null;
   let earlier = [];
+  let settled = [];
   let reported = null;
   let wasBackspace = false;
   let linesAbove = 0;
@@ -67,7 +75,7 @@ export function createInputSync(buffer) {
       const wanted = { start, end: displayOffset(text, selection.end - from) };
 
       const held = reported ?? current;
-      if (held && held.value !== value) earlier.push(held);
+      if (held && held.value !== value) earlier.unshift(held);
       // A range whose handle rests inside a tab is left there, or dragging it would stutter.
       const isRight =
         reported?.value === value && (sameRange(reported.selection, wanted) || start < wanted.end);
@@ -79,11 +87,15 @@ export function createInputSync(buffer) {
 
     /** The edit `{ from, to, insert }` of the buffer that a reported text means, or null. */
     readText(value) {
-      const [best] = [current, ...earlier.reverse()]
-        .filter((view) => view.value !== value)
-        .map((view) => explain(view, value, wasBackspace))
-        .sort((a, b) => a.cost - b.cost);
-      earlier = [];
+      const likeliest = (views) =>
+        views
+          .filter((view) => view.value !== value)
+          .map((view) => explain(view, value, wasBackspace))
+          .sort((a, b) => a.cost - b.cost)[0];
+      let best = likeliest([current, ...earlier]);
+      // A stalled input can report late, and its old lines must never replace the present ones.
+      if (best && rewritesLines(best)) best = likeliest([best.view, ...settled]);
+      [earlier, settled] = [[], []];
       wasBackspace = false;
       if (!best) return null;
       const { view, edit } = best;
@@ -114,7 +126,7 @@ export function createInputSync(buffer) {
 
     /** Called once the input has had time to take the last text that it was shown. */
     settle() {
-      earlier = [];
+      [earlier, settled] = [[], [...earlier, ...settled].slice(0, SETTLED_VIEWS)];
     },
   };
 }

@@ -130,6 +130,15 @@ test('typing fast past the edge of the lines that the input holds loses nothing'
   assert.equal(typed, `${above}${'a\n'.repeat(20)}|\n${below}`);
 });
 
+test('a key that a stalled input reports long after it was given other lines changes only itself', async () => {
+  const editor = await open(`${numbered(300)}|${numbered(300)}`);
+  editor.select({ start: 0, end: 0 });
+  editor.input.settle();
+  editor.phone.press('x');
+  editor.phone.catchUp();
+  assert.equal(editor.marked(), `x|${numbered(300).repeat(2)}`);
+});
+
 test('the input holds only lines near the caret, yet its Select All takes the whole file', async () => {
   const editor = await open(`${numbered(2500)}|${numbered(2500)}`);
   assert.equal(editor.phone.value().split('\n').length, 201);
