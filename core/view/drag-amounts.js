@@ -11,7 +11,7 @@ const POINTS_TO_DOUBLE = 90;
 export const snapAngle = (angle, isSnapping) =>
   snapTo(angle, isSnapping ? ANGLE_STEP : FREE_ANGLE_STEP);
 
-/** Gives the clockwise angle that the finger has gone around `center`, whole turns included. */
+/** Gives the angle that a point has gone around `center`, whole turns included. */
 export function trackTurn(center, from) {
   const start = angleOf(subtract(from, center));
   let turn = 0;

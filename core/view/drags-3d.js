@@ -19,6 +19,7 @@ const UP = [0, 1, 0];
 const FREE_STEP = 0.001;
 // Seen flatter than this, the ground would fling a node far away for a small move of the finger.
 const MIN_GROUND_SLOPE = 0.2;
+const MIN_DIAL_SLOPE = 0.35;
 const MAX_DISTANCE_GAIN = 8;
 
 /** Where a ray meets a plane; null where it runs along it or away from it. */
@@ -58,9 +59,14 @@ function move({ subjects, handle: { direction: axis }, from, view, step }) {
 function trackRing(axis, isRing, pivot, from, view) {
   const center = view.toScreen(pivot) ?? from;
   const sight = view.rayAt(center).direction;
-  if (isRing && Math.abs(dot(axis, sight)) > 0.7) {
-    const turnTo = trackTurn(center, from);
-    return (point) => turnTo(point) * Math.sign(dot(axis, sight));
+  const inRing = (point) => {
+    const met = meetPlane(view.rayAt(point), pivot, axis);
+    return met && [1, 2].map((next) => subtract(met, pivot)[(axis.indexOf(1) + next) % 3]);
+  };
+  if (isRing && Math.abs(dot(axis, sight)) > MIN_DIAL_SLOPE && inRing(from)) {
+    const turnTo = trackTurn([0, 0], inRing(from));
+    let held = inRing(from);
+    return (point) => turnTo((held = inRing(point) ?? held));
   }
   const [x, y] = applyBasis(invert3D(view.lens.transform), vec3.cross([], sight, axis));
   const rolling = Math.hypot(x, y) > 0.01 ? unit([x, -y]) : [1, 0];

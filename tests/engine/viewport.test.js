@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { after, before, beforeEach, describe, test } from 'node:test';
-import { createEngineSession } from '../../core/engine/engine-session.js';
 import { variant } from '../../core/formats/variant.js';
 import { decompose3D } from '../../core/view/matrices.js';
 import { add, along, distance, subtract } from '../../core/view/points.js';
@@ -181,8 +180,7 @@ describe('in 3D', () => {
       await yard.drag(line[15], line[19]);
       assertNear(
         cube().rotation,
-        [0, 1, 2].map((i) => (i === axis ? 0.43 : 0)),
-        0.15,
+        [0, 1, 2].map((i) => (i === axis ? 0.432 : 0)),
       );
     }
   });
@@ -230,8 +228,7 @@ describe('in 3D', () => {
 
 test('with no engine, nodes are marked, picked and dragged, and the stage says why', async (t) => {
   const engine = { resize() {}, start: () => Promise.reject(new Error('There is no Godot here.')) };
-  const engineSession = createEngineSession(engine, workspace.services.files);
-  const editor = await openViewport(undefined, { services: { engineSession } });
+  const editor = await openViewport(undefined, { services: { engine } });
   t.after(editor.close);
   await editor.show(FLAT);
   assert.equal(editor.workspace.stage.store.getState().reason, 'There is no Godot here.');
