@@ -140,7 +140,7 @@ export const tones = {
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const radius = { small: 4, base: 8, dialog: 10, pill: 20 };
-export const sizes = { target: 44, row: 44, bar: 48, icon: 22, smallIcon: 18 };
+export const sizes = { target: 44, row: 44, icon: 22, smallIcon: 18 };
 export const opacity = { pressed: 0.7, disabled: 0.38 };
 export const shadow = { boxShadow: '0 2px 4px rgba(0, 0, 0, 0.1)' };
 export const fonts = { mono: 'IBMPlexMono_400Regular' };
@@ -157,7 +157,6 @@ export const type = {
   title: { fontSize: 20, fontWeight: 'bold', color: colors.heading },
   heading: { fontSize: 18, fontWeight: 'bold', color: colors.heading },
   subheading: { fontSize: 16, fontWeight: 'bold', color: colors.heading },
-  large: { fontSize: 16, color: colors.text },
   body: { fontSize: 14, color: colors.text },
   paragraph: { fontSize: 14, lineHeight: 20, color: colors.text },
   strong: { fontSize: 14, fontWeight: '600', color: colors.heading },

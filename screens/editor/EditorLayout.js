@@ -8,18 +8,16 @@ import Notice from '../../components/Notice';
 import { useDialogs } from '../../components/use-dialogs';
 import { useKeyboardHeight } from '../../components/use-keyboard-height';
 import { isTablet } from '../../core/app/dock-layout';
+import FileLayer from '../../docks/files/FileLayer';
+import QuickOpenButton from '../../docks/files/QuickOpenButton';
+import InspectorDock from '../../docks/inspector/InspectorDock';
 import OutputDock from '../../docks/output/OutputDock';
+import SceneTabs from '../../docks/scene-tree/SceneTabs';
+import ScriptDock from '../../docks/script/ScriptDock';
 import { useWorkspace } from '../../global/hooks';
 import { colors } from '../../global/theme';
-import {
-  FileLayer,
-  QuickOpenButton,
-  InspectorDock,
-  SceneTabs,
-  ScriptDock,
-  Viewport,
-} from './docks';
 import TopBar from '../../navigation/TopBar';
+import Viewport from '../../viewport/Viewport';
 import DockGrip from './DockGrip';
 import LeftDock from './LeftDock';
 import { useDockWidth } from './use-dock-width';

@@ -2,8 +2,9 @@ import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import FaultBoundary from '../../components/FaultBoundary';
 import PillTabs from '../../components/PillTabs';
+import FilesDock from '../../docks/files/FilesDock';
+import SceneTreeDock from '../../docks/scene-tree/SceneTreeDock';
 import { colors, space } from '../../global/theme';
-import { FilesDock, SceneTreeDock } from './docks';
 
 const TABS = [
   { value: 'scene', label: 'Scene' },
