@@ -10,13 +10,14 @@ import { dark, opacity, radius, sizes, space } from '../global/theme';
 
 /** The value being dragged, or else why there is no picture. A tap on a fault offers ways out. */
 export default function StageLine({ viewport }) {
-  const { services, stage, trusted } = useWorkspace();
+  const { scenes, services, stage, trusted } = useWorkspace();
   const dialogs = useDialogs();
+  const scenePath = useStore(scenes.store, ({ tree }) => tree?.path);
   const readout = useStore(viewport.store, (state) => state.readout);
   const isThrough = useStore(viewport.cameras.store, ({ through }) => through !== null);
   const { line, detail, offersRecovery } = useStore(
     stage.store,
-    useShallow((state) => describeStage(state, trusted)),
+    useShallow((state) => describeStage(state, trusted, scenePath)),
   );
 
   async function explain() {

@@ -27,8 +27,14 @@ func add_medium(file: String, options: Dictionary) -> void:
 
 ## A script or a binary resource. Only a trusted project has a pack to load it from.
 func add_packed(file: String) -> void:
-	var mode := ResourceLoader.CACHE_MODE_REUSE if file.ends_with(".gd") else ResourceLoader.CACHE_MODE_REPLACE
-	var resource := ResourceLoader.load(file, "", mode)
+	# A kind of file that only an editor plugin reads is the game's data, and draws nothing.
+	if not ResourceLoader.exists(file):
+		return
+	var resource := (
+		load(file)
+		if file.ends_with(".gd")
+		else ResourceLoader.load(file, "", ResourceLoader.CACHE_MODE_REPLACE)
+	)
 	if resource is Script and not resource.can_instantiate():
 		return
 	_files[file] = _without_game_scripts(resource) if resource is PackedScene else resource

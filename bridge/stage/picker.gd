@@ -92,7 +92,9 @@ static func _distance_to(node: Node3D, from: Vector3, direction: Vector3) -> flo
 
 
 ## Without a mesh the box stands for it, unless the ray starts inside the box.
-static func _cast(place: Transform3D, box: AABB, mesh: Mesh, from: Vector3, direction: Vector3) -> float:
+static func _cast(
+	place: Transform3D, box: AABB, mesh: Mesh, from: Vector3, direction: Vector3
+) -> float:
 	if place.basis.determinant() == 0.0:
 		return INF
 	var to_local := place.affine_inverse()

@@ -91,7 +91,9 @@ function scale({ subjects, handle, from, step }) {
   return (point) => {
     const numbers = subjects.map(({ read }) => {
       const before = decomposeBasis(read('transform')).scale;
-      const factors = dragScale(before, handle, from, point, step).map((n, i) => n / before[i]);
+      const factors = dragScale(before, handle, from, point, step).map(
+        (n, i) => n / (before[i] || 1),
+      );
       return {
         transform: [...scaleBasis(read('transform'), factors), ...originOf(read('transform'))],
       };

@@ -66,6 +66,6 @@ function opening3D(marks, extent, camera) {
  * `extent` is what the stage draws of it, if that is known.
  */
 export function openingBox(mode, marks, extent, windowSize) {
-  const camera = marks.find(({ role }) => role === 'camera');
+  const camera = marks.find(({ role, lines }) => role === 'camera' && boxAround(lines[0]));
   return (mode === '2d' ? opening2D : opening3D)(marks, extent, camera, windowSize);
 }

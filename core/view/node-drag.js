@@ -45,6 +45,7 @@ export function startNodeDrag(workspace, reader, start) {
   return {
     move(point) {
       const { numbers, shape, readout } = dragTo(point);
+      if (!numbers.flatMap(Object.values).flat().every(Number.isFinite)) return null;
       if (shape) setShape(shape, numbers[0]);
       else setNodes(numbers);
       return readout;

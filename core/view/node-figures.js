@@ -1,6 +1,7 @@
 // The lines that the overlay draws for a node which the engine does not show, in the node's space.
 import { subResourceOf } from '../formats/resources.js';
 import { getProp } from '../formats/section.js';
+import { NIL, partsOf } from '../formats/variant.js';
 import { splitBuiltIn } from '../workspace/document-text.js';
 import {
   arc,
@@ -78,8 +79,9 @@ const path = (dimension) => ({
   role: 'path',
   resource: 'curve',
   lines(_, { valueOf }) {
-    const points = valueOf('_data')?.value.find(([key]) => key.value === 'points')?.[1].value;
-    return [curveLine(pointsOf(points ?? [], dimension), valueOf('closed')?.value)];
+    const isPoints = ({ type }) => type === `PackedVector${dimension}Array`;
+    const points = partsOf(valueOf('_data') ?? NIL)?.find(isPoints)?.value ?? [];
+    return [curveLine(pointsOf(points, dimension), valueOf('closed')?.value)];
   },
 });
 

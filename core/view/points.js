@@ -51,8 +51,9 @@ export function cornersOf(box) {
   return Array.from({ length: 2 ** size.length }, cornerAt);
 }
 
-/** Null for no points. */
-export function boxAround(points) {
+/** Null for no points. One at infinity is none. */
+export function boxAround(all) {
+  const points = all.filter((point) => point.every(Number.isFinite));
   if (points.length === 0) return null;
   const extreme = (pick) => points.reduce((a, b) => a.map((n, i) => pick(n, b[i])));
   const low = extreme(Math.min);

@@ -34,12 +34,13 @@ function shapeSizing(workspace, node) {
   const isOurs = shape?.section?.tag === 'resource' || shape?.path === node.tree.path;
   if (!isOurs || !isSizableShape(shape.type)) return null;
   const box = boxAround(FIGURES.get(node.type).lines(null, shape).flat());
-  return { shape, box, isRound: shape.type !== 'RectangleShape2D' };
+  return box && { shape, box, isRound: shape.type !== 'RectangleShape2D' };
 }
 
 function refusalOf({ classes }, reader, { node, placement, parent, read }) {
   if (reader.isLocked(node)) return `${node.name} is locked`;
   if (!node.shown) return `${node.name} is inside an instance`;
+  if (node.type === 'Parallax2D') return `${node.name} is placed by its Scroll Offset`;
   const inContainer = placement === 'control' && classes.inherits(node.parent?.type, 'Container');
   if (inContainer && !read('top_level')) return `${node.parent.name} places its children`;
   return invert(parent) ? null : `A parent of ${node.name} has a scale of 0`;

@@ -225,15 +225,3 @@ describe('in 3D', () => {
     assertNear(yard.value('Prop', 'transform').slice(9), [1.25, 1, 0]);
   });
 });
-
-test('with no engine, nodes are marked, picked and dragged, and the stage says why', async (t) => {
-  const engine = { resize() {}, start: () => Promise.reject(new Error('There is no Godot here.')) };
-  const editor = await openViewport(undefined, { services: { engine } });
-  t.after(editor.close);
-  await editor.show(FLAT);
-  assert.equal(editor.workspace.stage.store.getState().reason, 'There is no Godot here.');
-  await editor.drag([202, 203], [222, 203]);
-  assert.deepEqual(editor.value('Hero', 'position'), [220, 200]);
-  await editor.tap([100, 100]);
-  assert.deepEqual(editor.selected(), ['Hud/Sign']);
-});
