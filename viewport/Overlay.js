@@ -45,8 +45,8 @@ export default function Overlay({ viewport }) {
             paths[role] && <Path key={index} path={paths[role]} {...paint} />,
         )}
       </Canvas>
-      {labels.map(({ key, text, at: [left, top] }) => (
-        <Label key={key} style={[styles.label, { left, top }]}>
+      {labels.map(({ key, text, place }) => (
+        <Label key={key} style={[styles.label, place]}>
           {text}
         </Label>
       ))}

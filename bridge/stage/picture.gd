@@ -30,6 +30,7 @@ func _ready() -> void:
 	get_window().size_changed.connect(func() -> void: look(_view))
 	get_tree().node_added.connect(_note_sun)
 	hide()
+	RenderingServer.set_default_clear_color(Color.BLACK)
 
 
 ## `view` is `{ mode, size, backdrop }`, and `{ center, zoom }` in 2D or a `lens` in 3D.

@@ -5,7 +5,8 @@ import { along, centerOf, clamp, sizeOf, subtract, times } from './points.js';
 const MIN_ZOOM = 0.005;
 const MAX_ZOOM = 64;
 const MAX_FRAMED_ZOOM = 4;
-const FRAMED_SHARE = 0.8;
+const FRAMED_SHARE = 0.85;
+const TOOLBAR_HEIGHT = 50;
 
 export const schema = z.object({
   center: z.array(z.number()).length(2),
@@ -43,7 +44,8 @@ export function zoomBy(camera, size, factor, at) {
 }
 
 export function frame(camera, size, box, share = FRAMED_SHARE) {
-  const fit = Math.min(...sizeOf(box).map((length, i) => (size[i] * share) / length));
+  const room = [size[0] * share, clamp(size[1] - 2 * TOOLBAR_HEIGHT, size[1] / 2, size[1] * share)];
+  const fit = Math.min(...sizeOf(box).map((length, i) => room[i] / length));
   const zoom = fit === Infinity ? camera.zoom : clamp(fit, MIN_ZOOM, MAX_FRAMED_ZOOM);
   return { center: centerOf(box), zoom };
 }

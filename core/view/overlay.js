@@ -22,6 +22,10 @@ function isInSight({ center, radius }, view) {
   return at ? at.every((n, i) => n > -reach && n < view.size[i] + reach) : radius > 0;
 }
 
+/** A label runs from its marker towards the middle, where there is room. */
+const labelPlace = ([x, top], [width]) =>
+  x < width / 2 ? { left: x, top } : { right: width - x, top };
+
 function drawMarks(pen, { view, marks, subjects }) {
   const selected = new Set(subjects.map(({ node }) => node.path));
   const isInSelection = (path) => subjects.some(({ node }) => isUnder(path, node.path));
@@ -49,7 +53,8 @@ function drawMarks(pen, { view, marks, subjects }) {
     pen.sign('halo', at, sign);
     pen.sign(role, at, sign);
     budget -= MARKER_POINTS;
-    if (mark.label) labels.push({ key: mark.path, text: mark.label, at });
+    if (mark.label)
+      labels.push({ key: mark.path, text: mark.label, place: labelPlace(at, view.size) });
   }
   return labels.slice(0, MAX_LABELS);
 }
@@ -85,7 +90,7 @@ function drawCompass(pen, { size, lens: { transform } }) {
   });
 }
 
-/** `{ paths, labels }`: SVG path text by role, and `[{ key, text, at }]` for placeholders. */
+/** `{ paths, labels }`: SVG path text by role, and `[{ key, text, place }]` for placeholders. */
 export function drawOverlay(sight, { step, windowSize, showsGrid, activeHandle }) {
   const { view, subjects, handles } = sight;
   const pen = createPen(view);
