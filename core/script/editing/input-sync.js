@@ -94,7 +94,8 @@ export function createInputSync(buffer) {
           .sort((a, b) => a.cost - b.cost)[0];
       let best = likeliest([current, ...earlier]);
       // A stalled input can report late, and its old lines must never replace the present ones.
-      if (best && rewritesLines(best)) best = likeliest([best.view, ...settled]);
+      const late = best && rewritesLines(best) && likeliest(settled);
+      if (late && !rewritesLines(late)) best = late;
       [earlier, settled] = [[], []];
       wasBackspace = false;
       if (!best) return null;

@@ -107,6 +107,7 @@ export function readChain(source, from, to) {
 
 export function typeOfExpression(source, from = 0, to = source.statement.words.length) {
   const { resolver, scope, statement } = source;
+  if (resolver.isSpent()) return null;
   const find = (stops, start = from, end = to) =>
     indexOutsideBrackets(statement, stops, start, end);
   const cast = find(['as']);

@@ -3,10 +3,10 @@ import { createStatementReader } from '../statements.js';
 import { typeOfExpression } from './expressions.js';
 import { declaredMembers, engineGlobals, engineMembers } from './members.js';
 
-// Half-typed code may define a name, or extend a class, in a circle.
+// Half-typed code may define a name, or extend a class, in a circle, or nest without end.
 const MAX_STEPS = 400;
 
-export const objectOf = (type) => type && { ...type, isClass: false };
+const objectOf = (type) => type && { ...type, isClass: false };
 
 /**
  * Works out names and types for one question about a script. A scope is `{ owner, locals? }`, where
@@ -15,6 +15,7 @@ export const objectOf = (type) => type && { ...type, isClass: false };
 export function createResolver(project) {
   const { classes } = project;
   let steps = 0;
+  const isSpent = () => ++steps > MAX_STEPS;
 
   function scriptType(path) {
     const declared = path && kindOf(path) !== 'text' && project.declarationsOf(path);
@@ -24,7 +25,7 @@ export function createResolver(project) {
   const nodeType = (node) => node && (scriptType(node.scriptPath) ?? { engine: node.type });
 
   function baseOf({ declared, path, outer }) {
-    if (++steps > MAX_STEPS) return null;
+    if (isSpent()) return null;
     if (declared.extendsPath) return scriptType(project.resolvePath(path, declared.extends));
     return typeNamed(declared.extends ?? 'RefCounted', { owner: outer });
   }
@@ -66,7 +67,7 @@ export function createResolver(project) {
 
   /** The type of a variable or a class name, or the type that a function returns. */
   function typeOf(found, localScope = {}) {
-    if (!found || ++steps > MAX_STEPS) return null;
+    if (!found || isSpent()) return null;
     if (found.type) return found.type;
     if (found.isGlobal) {
       const isScene = kindOf(found.path) === 'scene';
@@ -82,6 +83,7 @@ export function createResolver(project) {
 
   const resolver = {
     project,
+    isSpent,
     scriptType,
     nodeType,
     baseOf,

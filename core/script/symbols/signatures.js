@@ -1,7 +1,7 @@
 import { itemRanges } from '../statements.js';
 import { chainStart, openBracketBefore, readChain } from './expressions.js';
 
-export const paramText = ({ name, type }) => (type ? `${name}: ${type}` : name);
+const paramText = ({ name, type }) => (type ? `${name}: ${type}` : name);
 
 export const signatureOf = ({ params, typeName, isVararg }) =>
   `(${[...params.map(paramText), ...(isVararg ? ['…'] : [])].join(', ')})` +

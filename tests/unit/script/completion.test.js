@@ -155,6 +155,11 @@ for (const [code, expected] of Object.entries(DEFINITIONS)) {
   });
 }
 
+test('a value nested thousands deep has no type, and does not overflow the stack', async () => {
+  const nested = `${'('.repeat(5000)}self${')'.repeat(5000)}`;
+  assert.deepEqual((await typed(inFunction(`var a = ${nested}\n\ta.|`))).choices, []);
+});
+
 test('half-typed and circular code gives only edits that fit the text', async () => {
   const pieces = [
     ...'.(),[]{}":=$%@\n\t ab',
