@@ -42,7 +42,11 @@ async function fromDebian(name) {
   const libraries = child(path.join(root, 'usr/lib'), /-linux-gnu/);
   const search = `${libraries}:${libraries}/pulseaudio`;
   const args = ['--library-path', search, path.join(root, 'usr/bin', name)];
-  return examine(child(libraries, /^ld-linux/), args, { LIBGL_DRIVERS_PATH: `${libraries}/dri` });
+  return examine(child(libraries, /^ld-linux/), args, {
+    LIBGL_DRIVERS_PATH: `${libraries}/dri`,
+    // Two versions of Mesa that share a shader cache resize its index under each other.
+    MESA_SHADER_CACHE_DIR: path.join(root, 'shader-cache'),
+  });
 }
 
 async function fromRelease() {
