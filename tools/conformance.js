@@ -2,8 +2,14 @@ import { parseArgs } from 'node:util';
 import { setUpPackages } from './setup/packages.js';
 import { exitOnSignals, fail } from './setup/programs.js';
 
-const USAGE = 'Usage: npm run conformance -- [--run] [--json] <folder or zip>…';
-const FLAGS = { run: { type: 'boolean' }, json: { type: 'boolean' } };
+const USAGE =
+  'Usage: npm run conformance -- [--run [--reference [--frames <folder>]]] [--json] <folder or zip>…';
+const FLAGS = {
+  run: { type: 'boolean' },
+  reference: { type: 'boolean' },
+  frames: { type: 'string' },
+  json: { type: 'boolean' },
+};
 
 function printForPeople({ project, files, identical, scenes, scenesOpened, ran, errors }) {
   const counts = `${identical}/${files} files identical, ${scenesOpened}/${scenes} scenes opened`;
@@ -15,7 +21,8 @@ function printForPeople({ project, files, identical, scenes, scenesOpened, ran, 
 
 async function main() {
   const { values: flags, positionals } = parseArgs({ options: FLAGS, allowPositionals: true });
-  if (positionals.length === 0) fail(USAGE);
+  const lacksFlag = (flags.reference && !flags.run) || (flags.frames && !flags.reference);
+  if (positionals.length === 0 || lacksFlag) fail(USAGE);
   exitOnSignals();
   setUpPackages();
   // npm runs a script in the package's folder; paths are meant from where it was called.

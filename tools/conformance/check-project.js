@@ -2,9 +2,11 @@ import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 import { playFrames } from '../../core/engine/play-frames.js';
+import { gameWindowOf } from '../../core/engine/stage/stage-settings.js';
 import { UserError } from '../../core/errors.js';
 import { kindOf } from '../../core/files/kinds.js';
 import { formatOf } from '../../core/formats/document.js';
+import { PROJECT_FILE } from '../../core/projects/res-paths.js';
 import { statusOf } from '../../core/scene/node-status.js';
 import { descendants } from '../../core/scene/scene-tree.js';
 import { openWorkspace } from '../../core/workspace/open-workspace.js';
@@ -13,6 +15,7 @@ import { createNodeServices } from '../../host/node-services.js';
 import { setUpEngine } from '../setup/godot.js';
 import { temporaryFolder } from '../setup/temporary.js';
 import { checkFile } from './check-file.js';
+import { compareWithGodot } from './compare.js';
 
 const emptyReport = (project) => ({
   project,
@@ -46,8 +49,22 @@ async function openScene(workspace, scene) {
   });
 }
 
+/** What `playFrames` gives, and for the `frames` option the last `frame`, in the game's own size. */
+async function play(workspace, { frames }) {
+  const { documents, output, run, services } = workspace;
+  if (!(await run.mainScene())) return { ran: false, errors: [] };
+  const [width, height] = gameWindowOf(documents.get(PROJECT_FILE));
+  services.engine.resize({ width, height });
+  let frame;
+  async function waitFrames(count) {
+    await run.waitFrames(count);
+    if (frames) frame = await services.engine.screenshot();
+  }
+  return { ...(await playFrames({ output, run: { ...run, waitFrames } })), frame };
+}
+
 async function checkWorkspace(workspace, report, options) {
-  const { catalog, output, run } = workspace;
+  const { catalog, output } = workspace;
   async function countPassing(files, check) {
     let passed = 0;
     for (const file of files)
@@ -70,10 +87,17 @@ async function checkWorkspace(workspace, report, options) {
 
   const staging = output.store.getState().errors.filter(({ severity }) => severity === 'error');
   staging.forEach((error) => note(report, error));
-  if (!(await run.mainScene())) return;
-  const played = await playFrames(workspace);
+  const played = await play(workspace, options);
   report.ran = played.ran;
-  played.errors.forEach((error) => note(report, error));
+  if (!options.reference) return played.errors.forEach((error) => note(report, error));
+
+  const { differences, ...reference } = await compareWithGodot(workspace, {
+    ...options,
+    scenes,
+    played,
+  });
+  differences.forEach((difference) => note(report, difference));
+  Object.assign(report, { reference, matches: report.errors.length === 0 });
 }
 
 /** Opens a project where it lies, writing nothing there. Its code runs only with `options.run`. */
@@ -81,10 +105,11 @@ export async function checkProject({ name, folder }, options) {
   const report = emptyReport(name);
   const scratch = temporaryFolder();
   const roots = { ...rootsIn(scratch), Projects: path.dirname(folder) };
+  const getProgram = () => setUpEngine({ pictures: Boolean(options.frames) });
   let workspace;
   try {
     workspace = await openWorkspace({
-      services: createNodeServices(createNodeAdapters({ roots, getProgram: setUpEngine })),
+      services: createNodeServices(createNodeAdapters({ roots, getProgram })),
       project: {
         id: randomUUID(),
         name,
@@ -93,7 +118,7 @@ export async function checkProject({ name, folder }, options) {
       },
       parts: options.run ? {} : { stage: null },
     });
-    await checkWorkspace(workspace, report, options);
+    await checkWorkspace(workspace, report, { ...options, name, folder });
   } catch (error) {
     note(report, error);
   }

@@ -1,0 +1,36 @@
+import fs from 'node:fs';
+import { errorDifferences, sceneDifferences } from './differences.js';
+import { saveSideBySide } from './frames.js';
+import { askReference } from './reference.js';
+
+const SHOWN_PER_SCENE = 5;
+
+async function compareScene(stage, file, theirs) {
+  const ours = await stage.dump(file).catch((error) => error);
+  if (ours instanceof Error) return theirs ? [ours.message] : [];
+  return theirs ? sceneDifferences(ours, theirs) : ['Godot cannot load this scene.'];
+}
+
+/**
+ * Holds the staged scenes and our run, `played`, against Godot's own. Gives `{ ran, errors }` of
+ * Godot's run, and the `differences`.
+ */
+export async function compareWithGodot(workspace, { name, folder, scenes, played, frames }) {
+  const mainScene = await workspace.run.mainScene();
+  const reference = await askReference(folder, { mainScene, pictures: Boolean(frames) });
+  const differences = errorDifferences(played.errors, reference.errors);
+  if (played.ran !== reference.ran) {
+    const message = `The game ran only in ${played.ran ? 'the preview' : 'Godot'}.`;
+    differences.push({ file: mainScene, line: 0, message });
+  }
+  for (const file of scenes) {
+    const found = await compareScene(workspace.stage, file, reference.scenes[file]);
+    for (const message of found.slice(0, SHOWN_PER_SCENE)) {
+      differences.push({ file, line: 0, message });
+    }
+  }
+  if (played.frame && fs.existsSync(reference.frame)) {
+    saveSideBySide(frames, name, [played.frame, fs.readFileSync(reference.frame)]);
+  }
+  return { ran: reference.ran, errors: reference.errors, differences };
+}
