@@ -13,7 +13,7 @@ export const isMedia = (path) => MEDIA_EXTENSIONS.has(extensionOf(path));
 function toJson({ type, value }) {
   if (type === 'Array') return value.map(toJson);
   if (type === 'Dictionary') return Object.fromEntries(value.map((pair) => pair.map(toJson)));
-  if (type === 'Object' || type === 'PackedByteArray') return null;
+  if (type === 'Object' || type === 'PackedByteArray') return {};
   return typeof value === 'bigint' ? Number(value) : value;
 }
 

@@ -40,6 +40,9 @@ const ADVANCED = {
   },
 };
 
+const BONE_MAP = `"retarget/bone_map": Resource("res://bones.tres"),
+"retarget/remove_tracks/unimportant_positions": false, "retarget/rest_fixer/retarget_method": 0`;
+
 // By file name: its content, and the importer and options of its .import file, if it has one.
 const MEDIA = {
   'plain.png': [PNG],
@@ -97,6 +100,13 @@ const MEDIA = {
     'nodes/root_name="Keep"',
     `_subresources=${JSON.stringify(ADVANCED)}`,
   ],
+  'mapped.gltf': [
+    LINKED.json,
+    'scene',
+    'gltf/naming_version=2',
+    `_subresources={"nodes": {"PATH:Skeleton3D": {${BONE_MAP}}}}`,
+  ],
+  'triangle.fbx': [fs.readFileSync(fixture('play/triangle.fbx'))],
   'binary.glb': [
     fs.readFileSync(
       new URL(
@@ -131,6 +141,8 @@ describe("media match Godot's own import", () => {
         ...mediaFiles(MEDIA),
         'media.json': JSON.stringify(PATHS),
         'level data.bin': LINKED.buffer,
+        'bones.tres':
+          '[gd_resource type="BoneMap" format=3]\n[sub_resource type="SkeletonProfileHumanoid" id="1"]\n[resource]\nprofile = SubResource("1")\nbone_map/LeftHand = &"Hand"\n',
         'box.mtl': 'newmtl Red\nKd 1 0 0\nmap_Kd paint.png\n',
         'gold.tres':
           '[gd_resource type="StandardMaterial3D" format=3]\n\n[resource]\nalbedo_color = Color(1, 0.8, 0, 1)\n',
@@ -153,7 +165,13 @@ describe("media match Godot's own import", () => {
   });
   after(() => workspace.close());
 
-  test('nothing is logged', () => assert.deepEqual([...result.errors, ...result.warnings], []));
+  test('only the bone map is remarked on', () => {
+    assert.deepEqual(result.errors, []);
+    assert.deepEqual(
+      result.warnings.map(({ file }) => file),
+      ['res://mapped.gltf'],
+    );
+  });
 
   for (const path of PATHS) {
     test(path, () => {

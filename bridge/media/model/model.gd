@@ -8,6 +8,7 @@ const NodeOptions := preload("node_options.gd")
 const Nodes := preload("nodes.gd")
 const Obj := preload("obj.gd")
 const Rescale := preload("rescale.gd")
+const Retarget := preload("retarget.gd")
 const Source := preload("../source.gd")
 
 const GENERATE_TANGENTS := 8
@@ -45,6 +46,7 @@ static func _build(source: Source) -> Node:
 	NodeOptions.apply(source, root)
 	Animations.follow_targets(root, targets)
 	Animations.apply_options(source, root)
+	Retarget.apply(source, root)
 	if source.option("import_script/path", ""):
 		source.warn("This model's import script needs Godot's own editor, and was left out.")
 	return _finish_root(source, root)
@@ -111,4 +113,6 @@ static func _finish_root(source: Source, root: Node) -> Node:
 	var name: String = source.option("nodes/root_name", "")
 	if name and name != "Scene Root":
 		root.name = name
+	elif root.name.is_empty():
+		root.name = source.path.get_file().get_basename()
 	return root

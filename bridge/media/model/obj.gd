@@ -32,7 +32,6 @@ static func read_nodes(source: Source) -> Node3D:
 	if not meshes:
 		return null
 	var root := Node3D.new()
-	root.name = source.path.get_file().get_basename()
 	for mesh in meshes:
 		var node := MeshInstance3D.new()
 		node.name = mesh.resource_name if mesh.resource_name else "Mesh"

@@ -113,14 +113,14 @@ test('a property that Godot 4.5 lacks is reported on that engine alone', () => {
   assert.match(warnOfOlderEngine('4.5', [facts])[0].message, /leaves out pivot_offset_ratio\./);
 });
 
-test('import options are plain JSON, and hold no objects', () => {
+test('import options are plain JSON, and build no objects', () => {
   const options = (text) =>
     importOptions(parseDocument(`[remap]\n${text}\n`, 'res://a.glb.import'));
   const params =
     'a=Vector3(1, 2, 3)\nb={"c": [Resource("res://d.tres"), Object(Node,"script":null)]}';
   assert.deepEqual(options(`importer="scene"\n[params]\n${params}`), {
     importer: 'scene',
-    params: { a: [1, 2, 3], b: { c: ['res://d.tres', null] } },
+    params: { a: [1, 2, 3], b: { c: ['res://d.tres', {}] } },
   });
   assert.deepEqual([options('importer="keep"'), importOptions(undefined)], [{}, {}]);
 });
