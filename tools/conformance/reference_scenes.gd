@@ -10,10 +10,18 @@ func _initialize() -> void:
 func _write(_changed: bool) -> void:
 	var arguments := OS.get_cmdline_user_args()
 	var dumps := {}
-	var dumper: GDScript = load(arguments[0].path_join("stage/dump.gd"))
+	var dumper := _as_tool(arguments[0].path_join("stage/dump.gd"))
 	_dump_folder(EditorInterface.get_resource_filesystem().get_filesystem(), dumper, dumps)
-	var json: String = load(arguments[0].path_join("ascii_json.gd")).stringify(dumps)
-	FileAccess.open(arguments[1], FileAccess.WRITE).store_string(json)
+	var json := _as_tool(arguments[0].path_join("ascii_json.gd"))
+	FileAccess.open(arguments[1], FileAccess.WRITE).store_string(json.call("stringify", dumps))
+
+
+## The editor sets up the static variables of tool scripts only.
+func _as_tool(path: String) -> GDScript:
+	var script := GDScript.new()
+	script.source_code = "@tool\n" + FileAccess.get_file_as_string(path)
+	script.reload()
+	return script
 
 
 func _dump_folder(folder: EditorFileSystemDirectory, dumper: GDScript, dumps: Dictionary) -> void:
