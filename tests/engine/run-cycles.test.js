@@ -3,14 +3,13 @@ import fs from 'node:fs';
 import { after, test } from 'node:test';
 import { setTimeout as delay } from 'node:timers/promises';
 import * as fc from 'fast-check';
-import { createEngineSession } from '../../core/engine/engine-session.js';
 import { isLive } from '../../core/engine/run.js';
 import { collectGarbage } from '../support/garbage.js';
 import { openPhoneTwin } from '../support/twins/twins.js';
 import { openTestWorkspace } from '../support/workspace.js';
 
 const CYCLES = 100;
-const WARM_UP = 30;
+const WARM_UP = 20;
 // What the adapter keeps of each engine on purpose: four objects and five of their methods.
 const HANDLES_PER_ENGINE = 9;
 
@@ -22,7 +21,7 @@ fs.cpSync(
   files.enginePath('Projects/Game'),
   { recursive: true },
 );
-const services = { files, engine, engineSession: createEngineSession(engine, files) };
+const services = { files, engine };
 const pids = new Set();
 after(phone.close);
 
@@ -54,16 +53,18 @@ test(`${CYCLES} times Run and Stop leave no process, no worklet and no memory be
   const workspace = await openTestWorkspace({}, { services });
   t.after(() => workspace.close());
   const { run } = workspace;
-  let warm;
+  const heaps = [];
   for (let cycle = 1; cycle <= CYCLES; cycle++) {
     await run.start();
     assert.equal(run.store.getState().session.state, 'running');
     await noteEngine();
     await run.stop();
     assert.equal(run.store.getState().session.state, 'ended');
-    if (cycle === WARM_UP) warm = heapBytes();
+    if (cycle > WARM_UP && cycle % 5 === 0) heaps.push(heapBytes());
   }
-  const bytesPerCycle = Math.round((heapBytes() - warm) / (CYCLES - WARM_UP));
+  // One reading may catch work in flight, so the floors of the two halves are compared.
+  const [early, late] = [heaps.splice(0, heaps.length / 2), heaps].map((half) => Math.min(...half));
+  const bytesPerCycle = Math.round((late - early) / ((CYCLES - WARM_UP) / 2));
   const { handles } = await phone.inspect();
   t.diagnostic(`${bytesPerCycle} bytes and ${handles / CYCLES} kept handles a cycle`);
 
@@ -91,7 +92,7 @@ test('hurried taps on Run and Stop end with one engine, which is the stage', asy
 
   assert.equal(run.store.getState().session.state, 'ended');
   assert.equal(await stage.request('ping'), true);
-  assert.equal(services.engineSession.store.getState().mode, 'stage');
+  assert.equal(workspace.services.engineSession.store.getState().mode, 'stage');
   await noteEngine();
   assert.equal([...pids].filter(isAlive).length, 1);
   await assertNothingLeaked();
