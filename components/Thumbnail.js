@@ -48,6 +48,8 @@ const styles = StyleSheet.create({
   frame: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
   picture: {
     ...StyleSheet.absoluteFillObject,
+    borderWidth: 1,
+    borderColor: colors.skeleton,
     borderRadius: radius.small,
     backgroundColor: colors.skeleton,
   },

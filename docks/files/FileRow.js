@@ -28,7 +28,12 @@ export default function FileRow({ item, width, isFlat, isMain, isOpen, selecting
       inset={isFlat ? FLAT_INSET : Math.min(indent, width * MAX_INDENT_SHARE)}
       folded={isFolder && !isFlat ? !isOpen : undefined}
       leading={
-        <FileMark item={item} size={26} isMain={isMain} checked={selecting && props.selected} />
+        <FileMark
+          item={item}
+          size={isNarrow ? 20 : 26}
+          isMain={isMain}
+          checked={selecting && props.selected}
+        />
       }
       title={name}
       titleStyle={item.ignored && styles.ignored}

@@ -30,6 +30,7 @@ export function createNewActions({ workspace, dialogs }) {
     await write(path);
     fileOps.browser.reveal([path]);
     if (catalog.get(path)) await workspace.open(path);
+    else fileOps.browser.focus(path);
   }
 
   const createFile = (title, options, textFor) =>

@@ -39,7 +39,6 @@ before(async () => {
   });
   await tapAll('Open Game', 'Open');
   await see(/^Main scene/);
-  app.page.setDefaultTimeout(20000);
 });
 
 after(async () => {
