@@ -3,16 +3,16 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { EXAMPLES } from '../core/projects/examples.js';
 import { packageNotices } from './notices/package-notices.js';
-import { setUpGodotEditor } from './setup/godot.js';
-import { capture, REPOSITORY } from './setup/programs.js';
+import { startEditor } from './setup/godot-editor.js';
+import { REPOSITORY } from './setup/programs.js';
+import { temporaryFolder } from './setup/temporary.js';
 
 const read = (file) => fs.readFileSync(path.join(REPOSITORY, file), 'utf8');
 
 async function askEngine() {
-  const { file, args, env } = await setUpGodotEditor();
   const script = path.join(REPOSITORY, 'tools/notices/engine_notices.gd');
-  const all = [...args, '--headless', '--no-header', '--script', script];
-  return JSON.parse(await capture(file, all, { env: { ...process.env, ...env } }));
+  const { ended } = await startEditor(temporaryFolder(), ['--script', script]);
+  return JSON.parse((await ended).stdout);
 }
 
 const engine = await askEngine();

@@ -3,16 +3,10 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { createProjects } from '../../core/projects/projects.js';
 import { createMemoryStorage } from '../../host/node-services.js';
+import { fillFolder, pickedFromDisk } from '../../tools/drive/folders.js';
 import { createTestAdapters } from './engine.js';
 
-/** `source` is a folder to copy, or `{ path: text }`, which gets a project file if it has none. */
-export function fillFolder(folder, source) {
-  if (typeof source === 'string') return fs.cpSync(source, folder, { recursive: true });
-  for (const [name, data] of Object.entries({ 'project.godot': 'config_version=5\n', ...source })) {
-    fs.mkdirSync(path.dirname(path.join(folder, name)), { recursive: true });
-    fs.writeFileSync(path.join(folder, name), data);
-  }
-}
+export { fillFolder, pickedFromDisk };
 
 /** `{ path: bytes as latin1 }` of every file under a folder. */
 export function filesUnder(folder) {
@@ -28,18 +22,6 @@ export const sourceUnder = (folder) =>
   Object.fromEntries(
     Object.entries(filesUnder(folder)).filter(([name]) => !name.startsWith('.godot/')),
   );
-
-/** A file or folder of this computer, as the pickers hand one over. */
-export function pickedFromDisk(files, place) {
-  const name = path.basename(place);
-  const stats = fs.statSync(place);
-  if (stats.isFile()) {
-    return { name, size: stats.size, copyTo: (to) => files.append(to, fs.readFileSync(place)) };
-  }
-  const list = async () =>
-    fs.readdirSync(place).map((child) => pickedFromDisk(files, path.join(place, child)));
-  return { name, isFolder: true, list };
-}
 
 /** The projects service, launched on an empty disk. `relaunch()` starts it again on the same one. */
 export async function launchProjects(replace) {
