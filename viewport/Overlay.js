@@ -21,7 +21,7 @@ const LAYERS = [
   fill('collisionFill', overlay.collisionFill),
   stroke('faintCollision', overlay.collision, 1, 0.4),
   stroke('collision', overlay.collision, 1.25),
-  stroke('halo', overlay.halo, 4),
+  stroke('halo', overlay.halo, 3.5),
   ...['path', 'camera', 'light', 'marker', 'placeholder', 'selection'].map((role) =>
     stroke(role, overlay[role], 1.5),
   ),

@@ -101,10 +101,8 @@ export function drawOverlay(sight, { step, windowSize, showsGrid, activeHandle }
   const labels = drawMarks(pen, sight);
   for (const { box, global } of subjects.filter((subject) => subject.box)) {
     for (const line of boxLines(box)) {
-      pen.world(
-        'selection',
-        line.map((point) => transformPoint(global, point)),
-      );
+      const edges = line.map((point) => transformPoint(global, point));
+      ['halo', 'selection'].forEach((role) => pen.world(role, edges));
     }
   }
   for (const handle of handles) {

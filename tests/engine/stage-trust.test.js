@@ -52,7 +52,7 @@ test('Recovery draws the scene and runs nothing of the project', async (t) => {
   await assert.rejects(workspace.stage.request('check-script', {}), /does not know the message/);
   await editor.show(SIDE_DOORS);
   const labels = editor.viewport.draw().labels.map(({ text }) => text);
-  assert.deepEqual(labels, ['texture.res is off in Recovery']);
+  assert.deepEqual(labels, ['texture.res is off in Recovery', 'model.fbx is off in Recovery']);
   assert.deepEqual(ran(workspace), new Set());
 });
 

@@ -3,9 +3,11 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { after, before, beforeEach, test } from 'node:test';
 import * as fc from 'fast-check';
+import { PNG } from 'pngjs';
 import { UserError } from '../../core/errors.js';
 import { parseVariant } from '../../core/formats/parse-variant.js';
 import { link, newResource } from '../../core/inspector/links.js';
+import { PROJECT_FILE } from '../../core/projects/res-paths.js';
 import { descendants } from '../../core/scene/scene-tree.js';
 import { createMarks } from '../../core/view/marks.js';
 import { createSceneReader } from '../../core/view/scene-reader.js';
@@ -158,9 +160,8 @@ test('a missing file is named until it arrives', async () => {
   await yard.show('res://missing.tscn');
   assert.deepEqual(labels(), ['gone.png is missing']);
   assert.deepEqual(messages(), ['missing.tscn uses res://gone.png, which is missing.']);
-  const cover = path.join(import.meta.dirname, '../../assets/examples/platformer2d/cover.png');
-  await addFile('gone.png', fs.readFileSync(cover));
-  assert.deepEqual((await onStage('.')).properties.texture, { file: 'res://gone.png' });
+  await addFile('gone.png', PNG.sync.write(new PNG({ width: 3, height: 2 })));
+  assert.deepEqual((await onStage('.')).properties.texture, { size: 'Vector2(3, 2)' });
   assert.deepEqual([...labels(), ...messages()], []);
 });
 
@@ -195,6 +196,15 @@ test('new and edited tool scripts, and the classes that they name, reach the sta
   await addFile('greeter.gd', tool('again'));
   await waitFor(() => says('hello again'));
   assert.deepEqual(messages(), []);
+});
+
+test('a setting that the engine reads as it starts reaches the stage too', async () => {
+  const { documents, sceneOps } = workspace;
+  await yard.show(DEEP);
+  sceneOps.add({ type: 'DirectionalLight3D', name: 'Sun' });
+  const setting = 'lights_and_shadows/use_physical_light_units=true\n';
+  documents.setText(PROJECT_FILE, documents.text(PROJECT_FILE) + setting);
+  assert.equal((await onStage('Sun')).properties.light_intensity_lux, '100000.0');
 });
 
 test('the stage gives way to a game, and comes back after it', async () => {

@@ -30,6 +30,7 @@ const RESOURCES = [
   'StyleBox',
   'Texture',
   'Theme',
+  'TileMapPattern',
   'TileSet',
   'TileSetSource',
 ];
@@ -50,7 +51,13 @@ const EXCEPTIONS = [
 
 // Rich text loads whatever path its tags name, and the engine reads that path's .remap file, which
 // can hold a script, before it asks any loader.
-const KEYS_WITHHELD = new Set(['script', 'resource_path', 'scene_file_path', 'bbcode_enabled']);
+const KEYS_WITHHELD = new Set([
+  'script',
+  'resource_path',
+  'scene_file_path',
+  'libraries',
+  'bbcode_enabled',
+]);
 
 const BASES = new Set([...NODES, ...RESOURCES]);
 
@@ -60,4 +67,4 @@ export function isAllowedClass(classes, type) {
 }
 
 // Some classes hand a key such as `0:0/0/script` on to an object inside them.
-export const isAllowedKey = (key) => !KEYS_WITHHELD.has(key.slice(key.lastIndexOf('/') + 1));
+export const isAllowedKey = (key) => !key.split('/').some((part) => KEYS_WITHHELD.has(part));

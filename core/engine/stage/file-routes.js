@@ -1,5 +1,6 @@
 // How each kind of project file reaches the stage.
 import { isTextResource, kindOf } from '../../files/kinds.js';
+import { extensionOf } from '../../projects/res-paths.js';
 import { namesEditorClass } from '../../script/editor-classes.js';
 import { readScriptHeader } from '../../script/header.js';
 import { isMedia } from '../import-options.js';
@@ -17,6 +18,8 @@ export function routeOf({ catalog, trusted }, path) {
   if (isTextResource(path)) return 'document';
   if (kindOf(path) === 'shader') return 'shader';
   if (kindOf(path) === 'audio') return 'silence';
+  // The engine's FBX reader hands the image paths in a file to the resource loader.
+  if (!trusted && extensionOf(path) === 'fbx') return 'withheld';
   if (isMedia(path)) return 'medium';
   if (path.endsWith('.cs') || (kindOf(path) === 'script' && !entry.isTool)) return 'unused';
   return trusted ? 'packed' : 'withheld';

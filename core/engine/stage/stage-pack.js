@@ -1,19 +1,24 @@
-import { settingsOf } from '../../formats/settings.js';
+import { getSetting, settingsOf } from '../../formats/settings.js';
 import { PROJECT_FILE } from '../../projects/res-paths.js';
 import { prepareEngineFolders, writeBridgePack } from '../bridge-pack.js';
 import { BRIDGE_ROOT, engineCacheOf } from '../engine-paths.js';
 
 const EMPTY_THEME = `${BRIDGE_ROOT}/stage/theme.tres`;
+const LIGHT_UNITS = 'rendering/lights_and_shadows/use_physical_light_units';
 
 const SETTINGS = {
   'gui/theme/custom': EMPTY_THEME,
   'display/window/energy_saving/keep_screen_on': false,
 };
 
-/** The autoloads that scripts can name. Recovery compiles no script, and so has none. */
-export function autoloadNames({ documents, trusted }) {
-  const autoloads = trusted ? settingsOf(documents.get(PROJECT_FILE), 'autoload') : [];
-  return autoloads.filter(([, { value }]) => String(value).startsWith('*')).map(([name]) => name);
+/** The project's settings that the engine reads only as it starts. Recovery has no autoloads. */
+export function bootSettings({ documents, trusted }) {
+  const project = documents.get(PROJECT_FILE);
+  const standIns = (trusted ? settingsOf(project, 'autoload') : [])
+    .filter(([, { value }]) => String(value).startsWith('*'))
+    .map(([name]) => [`autoload/${name}`, `*${BRIDGE_ROOT}/stage/absent_autoload.gd`]);
+  const isPhysical = getSetting(project, LIGHT_UNITS)?.value === true;
+  return { [LIGHT_UNITS]: isPhysical, ...Object.fromEntries(standIns) };
 }
 
 /**
@@ -24,14 +29,10 @@ export async function writeStagePack(workspace) {
   const { project, services, trusted } = workspace;
   const folders = await prepareEngineFolders(workspace);
   const packPath = `${engineCacheOf(project.id)}/stage.pck`;
-  const standIns = autoloadNames(workspace).map((name) => [
-    `autoload/${name}`,
-    `*${BRIDGE_ROOT}/stage/absent_autoload.gd`,
-  ]);
   await writeBridgePack(services, packPath, {
     parts: ['stage/stage.gd', 'classes/classes.gd', ...(trusted ? ['check/check.gd'] : [])],
     config: { ...folders, trusted, editorHint: true },
-    settings: { ...SETTINGS, ...Object.fromEntries(standIns) },
+    settings: { ...SETTINGS, ...bootSettings(workspace) },
     extraFiles: { [EMPTY_THEME]: '[gd_resource type="Theme" format=3]\n\n[resource]\n' },
   });
   return { packPath, userFolder: folders.userFolder };

@@ -3,7 +3,7 @@ import { followEngineClasses } from '../../classes/engine-classes.js';
 import { UserError } from '../../errors.js';
 import { parseVariant } from '../../formats/parse-variant.js';
 import { isLive } from '../run.js';
-import { autoloadNames, writeStagePack } from './stage-pack.js';
+import { bootSettings, writeStagePack } from './stage-pack.js';
 import { createUpdates } from './updates.js';
 
 const WATCHDOG_MS = 10000;
@@ -27,7 +27,7 @@ export function createStage(workspace, { watchdogMs = WATCHDOG_MS } = {}) {
   }));
   let subscriptions = [];
   let viewOf = null;
-  // The engine that is ours now: `{ autoloads, updates, booted }`.
+  // The engine that is ours now: `{ settings, updates }`.
   let life = null;
 
   const until = (test) =>
@@ -103,7 +103,7 @@ export function createStage(workspace, { watchdogMs = WATCHDOG_MS } = {}) {
 
   function restart() {
     end('starting');
-    const own = (life = { autoloads: String(autoloadNames(workspace)) });
+    const own = (life = { settings: JSON.stringify(bootSettings(workspace)) });
     booting = boot(own).catch((error) => {
       if (own === life) end(own.updates ? 'failed' : 'absent', error.message);
     });
@@ -125,7 +125,7 @@ export function createStage(workspace, { watchdogMs = WATCHDOG_MS } = {}) {
 
   function onDocuments(now, before) {
     if (now.revision === before.revision) return;
-    if (life && life.autoloads !== String(autoloadNames(workspace))) restart();
+    if (life && life.settings !== JSON.stringify(bootSettings(workspace))) restart();
     else follow();
   }
 
