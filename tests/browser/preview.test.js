@@ -77,7 +77,9 @@ describe('the preview, by touch', () => {
 
     await app.tap('2D');
     await app.tap(/^Title/);
-    await app.find('Text').fill('Hello there');
+    await app.tap('Text');
+    await app.page.getByRole('textbox', { name: 'Text' }).fill('Hello there');
+    await app.tap('OK');
     await app.tap('Run');
     await running();
     await waitFor(async () => (await labelWidth()) > 2 * firstWidth);

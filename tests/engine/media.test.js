@@ -17,6 +17,11 @@ const SVG =
   '<svg xmlns="http://www.w3.org/2000/svg" width="8" height="6"><path d="M0 0h8v6z"/></svg>';
 const OBJ =
   'mtllib box.mtl\r\no Box\r\nv 0 0 0\r\nv 1 0 0\r\nv 1 2 0\r\nv 0 2 3\r\nvt 0 0\r\nusemtl Red\r\nf 1/1 2/1 3/1 -1/1\r\n';
+const BM_FONT = `info face="Pixels" size=8 unicode=1
+common lineHeight=8 base=6 scaleW=16 scaleH=24 pages=1 packed=0
+page id=0 file="page.png"
+${[65, 66, 67].map((id) => `char id=${id} x=0 y=0 width=4 height=8 xadvance=5 page=0`).join('\n')}
+`;
 const LINKED = makeGltf({ bufferUri: 'level%20data.bin', imageUri: 'paint.png' });
 const EMBEDDED = makeGltf({
   bufferUri: `data:application/octet-stream;base64,${LINKED.buffer.toString('base64')}`,
@@ -60,6 +65,12 @@ const MEDIA = {
     'process/channel_remap/alpha=10',
     'process/fix_alpha_border=false',
   ],
+  'dot.tga': [
+    Buffer.from('000002000000000000000000010001001800' + '102030'.padEnd(58, '0'), 'hex'),
+  ],
+  'sky.hdr': [
+    Buffer.from('#?RADIANCE\nFORMAT=32-bit_rle_rgbe\n\n-Y 1 +X 1\n\x80\x40\x20\x80', 'latin1'),
+  ],
   'image.png': [PNG, 'image'],
   'mask.png': [PNG, 'bitmap', 'create_from=1', 'threshold=0.5'],
   'cube.png': [PNG, 'cubemap_texture', 'slices/arrangement=1'],
@@ -78,6 +89,7 @@ const MEDIA = {
   'looped.wav': [makeWav(1600), 'wav', 'edit/loop_mode=2', 'edit/loop_end=-1'],
   'tone.ogg': [fs.readFileSync(fixture('play/tone.ogg')), 'oggvorbisstr', 'loop=true'],
   'tone.mp3': [fs.readFileSync(fixture('play/tone.mp3')), 'mp3', 'loop=true'],
+  'pixels.fnt': [BM_FONT],
   'plain.ttf': [FONT],
   'crisp.ttf': [FONT, 'font_data_dynamic', 'antialiasing=0', 'hinting=0', 'subpixel_positioning=2'],
   'box.obj': [OBJ, 'wavefront_obj', 'scale_mesh=Vector3(2, 2, 2)'],
@@ -143,6 +155,7 @@ describe("media match Godot's own import", () => {
         'level data.bin': LINKED.buffer,
         'bones.tres':
           '[gd_resource type="BoneMap" format=3]\n[sub_resource type="SkeletonProfileHumanoid" id="1"]\n[resource]\nprofile = SubResource("1")\nbone_map/LeftHand = &"Hand"\n',
+        'page.png': PNG,
         'box.mtl': 'newmtl Red\nKd 1 0 0\nmap_Kd paint.png\n',
         'gold.tres':
           '[gd_resource type="StandardMaterial3D" format=3]\n\n[resource]\nalbedo_color = Color(1, 0.8, 0, 1)\n',
