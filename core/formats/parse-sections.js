@@ -114,9 +114,13 @@ export function parseSections(source, format, file) {
     cursor.at = 0;
   }
   let from = cursor.at;
+  let parent;
   while (passLead(cursor) !== undefined) {
     const start = cursor.at;
     const { tag, attrs } = config ? readConfigHeader(cursor) : readResourceHeader(cursor);
+    // Siblings share one string, which is compared far sooner than two equal ones.
+    if (attrs.parent !== parent) parent = attrs.parent;
+    else if (parent) attrs.parent = parent;
     readLineEnd(cursor);
     const lead = text.slice(from, start);
     const head = text.slice(start, cursor.at);

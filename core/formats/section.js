@@ -1,7 +1,7 @@
 // A section is one `[header]` with the properties under it, and never changes once made:
-//   { id, tag, attrs, props, style, lead, head, headAttrs, text }
+//   { id, tag, attrs, props, style, lead, head, headAttrs, text, hasPaths }
 // `id` lives in memory and survives edits. `lead` is the blank lines and comments before it.
-// `head` is the header as it was written for `headAttrs`. `text` caches the whole.
+// `head` is the header as it was written for `headAttrs`. The last two are caches.
 // A property is { key, lead, label, raw, trail, decoded }, and its text is the four strings joined.
 import { patchHeader, sameAttr } from './header.js';
 import { parseVariant } from './parse-variant.js';
@@ -23,6 +23,7 @@ export const makeSection = (tag, attrs, props, style, lead, head, text) => ({
   head,
   headAttrs: attrs,
   text,
+  hasPaths: null,
 });
 
 export const makeProp = (key, lead, label, raw, trail) => ({
@@ -34,7 +35,7 @@ export const makeProp = (key, lead, label, raw, trail) => ({
   decoded: null,
 });
 
-const changed = (section, fields) => ({ ...section, text: null, ...fields });
+const changed = (section, fields) => ({ ...section, text: null, hasPaths: null, ...fields });
 
 /** An empty section in the document's own style. `insertSections` puts it in. */
 export function newSection({ style }, tag, attrs = {}) {
@@ -55,6 +56,10 @@ export function sectionText(section) {
   for (const prop of props) text += prop.lead + prop.label + prop.raw + prop.trail;
   return (section.text = text);
 }
+
+/** Whether a property of the section may hold a NodePath. */
+export const hasNodePaths = (section) =>
+  (section.hasPaths ??= section.props.some(({ raw }) => raw.includes('NodePath')));
 
 /** The value of one of `section.props`, decoded when first asked for. */
 export const propValue = (section, prop) =>

@@ -86,7 +86,7 @@ export const sectionOf = (document, node) =>
 export function editNodeSection(document, node, change) {
   const old = sectionOf(document, node);
   const blank = () => {
-    const index = String(node.parent.children.indexOf(node));
+    const index = String(node.place);
     return newSection(document, 'node', { name: node.name, parent: node.parent.path, index });
   };
   const next = change(old ?? blank());

@@ -1,5 +1,5 @@
 import { mapSections } from '../formats/document.js';
-import { getProp, mapSection, sectionText, setProp, withParent } from '../formats/section.js';
+import { getProp, hasNodePaths, mapSection, setProp, withParent } from '../formats/section.js';
 import { mapVariant, variant, visitVariant } from '../formats/variant.js';
 import { nodeKeysOf, withNodeKeys } from './instance-edits.js';
 import { followPath, sectionPath } from './node-paths.js';
@@ -80,7 +80,7 @@ export function repairNodes(classes, relocation, document) {
       parent !== undefined &&
       !movedNames.has(name) &&
       !(instance && outward.get(instance.value).length > 0) &&
-      !sectionText(section).includes('NodePath');
+      !hasNodePaths(section);
     if (!isPlain) return withPaths(repairValues(section), mapPath);
     // Most nodes of a large scene only follow their parent.
     if (parent !== lastParent) moved = mapPath((lastParent = parent));

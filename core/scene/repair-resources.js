@@ -7,7 +7,7 @@ import {
   referencesOf,
   resourcesOf,
 } from '../formats/resources.js';
-import { mapSection, sectionText } from '../formats/section.js';
+import { hasNodePaths, mapSection, sectionText } from '../formats/section.js';
 import { variant } from '../formats/variant.js';
 import { ROOT_PATH, sectionPath } from './node-paths.js';
 import { pathRepairer, trackStartOf } from './repair-nodes.js';
@@ -15,7 +15,7 @@ import { pathRepairer, trackStartOf } from './repair-nodes.js';
 const FILE_TYPES_WITH_PATHS = /^Animation|^SceneReplicationConfig$/;
 
 const isFilter = ({ attrs }) => attrs.type?.startsWith('AnimationNode');
-const holdsPaths = (section) => isFilter(section) || sectionText(section).includes('NodePath');
+const holdsPaths = (section) => isFilter(section) || hasNodePaths(section);
 
 /** The `.tres` files with node paths that a file uses directly, by resource id. */
 export function trackFilesOf({ document, path }, locate) {

@@ -1,7 +1,16 @@
 const TERM = /^(?:(t|type|g|group):)?(.*)$/;
 
-export const shownChildren = (node) =>
-  node.base || node.anchor ? node.children.filter((child) => child.shown) : node.children;
+const knownShown = new WeakMap();
+
+export function shownChildren(node) {
+  if (!node.base && !node.anchor) return node.children;
+  if (!knownShown.has(node))
+    knownShown.set(
+      node,
+      node.children.filter((child) => child.shown),
+    );
+  return knownShown.get(node);
+}
 
 /** Quick for a leaf, and for an instance that this file says nothing more about. */
 function mayShowChildren(node) {
@@ -10,7 +19,26 @@ function mayShowChildren(node) {
   return implied.size + editables.size > 0 && (implied.has(node.path) || editables.has(node.path));
 }
 
-export const hasRows = (node) => mayShowChildren(node) && shownChildren(node).length > 0;
+export const hasRows = (node) =>
+  mayShowChildren(node) && (node.childSections ?? shownChildren(node)).length > 0;
+
+const plainLayouts = new WeakMap();
+
+/** What `startsOf` gives, for sibling sections with nothing folded or foreign below them. */
+function plainStarts(branches, sections) {
+  if (plainLayouts.has(sections)) return plainLayouts.get(sections);
+  const starts = new Int32Array(sections.length + 1);
+  let row = 1;
+  for (let i = 0; i < sections.length; i++) {
+    starts[i] = row;
+    row += branches.has(sections[i]) ? plainSize(branches, sections[i]) : 1;
+  }
+  starts[sections.length] = row;
+  return plainLayouts.set(sections, starts).get(sections);
+}
+
+const plainSize = (branches, section) =>
+  branches.has(section) ? plainStarts(branches, branches.get(section)).at(-1) : 1;
 
 /**
  * The unfolded nodes as a list with `length`, `at` and `indexOf`. Plain branches are counted from
@@ -26,51 +54,47 @@ function unfoldedNodes(tree, folds) {
   ]) {
     for (let up = node; up && !special.has(up); up = up.parent) special.add(up);
   }
+  const specialSections = new Set([...special].map((node) => node.section));
+  const aboveSpecial = new Set([...special].map((node) => node.parent));
 
-  function plainSize(below) {
-    let size = below.length;
-    for (let i = 0; i < below.length; i++)
-      if (branches.has(below[i])) size += plainSize(branches.get(below[i]));
-    return size;
-  }
+  const sizeOf = (node) =>
+    node.anchor || special.has(node) ? startsOf(node).at(-1) : plainSize(branches, node.section);
 
-  /** `{ children, starts }`: the row of each child counted from the node's own, then the size. */
-  const layouts = new Map();
-  function layoutOf(node) {
+  /** The row of each shown child, counted from the node's own, and then the size of its branch. */
+  const layouts = new Map([...folded].map((node) => [node, [1]]));
+  function startsOf(node) {
     if (layouts.has(node)) return layouts.get(node);
-    const children = folded.has(node) ? [] : shownChildren(node);
-    const starts = new Int32Array(children.length + 1);
+    const sections = node.childSections;
+    if (sections && !aboveSpecial.has(node)) return plainStarts(branches, sections);
+    const sizeAt = (section, place) =>
+      specialSections.has(section) ? sizeOf(node.childAt(place)) : plainSize(branches, section);
+    const sizes = sections ? sections.map(sizeAt) : shownChildren(node).map(sizeOf);
     let row = 1;
-    for (let i = 0; i < children.length; i++) {
-      const child = children[i];
-      starts[i] = row++;
-      if (child.anchor || special.has(child)) row += layoutOf(child).starts.at(-1) - 1;
-      else if (branches.has(child.section)) row += plainSize(branches.get(child.section));
-    }
-    starts[children.length] = row;
-    return layouts.set(node, { children, starts }).get(node);
+    return layouts.set(node, [row].concat(sizes.map((size) => (row += size)))).get(node);
   }
 
   function rowIn(node, row) {
     if (row === 0) return node;
-    const { children, starts } = layoutOf(node);
-    let [low, high] = [0, children.length];
+    const starts = startsOf(node);
+    let [low, high] = [0, starts.length - 1];
     while (high - low > 1) {
       const middle = (low + high) >> 1;
       if (starts[middle] <= row) low = middle;
       else high = middle;
     }
-    return rowIn(children[low], row - starts[low]);
+    const child = node.childSections ? node.childAt(low) : shownChildren(node)[low];
+    return rowIn(child, row - starts[low]);
   }
 
   function indexOf(node) {
     if (!node?.parent) return node ? 0 : -1;
-    const { children, starts } = layoutOf(node.parent);
-    const [above, at] = [indexOf(node.parent), children.indexOf(node)];
-    return above < 0 || at < 0 ? -1 : above + starts[at];
+    const { parent } = node;
+    const above = folded.has(parent) ? -1 : indexOf(parent);
+    const at = parent.childSections ? node.place : shownChildren(parent).indexOf(node);
+    return above < 0 || at < 0 ? -1 : above + startsOf(parent)[at];
   }
 
-  const length = layoutOf(tree.root).starts.at(-1);
+  const length = sizeOf(tree.root);
   return {
     length,
     indexOf,

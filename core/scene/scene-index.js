@@ -26,6 +26,8 @@ function buildIndex({ sections }) {
     // By path, the names under it that lead to an override, or to a section that does not follow
     // its parent's. Below any other path the tree is just what the sections say.
     implied: new Map(),
+    // The paths with a child whose `index` may put it out of the sections' order.
+    reordered: new Set(),
     instanceIds: new Set(),
     editables: new Set(),
     connections: [],
@@ -33,6 +35,7 @@ function buildIndex({ sections }) {
   };
   let previous = null;
   let siblings = null;
+  let lastWritten;
   for (let i = 0; i < sections.length; i++) {
     const section = sections[i];
     const { tag, attrs } = section;
@@ -44,14 +47,16 @@ function buildIndex({ sections }) {
       if (tag === 'editable') index.editables.add(writtenPath(attrs.path));
       continue;
     }
-    if (attrs.instance) index.instanceIds.add(attrs.instance.value);
+    const { instance, parent: written } = attrs;
+    if (instance) index.instanceIds.add(instance.value);
     else if (!attrs.type && !declares(section)) noteAncestors(index.implied, sectionPath(section));
+    if (attrs.index !== undefined) index.reordered.add(writtenPath(written ?? ROOT_PATH));
     if (!previous) {
       index.root = section;
-    } else if (siblings && attrs.parent === previous.attrs.parent) {
+    } else if (siblings && written === lastWritten) {
       siblings.push(section);
     } else {
-      const parent = writtenPath(attrs.parent ?? ROOT_PATH);
+      const parent = writtenPath((lastWritten = written) ?? ROOT_PATH);
       siblings = index.children.get(parent);
       if (!siblings) {
         index.children.set(parent, (siblings = []));

@@ -5,6 +5,7 @@ import { setAttrs } from '../formats/section.js';
 import { endOfNearestBranch } from './node-sections.js';
 
 const usesIndexes = (parent) =>
+  !parent.childSections &&
   parent.children.some((child) => child.anchor || child.section.attrs.index !== undefined);
 
 /** Section ids in the order of the tree, with null for each node that an instance brings. */
@@ -36,8 +37,8 @@ export function closeRanks(document, gone) {
 /** Inserts branches, each a list of sections with its top first. `gone` nodes are already out. */
 export function insertBranches(document, { parent, before }, branches, gone = new Set()) {
   const stays = (node) => !gone.has(node);
-  const at = before ? parent.children.indexOf(before) : parent.children.length;
-  const later = parent.children.slice(at).filter(stays);
+  const at = before ? parent.children.indexOf(before) : Infinity;
+  const later = before ? parent.children.slice(at).filter(stays) : [];
   const nextId = later.find((node) => !node.foreign)?.section.id;
   const index = nextId
     ? document.sections.findIndex((section) => section.id === nextId)

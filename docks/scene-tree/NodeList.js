@@ -38,7 +38,7 @@ export default function NodeList({ ui, tree, width }) {
 
   // A node that is newly selected, or has moved, is unfolded to and scrolled to, once.
   const focus = tree.node(selection.at(-1));
-  const place = focus && `${focus.id} ${focus.parentId} ${focus.parent?.children.indexOf(focus)}`;
+  const place = focus && `${focus.id} ${focus.parentId} ${focus.parent && focus.place}`;
   const revealed = useRef(null);
   useEffect(() => {
     if (place === revealed.current) return;

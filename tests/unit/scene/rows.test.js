@@ -1,9 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import * as fc from 'fast-check';
 import { dropPlace } from '../../../core/scene/drop-place.js';
 import { statusOf } from '../../../core/scene/node-status.js';
-import { unfoldedTo } from '../../../core/scene/rows.js';
+import { sceneRows, unfoldedTo } from '../../../core/scene/rows.js';
+import { descendants, SceneTree } from '../../../core/scene/scene-tree.js';
 import { editScene, listRows, sceneText } from '../../support/scenes.js';
+import { fixture } from '../../support/workspace.js';
 
 const PROJECT = {
   'a.tscn': sceneText(
@@ -28,6 +31,33 @@ test('rows follow folds, and a filter shows its matches under their parents', as
     assert.equal(rows(filter), 'A Wall Face', filter);
   assert.deepEqual([rows('t:physicsbody'), rows('group:face')], ['A Wall', '']);
   assert.equal(unfoldedTo(folds, at('Wall/Face')).size, 0);
+});
+
+test('rows made on demand are those of a walk through the whole tree', async (t) => {
+  const paths = fixture('cases/node-paths');
+  const scenes = [
+    [PROJECT, 'a.tscn'],
+    ...['room', 'derived', 'world'].map((name) => [paths, `${name}.tscn`]),
+  ];
+  for (const scene of scenes) {
+    const { workspace, tree } = await editScene(t, ...scene);
+    const { path, document, instances, locate, root } = tree();
+    const idsOf = (enter) => descendants(root, enter).map(({ id }) => id);
+    const property = fc.property(fc.subarray(idsOf()), (folded) => {
+      const expected = idsOf((node) => node.shown && !folded.includes(node.parentId));
+      const unmade = new SceneTree(path, document, instances, locate);
+      const { nodes } = sceneRows(workspace.classes, unmade, {
+        folds: new Set(folded),
+        filter: '',
+      });
+      assert.deepEqual(
+        Array.from(nodes, (_, row) => nodes.at(row).id),
+        expected,
+      );
+      for (const id of idsOf()) assert.equal(nodes.indexOf(unmade.node(id)), expected.indexOf(id));
+    });
+    fc.assert(property, { seed: 10, numRuns: 50 });
+  }
 });
 
 test('the common mistakes are warned of', async (t) => {
