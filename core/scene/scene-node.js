@@ -1,3 +1,4 @@
+import { kindOf } from '../files/kinds.js';
 import { getProp } from '../formats/section.js';
 import { joinNodePath, ROOT_PATH } from './node-paths.js';
 import { declares } from './scene-index.js';
@@ -5,6 +6,9 @@ import { declares } from './scene-index.js';
 const NONE = Object.freeze([]);
 // Most versions of a tree are asked for a few nodes only, which a search finds sooner than a table.
 export const FEW = 8;
+
+/** A model can be placed before the engine has read it, since its root is always a Node3D. */
+const unreadRootType = (path) => (path && kindOf(path) === 'model' ? 'Node3D' : 'Node');
 
 /**
  * A node of one version of a scene. `section` is its section in this file, if it has one, and
@@ -45,7 +49,7 @@ class SceneNode {
   }
 
   get type() {
-    return this.section?.attrs.type ?? this.base?.type ?? 'Node';
+    return this.section?.attrs.type ?? this.base?.type ?? unreadRootType(this.instance?.path);
   }
 
   /** `{ path, tree, problem }` where this file makes the node an instance. */

@@ -111,3 +111,17 @@ test('an override whose node was deleted is kept, with a warning', async (t) => 
   );
   assert.deepEqual(diff('world.tscn'), []);
 });
+
+test('a model is 3D, and can be placed, before the engine has read it', async (t) => {
+  const files = {
+    'fox.glb': 'glTF',
+    'den.tscn': sceneText(
+      '[ext_resource type="PackedScene" path="res://fox.glb" id="1"]',
+      '[node name="Fox" instance=ExtResource("1")]',
+    ),
+  };
+  const { workspace, ops, diff } = await editScene(t, files, 'den.tscn');
+  assert.equal(workspace.tabs.store.getState().mode, '3d');
+  await ops.addFile('res://fox.glb', { position: [1, 2, 3] });
+  assert.ok(diff().includes('+transform = Transform3D(1, 0, 0, 0, 1, 0, 0, 0, 1, 1, 2, 3)'));
+});
