@@ -1,13 +1,13 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { AppState, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useDialogs } from '../components/use-dialogs';
 import { errorsOfRun, isParseError } from '../core/engine/output';
 import { isLive } from '../core/engine/run';
-import { NO_CONTROLS } from '../core/engine/touch-plan';
+import { trayOnly } from '../core/engine/touch-plan';
 import OutputDock from '../docks/output/OutputDock';
 import { useWorkspace } from '../global/hooks';
 import { card, space } from '../global/theme';
@@ -39,6 +39,10 @@ export default function PreviewScreen({ navigation }) {
   const output = useSwitch(
     useStore(workspace.output.store, (state) => errorsOfRun(state, session.id).some(isParseError)),
   );
+  const shown = useMemo(
+    () => (controls.isOn ? planned : trayOnly(planned)),
+    [controls.isOn, planned],
+  );
   const extras = useSwitch(false);
   const barAtLeft = useSwitch(false);
 
@@ -68,7 +72,6 @@ export default function PreviewScreen({ navigation }) {
   }
 
   const isRunning = session.state === 'running';
-  const shown = controls.isOn ? planned : NO_CONTROLS;
   return (
     <EngineHole engineSession={services.engineSession}>
       <StatusBar hidden />

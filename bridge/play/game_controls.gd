@@ -4,8 +4,11 @@ extends Node
 
 const Bridge := preload("../bridge.gd")
 
+const OWN_BUTTONS := &"_game_editor_touch_buttons"
+
 var _bridge: Bridge
 var _known_actions: Array[StringName] = []
+var _has_own := false
 
 
 func _init(bridge: Bridge) -> void:
@@ -16,7 +19,11 @@ func _enter_tree() -> void:
 	get_tree().node_added.connect(_on_node_added)
 
 
-func announce_actions() -> void:
+func announce_changes() -> void:
+	# Once seen they count for the whole run, so that a pause menu does not bring the app's back.
+	if not _has_own and get_tree().get_nodes_in_group(OWN_BUTTONS).any(_is_in_reach):
+		_has_own = true
+		_bridge.post("own-controls")
 	var actions := InputMap.get_actions()
 	if actions != _known_actions:
 		_known_actions = actions
@@ -36,9 +43,14 @@ func _describe(action: StringName) -> Dictionary:
 
 
 func _on_node_added(node: Node) -> void:
-	if node is TouchScreenButton and node.action and not node.draw.is_connected(_on_button_drawn):
-		node.draw.connect(_on_button_drawn, CONNECT_ONE_SHOT)
+	if node is TouchScreenButton:
+		node.add_to_group(OWN_BUTTONS)
 
 
-func _on_button_drawn() -> void:
-	_bridge.post("own-controls")
+## Buttons placed for another screen size may lie outside the picture.
+func _is_in_reach(button: TouchScreenButton) -> bool:
+	var texture := button.texture_normal
+	if not (button.action and button.is_visible_in_tree() and (texture or button.shape)):
+		return false
+	var centre := texture.get_size() / 2 if texture else Vector2.ZERO
+	return button.get_viewport_rect().has_point(button.get_global_transform_with_canvas() * centre)

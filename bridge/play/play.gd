@@ -38,7 +38,7 @@ func _ready() -> void:
 	_main_scene = null
 	await get_tree().process_frame
 	_bridge.flush_log()
-	_controls.announce_actions()
+	_controls.announce_changes()
 	_bridge.post("started", {"failure": _failure})
 
 
@@ -46,7 +46,7 @@ func _process(_delta: float) -> void:
 	if Time.get_ticks_msec() < _next_report_msec:
 		return
 	if _next_report_msec > 0:
-		_controls.announce_actions()
+		_controls.announce_changes()
 		_bridge.post("fps", {"fps": Engine.get_frames_per_second()})
 	_next_report_msec = Time.get_ticks_msec() + REPORT_EVERY_MSEC
 

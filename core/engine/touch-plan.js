@@ -2,6 +2,12 @@ import { byRank, MAIN_VERB, nameOf, namesOnStick, planSticks, wordsOf } from './
 
 export const NO_CONTROLS = { sticks: [], buttons: [], extras: [] };
 
+/** With nothing over the game, every button is still in the tray. */
+export const trayOnly = ({ buttons, extras }) => ({
+  ...NO_CONTROLS,
+  extras: [...buttons, ...extras],
+});
+
 const MAX_BUTTONS = 4;
 const RARE_VERB =
   /toggle|debug|screen|menu|pause|quit|exit|cancel|escape|reset|restart|mouse|cycle|crease/i;

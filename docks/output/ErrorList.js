@@ -1,7 +1,6 @@
 import { FlatList, Pressable, StyleSheet, Text, View } from 'react-native';
 import EmptyState from '../../components/EmptyState';
 import Icon from '../../components/Icon';
-import Label from '../../components/Label';
 import { describeError, placeOf } from '../../core/engine/output';
 import { colors, sizes, space, tones, type } from '../../global/theme';
 import RepeatCount from './RepeatCount';
@@ -23,10 +22,10 @@ function ErrorRow({ error, onOpen }) {
         <Text numberOfLines={6} style={styles.message}>
           {error.message}
         </Text>
-        <Label ellipsizeMode="middle" style={type.caption}>
+        <Text style={type.caption}>
           <Text style={[type.label, { color }]}>{WORDS[error.severity]}</Text>
           {error.file ? `  ${placeOf(error)}` : ''}
-        </Label>
+        </Text>
       </View>
       <RepeatCount count={error.count} />
       {error.file ? (
