@@ -1,3 +1,4 @@
+import { memo, useEffect, useRef } from 'react';
 import { Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
 import { useStore } from 'zustand';
 import Icon from '../../components/Icon';
@@ -20,16 +21,42 @@ const KINDS = {
   file: { icon: 'file-outline', color: syntax.string },
 };
 
+const Chip = memo(function Chip({ editor, label, kind, detail }) {
+  // A key may have come in since the chip was drawn, so its edit is worked out now.
+  function accept() {
+    const choice = editor.assistant.suggest().choices.find((other) => other.label === label);
+    if (choice) editor.accept(choice);
+  }
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={`Insert ${label}`}
+      style={({ pressed }) => [styles.target, pressed && styles.pressed]}
+      onPress={accept}
+    >
+      <View style={styles.chip}>
+        <Icon name={KINDS[kind].icon} color={KINDS[kind].color} size={16} />
+        <Label style={styles.name}>{label}</Label>
+        {detail ? <Label style={[styles.detail, styles.short]}>{detail}</Label> : null}
+      </View>
+    </Pressable>
+  );
+});
+
 /** Floats over the foot of the code: completions as chips, or else the signature of the open call. */
 export default function Suggestions({ editor }) {
   const state = useStore(editor.store);
   useStore(useWorkspace().scripts.symbols.store);
   const { choices, hint } = editor.assistant.suggest(state);
+  const strip = useRef(null);
+  const best = choices[0]?.label;
+  useEffect(() => void strip.current?.scrollTo({ x: 0, animated: false }), [best]);
   if (choices.length === 0 && !hint) return null;
 
   return (
     <ScrollView
-      key={choices[0]?.label}
+      ref={strip}
       horizontal
       aria-label="Suggestions"
       keyboardShouldPersistTaps="always"
@@ -37,22 +64,12 @@ export default function Suggestions({ editor }) {
       style={styles.strip}
       contentContainerStyle={styles.row}
     >
-      {choices.map((choice, index) => (
-        <Pressable
-          key={choice.label}
-          role="button"
-          aria-label={`Insert ${choice.label}`}
-          style={({ pressed }) => [styles.target, pressed && styles.pressed]}
-          onPress={() => editor.accept(choice)}
-        >
-          <View style={styles.chip}>
-            <Icon name={KINDS[choice.kind].icon} color={KINDS[choice.kind].color} size={16} />
-            <Label style={styles.name}>{choice.label}</Label>
-            {choice.detail && (index === 0 || choices.length <= FEW_CHOICES) ? (
-              <Label style={[styles.detail, styles.short]}>{choice.detail}</Label>
-            ) : null}
-          </View>
-        </Pressable>
+      {choices.map(({ label, kind, detail }, index) => (
+        <Chip
+          key={index}
+          {...{ editor, label, kind }}
+          detail={index === 0 || choices.length <= FEW_CHOICES ? detail : ''}
+        />
       ))}
       {choices.length === 0 && (
         <View style={styles.target}>
