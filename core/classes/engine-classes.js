@@ -29,13 +29,21 @@ async function ask(request) {
   return Described.parse({ ...page, format: FORMAT, classes });
 }
 
-/** Makes `classes` describe the engine that `request` reaches. Each version is asked only once. */
+/**
+ * Makes `classes` describe the engine that `request` reaches. Each version is asked only once. To
+ * answer, the engine makes an object of every class; should that ever take the app down with it, the
+ * mark that is left keeps the bundled description in use from then on.
+ */
 export async function followEngineClasses({ classes, files }, request) {
   const { version } = await request('describe-classes', {});
   if (version === classes.version()) return;
   const path = `Cache/classes/${encodeURIComponent(version)}.json`;
-  const cached = await readCache(files, path);
-  const described = cached ?? (await ask(request));
-  classes.adopt(described);
-  if (!cached) await files.write(path, JSON.stringify(described));
+  const mark = `${path}.asking`;
+  let described = await readCache(files, path);
+  if (!described && !(await files.stat(mark))) {
+    await files.write(mark, '');
+    described = await ask(request).finally(() => files.remove(mark));
+    await files.write(path, JSON.stringify(described));
+  }
+  if (described) classes.adopt(described);
 }

@@ -62,7 +62,7 @@ export function checkValue(workspace, field, value, old) {
     const before = old?.type === type ? numberPartsOf(field, old) : [];
     // Read from the value as given, since converting it has cut off any fraction.
     const given = numberPartsOf(field, value);
-    numberPartsOf(field, fitted).forEach((part, i) => {
+    (fitted === value ? given : numberPartsOf(field, fitted)).forEach((part, i) => {
       if (!Object.is(given[i].number, before[i]?.number)) checkNumber(given[i].number, part);
     });
   }

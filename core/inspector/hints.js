@@ -5,8 +5,7 @@ import { intOf } from './values/operators.js';
 
 export const ANY_TYPE = { type: 'Nil', hint: HINT.none, hintString: '', className: '' };
 
-/** `{ min, max, step, low, high, suffix, inDegrees }`. `low` and `high` are the hard limits. */
-export function rangeOf({ hint, hintString }) {
+function readRange({ hint, hintString }) {
   const words = hintString.split(',').map((word) => word.trim());
   const [min, max, step] = (hint === HINT.range ? words : []).map(parseFloat);
   const has = (word) => words.includes(word);
@@ -22,6 +21,12 @@ export function rangeOf({ hint, hintString }) {
     inDegrees,
   };
 }
+
+const ranges = new WeakMap();
+
+/** `{ min, max, step, low, high, suffix, inDegrees }`. `low` and `high` are the hard limits. */
+export const rangeOf = (property) =>
+  ranges.get(property) ?? ranges.set(property, readRange(property)).get(property);
 
 function namedNumbers(hintString, numberAt) {
   let previous = -1;

@@ -4,6 +4,7 @@ import { createCommands } from './commands.js';
 import { pagesAlong } from './pages/trail.js';
 import { rowsOf, sameRow } from './rows.js';
 
+const TYPING_PAUSE_MS = 300;
 const NO_FILTER = { query: '', changedOnly: false };
 
 const crumbOf = ({ id, title, className, type, path, notice, isLoading, subjects }, depth) => ({
@@ -32,6 +33,8 @@ export function createInspector(workspace) {
   // The top bar's Undo acts on the inspected path, so a page in another file borrows that.
   let borrowed = null;
   let seen = {};
+  let isWatched = false;
+  let timer = null;
 
   function follow() {
     const { inspectedPath } = tabs.store.getState();
@@ -69,7 +72,7 @@ export function createInspector(workspace) {
     if (pages[0]?.id !== rootId) pages = pages.slice(0, 1);
     steps = steps.slice(0, Math.max(0, pages.length - 1));
     publish(changes);
-    borrow(pages.at(-1)?.path);
+    if (isWatched) borrow(pages.at(-1)?.path);
   }
 
   // One edit stirs several stores; the rows are worked out for the first that tells of it.
@@ -88,11 +91,29 @@ export function createInspector(workspace) {
     refresh();
   }
 
+  /** Exports follow a script once the typing in it pauses, so that keys stay quick. */
+  function onDocuments() {
+    const { typing, textPath, scenePath } = tabs.store.getState();
+    const isIntact = ({ path, document }) => documents.get(path) === document;
+    const canWait =
+      typing &&
+      textPath &&
+      seen.selection === documents.selectionOf(scenePath) &&
+      pages.at(-1)?.subjects.every(isIntact);
+    clearTimeout(timer);
+    if (canWait) timer = setTimeout(refreshIfStale, TYPING_PAUSE_MS);
+    else refreshIfStale();
+  }
+
   const view = {
-    page: () => pages.at(-1),
+    /** Always current, since an edit made from an older page would undo what came after it. */
+    page() {
+      refreshIfStale();
+      return pages.at(-1);
+    },
     firstPage: () => pages[0],
     /** The page and field that the current page was entered from. */
-    origin: () => ({ page: pages.at(-2), name: steps.at(-1).name }),
+    origin: () => view.page() && { page: pages.at(-2), name: steps.at(-1)?.name },
     setOpen(id, isOpen) {
       folds.set(id, isOpen);
       publish();
@@ -113,12 +134,15 @@ export function createInspector(workspace) {
 
     /** Keeps the store current until the function that it gives is called. */
     watch() {
-      const stores = [documents, tabs, scenes, catalog, classes, properties.sources];
+      const stores = [tabs, scenes, catalog, classes, properties.sources];
       const stops = stores.map((part) => part.store.subscribe(refreshIfStale));
-      seen = {};
+      stops.push(documents.store.subscribe(onDocuments));
+      [seen, isWatched] = [{ selection: seen.selection }, true];
       refreshIfStale();
       return () => {
         stops.forEach((stop) => stop());
+        clearTimeout(timer);
+        isWatched = false;
         borrow(null);
       };
     },

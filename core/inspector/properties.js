@@ -15,14 +15,16 @@ export function createProperties(workspace) {
   return {
     sources,
     scripts: createScriptTypes(workspace, sources),
-    /** An engine property always comes in its own type, whatever a file holds. */
+    /**
+     * An engine property, always in its own type, or else just what files store. It reads no script:
+     * the viewport asks every node for keys that most of them lack.
+     */
     valueOf(node, key) {
+      if (!workspace.classes.propertyOf(node.type, key)) return subjectOf(node).stored(key);
       const value = subjectOf(node).value(key);
       const usual = value && workspace.classes.defaultOf(node.type, key);
       return usual && usual.type !== value.type ? fitted(value, usual) : value;
     },
-    /** From the instanced scene, the script or the class. */
-    defaultOf: (node, key) => subjectOf(node).defaultValue(key),
 
     /**
      * Sets `[{ node, key, value }]` in one undo step; no value reverts. A node may be from an

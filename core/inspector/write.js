@@ -1,7 +1,7 @@
 import { UserError } from '../errors.js';
 import { mapSections } from '../formats/document.js';
 import { settleResources } from '../formats/resources.js';
-import { setAttrs, setProp } from '../formats/section.js';
+import { getProp, setAttrs, setProp } from '../formats/section.js';
 import { sameVariant, variant, visitVariant } from '../formats/variant.js';
 import { editNodeSection } from '../scene/node-sections.js';
 import { storeSetting } from './config/config-subject.js';
@@ -33,6 +33,7 @@ function rankOf(subject, key) {
 }
 
 function withProp(subject, section, key, value) {
+  if (!value || getProp(section, key)) return setProp(section, key, value);
   const rank = rankOf(subject, key);
   const before = section.props.find((prop) => rankOf(subject, prop.key) > rank)?.key;
   return setProp(section, key, value, { before });

@@ -1,7 +1,9 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import EmptyState from '../../components/EmptyState';
 import PillTabs from '../../components/PillTabs';
+import { useDialogs } from '../../components/use-dialogs';
+import { useScrollLock } from '../../components/use-scroll-lock';
 import { useWorkspace } from '../../global/hooks';
 import { colors, space } from '../../global/theme';
 import Breadcrumb from './Breadcrumb';
@@ -48,8 +50,15 @@ export default function InspectorDock() {
   const [width, setWidth] = useState(0);
   useEffect(() => inspector.watch(), [inspector]);
 
+  // A held finger opens a menu, and must not tap that when it lifts.
+  const dialogs = useDialogs();
+  const view = useRef(null);
+  const hasDialog = useCallback(() => dialogs.store.getState().stack.length > 0, [dialogs]);
+  useScrollLock(view, hasDialog);
+
   return (
     <View
+      ref={view}
       role="region"
       aria-label="Inspector"
       style={styles.dock}

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createClassDb } from '../../core/classes/class-db.js';
 import { followEngineClasses } from '../../core/classes/engine-classes.js';
+import { waitFor } from '../support/engine.js';
 import { compareExports } from '../support/exports.js';
 import { fixture, openTestWorkspace } from '../support/workspace.js';
 
@@ -11,6 +12,9 @@ test('an engine of another version is asked for its classes once', async (t) => 
   t.after(workspace.close);
   await workspace.open('res://a.tscn');
   const { bundled, files } = workspace.services;
+  const { version } = await workspace.stage.request('describe-classes', {});
+  await waitFor(() => workspace.classes.version() === version, 'the app to follow its engine');
+  await files.remove('Cache/classes');
   const { Sprite2D, ...others } = bundled.classSnapshot().classes;
   const classSnapshot = () => ({ ...bundled.classSnapshot(), version: '4.0', classes: others });
 
@@ -25,13 +29,19 @@ test('an engine of another version is asked for its classes once', async (t) => 
     assert.deepEqual(classes.propertyOf('Node3D', 'basis').shownWhen, [
       { rotation_edit_mode: [2] },
     ]);
-    return { classes, requests: request.mock.callCount() };
+    return { requests: request.mock.callCount() };
   }
 
-  const { classes } = await follow();
+  await follow();
   assert.equal((await follow()).requests, 1);
-  await files.write(`Cache/classes/${classes.version()}.json`, '{"format":1,');
+  await files.write(`Cache/classes/${version}.json`, '{"format":1,');
   assert.ok((await follow()).requests > 1);
+
+  // An attempt that never came back, as when the app died in it, is not made again.
+  await files.move(`Cache/classes/${version}.json`, `Cache/classes/${version}.json.asking`);
+  const wary = createClassDb({ bundled: { classSnapshot } });
+  await followEngineClasses({ classes: wary, files }, workspace.stage.request);
+  assert.equal(wary.version(), '4.0');
   assert.deepEqual(workspace.output.store.getState().errors, []);
 });
 

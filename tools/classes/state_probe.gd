@@ -70,29 +70,31 @@ func _add_switch(info: Dictionary) -> void:
 
 func _conditions(shown: Dictionary) -> Dictionary:
 	var conditions := {}
-	var openers := []
+	# Each { switch: values } that changes the list, with the properties that it hides.
+	var turns := {}
 	for switch: String in _switches:
 		var values_by_key := _values_that_show(switch, {})
 		for key: String in values_by_key:
 			var values: Array = values_by_key[key]
-			if key == switch or values.size() == _switches[switch].size():
+			var others: Array = _switches[switch].filter(func(v: Variant) -> bool: return v not in values)
+			if key == switch or not others:
 				continue
 			if shown.has(key):
 				conditions.get_or_add(key, [{}])[0][switch] = values
-				continue
-			conditions.get_or_add(key, []).append({switch: values})
-			if not openers.has({switch: values}):
-				openers.append({switch: values})
+				turns.get_or_add({switch: others}, []).append(key)
+			else:
+				conditions.get_or_add(key, []).append({switch: values})
+				turns.get_or_add({switch: values}, [])
 
-	# Some properties need two switches.
+	# Some properties need two switches, or come back with a second one.
 	var settled := shown.merged(conditions)
-	for opener: Dictionary in openers:
-		var first: String = opener.keys()[0]
+	for turn: Dictionary in turns:
+		var first: String = turn.keys()[0]
 		for switch: String in _switches:
-			var values_by_key := _values_that_show(switch, {first: opener[first][0]})
+			var values_by_key := _values_that_show(switch, {first: turn[first][0]})
 			for key: String in values_by_key:
-				if not settled.has(key):
-					conditions.get_or_add(key, []).append(opener.merged({switch: values_by_key[key]}))
+				if switch != first and (key in turns[turn] or not settled.has(key)):
+					conditions.get_or_add(key, []).append(turn.merged({switch: values_by_key[key]}))
 	return conditions
 
 

@@ -7,7 +7,7 @@ import { itemOf, itemsOf, sizeOf, withItems, zeroOf } from '../values/convert.js
 import { freeName } from '../values/words.js';
 import { pictureOf } from './pictures.js';
 
-export const PAGE_SIZE = 20;
+const PAGE_SIZE = 20;
 const NEW_POINT_STEP = 32;
 const WHOLE_RANGES = { PackedByteArray: '0,255,1', PackedInt32Array: '-2147483648,2147483647,1' };
 

@@ -46,10 +46,9 @@ export function withTransformPart(numbers, name, value, order) {
 }
 
 // gl-matrix holds a matrix by columns and Godot by rows.
-export const quaternionOf = (basis) =>
-  quat.fromMat3([], mat3.transpose([], rotationOf(basis))).map(tidy);
+const quaternionOf = (basis) => quat.fromMat3([], mat3.transpose([], rotationOf(basis))).map(tidy);
 
-export const basisOfQuaternion = (parts) =>
+const basisOfQuaternion = (parts) =>
   mat3.transpose([], mat3.fromQuat([], quat.normalize([], parts)));
 
 const stored = (numbers) => ({ transform: variant('Transform3D', numbers) });

@@ -3,6 +3,7 @@ import fs from 'node:fs';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
 import { variant } from '../../../core/formats/variant.js';
+import { waitFor } from '../../support/engine.js';
 import { MAIN, openInspector } from '../../support/inspector.js';
 import { fixture } from '../../support/workspace.js';
 
@@ -180,6 +181,13 @@ test('exports follow the script as it is typed, whatever state it is in', async 
     app.rows().map((row) => row.label ?? row.field.label),
     ['hero.gd', 'Jump', 'Height'],
   );
+
+  await app.workspace.open('res://hero.gd');
+  app.workspace.tabs.setTyping(true);
+  type('extends Sprite2D\n@export var jumps := 2');
+  assert.equal(app.row('jumps'), undefined, 'a key press does not wait for the inspector');
+  await waitFor(() => app.row('jumps'), 'the new export');
+  app.workspace.tabs.setTyping(false);
 
   app.inspector.setFilter({ query: '' });
   type('extends "loop.gd"\nconst A = B\nconst B = A\n@export var a = A\n');
