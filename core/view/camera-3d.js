@@ -33,7 +33,7 @@ const basisOf = ({ yaw, pitch }) => composeBasis({ rotation: [pitch, yaw, 0] });
 const eyeOf = (camera) => along(camera.target, columnOf(basisOf(camera), 2), camera.distance);
 
 /** What the engine's camera is set to. `height` is that of an orthogonal view, else 0. */
-export function lensOf(camera) {
+function lensOf(camera) {
   const { distance, orthogonal } = camera;
   const far = Math.max(4000, distance * 8);
   // An orthogonal eye stands well back, so that zooming in cuts nothing away.

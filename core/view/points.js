@@ -21,7 +21,7 @@ export const transformPoint = (transform, point) =>
 export const transformVector = (transform, vector) =>
   subtract(transformPoint(transform, vector), transformPoint(transform, times(vector, 0)));
 
-export function distanceToSegment(point, a, b) {
+function distanceToSegment(point, a, b) {
   const run = subtract(b, a);
   const part = clamp(dot(subtract(point, a), run) / (dot(run, run) || 1), 0, 1);
   return distance(point, along(a, run, part));

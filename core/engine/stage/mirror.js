@@ -84,8 +84,6 @@ export function createMirror(context) {
   }
 
   return {
-    has: (path) => sent.has(path),
-
     /** The steps that put `scenePath` on show, or nothing for null, and load `others` too. */
     async stepsFor(scenePath, others = []) {
       const steps = [];

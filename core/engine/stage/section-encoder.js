@@ -18,7 +18,7 @@ const FAMILIES = ['Control', 'Node2D', 'Node3D'];
 const textsOf = (attr) => attr?.value.map((item) => item.value ?? item) ?? [];
 
 /** The plain class that takes the place of a node which cannot be built. */
-export function standInType(classes, node) {
+function standInType(classes, node) {
   if (!node) return 'Node';
   const family = FAMILIES.find((name) => classes.inherits(node.type, name));
   if (family || (classes.has(node.type) && !node.instancePath)) return family ?? 'Node';

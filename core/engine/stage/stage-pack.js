@@ -4,7 +4,11 @@ import { prepareEngineFolders, writeBridgePack } from '../bridge-pack.js';
 import { BRIDGE_ROOT, engineCacheOf } from '../engine-paths.js';
 
 const EMPTY_THEME = `${BRIDGE_ROOT}/stage/theme.tres`;
-const LIGHT_UNITS = 'rendering/lights_and_shadows/use_physical_light_units';
+// Settings that change the picture, each with the values that may be passed on.
+const LOOKS = {
+  'rendering/lights_and_shadows/use_physical_light_units': [true],
+  'rendering/textures/default_filters/anisotropic_filtering_level': [0, 1, 2, 3, 4],
+};
 
 const SETTINGS = {
   'gui/theme/custom': EMPTY_THEME,
@@ -17,8 +21,10 @@ export function bootSettings({ documents, trusted }) {
   const standIns = (trusted ? settingsOf(project, 'autoload') : [])
     .filter(([, { value }]) => String(value).startsWith('*'))
     .map(([name]) => [`autoload/${name}`, `*${BRIDGE_ROOT}/stage/absent_autoload.gd`]);
-  const isPhysical = getSetting(project, LIGHT_UNITS)?.value === true;
-  return { [LIGHT_UNITS]: isPhysical, ...Object.fromEntries(standIns) };
+  const looks = Object.keys(LOOKS)
+    .map((key) => [key, getSetting(project, key)?.value])
+    .filter(([key, value]) => LOOKS[key].includes(value));
+  return Object.fromEntries([...looks, ...standIns]);
 }
 
 /**

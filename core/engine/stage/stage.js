@@ -29,6 +29,7 @@ export function createStage(workspace, { watchdogMs = WATCHDOG_MS } = {}) {
   let viewOf = null;
   // The engine that is ours now: `{ settings, updates }`.
   let life = null;
+  let booting = null;
 
   const until = (test) =>
     new Promise((resolve) => {
@@ -98,8 +99,6 @@ export function createStage(workspace, { watchdogMs = WATCHDOG_MS } = {}) {
     await send(own);
     await followEngineClasses(services, request);
   }
-
-  let booting = null;
 
   function restart() {
     end('starting');

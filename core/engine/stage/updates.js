@@ -76,8 +76,6 @@ export function createUpdates({ workspace, userFolder, request, viewOf, onFrame 
   }
 
   return {
-    has: mirror.has,
-
     /** Resolves once a frame shows all that has changed so far, with `files` loaded too. */
     send({ files = [], needsPack = false } = {}) {
       if (!next) {
