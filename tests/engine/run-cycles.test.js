@@ -4,7 +4,7 @@ import { after, test } from 'node:test';
 import { setTimeout as delay } from 'node:timers/promises';
 import * as fc from 'fast-check';
 import { isLive } from '../../core/engine/run.js';
-import { collectGarbage } from '../support/garbage.js';
+import { collectGarbage } from '../../tools/drive/garbage.js';
 import { openPhoneTwin } from '../support/twins/twins.js';
 import { openTestWorkspace } from '../support/workspace.js';
 

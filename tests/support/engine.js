@@ -1,13 +1,13 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
-import { PNG } from 'pngjs';
 import { createNodeAdapters, rootsIn } from '../../host/node-adapters.js';
-import { setUpEngine, setUpGodotEditor } from '../../tools/setup/godot.js';
-import { capture } from '../../tools/setup/programs.js';
+import { decodePicture } from '../../tools/drive/picture.js';
+import { setUpEngine } from '../../tools/setup/godot.js';
+import { startEditor } from '../../tools/setup/godot-editor.js';
 import { temporaryFolder } from '../../tools/setup/temporary.js';
 
-export { temporaryFolder };
+export { decodePicture, temporaryFolder };
 
 /**
  * `{ files, engine, zip, bundled, roots }` on empty folders, with a real Godot that is headless
@@ -17,16 +17,6 @@ export function createTestAdapters({ pictures = false } = {}) {
   const roots = rootsIn(temporaryFolder());
   const getProgram = () => setUpEngine({ pictures, maxFps: 30 });
   return { ...createNodeAdapters({ roots, getProgram }), roots };
-}
-
-/** `{ width, height, data, png, pixel(x, y) }` of PNG bytes; a pixel is `[r, g, b]` up to 255. */
-export function decodePicture(png) {
-  const { width, height, data } = PNG.sync.read(png);
-  function pixel(x, y) {
-    const start = (Math.floor(y) * width + Math.floor(x)) * 4;
-    return [...data.subarray(start, start + 3)];
-  }
-  return { width, height, data, png, pixel };
 }
 
 export const takePicture = async (engine) => decodePicture(await engine.screenshot());
@@ -44,11 +34,9 @@ export async function waitFor(check, what = String(check), timeoutMs = 60000) {
 
 /** Runs Godot's own editor binary, headless, on a project folder, and gives its stdout. */
 export async function runEditor(projectFolder, args) {
-  const editor = await setUpGodotEditor();
-  const home = temporaryFolder();
-  const env = { ...process.env, ...editor.env, XDG_DATA_HOME: home, XDG_CONFIG_HOME: home };
-  const all = [...editor.args, '--headless', '--no-header', '--path', projectFolder, ...args];
-  return capture(editor.file, all, { env, timeout: 300000, killSignal: 'SIGKILL' });
+  const { code, signal, stdout, stderr } = await (await startEditor(projectFolder, args)).ended;
+  if (code !== 0) throw new Error(`Godot's editor ended with ${signal ?? code}:\n${stderr}`);
+  return stdout;
 }
 
 /**

@@ -2,7 +2,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import vm from 'node:vm';
 import { parentPort, receiveMessageOnPort, workerData as answer } from 'node:worker_threads';
-import { collectGarbage } from '../garbage.js';
+import { collectGarbage } from '../../../tools/drive/garbage.js';
 
 const MIN_GAP_MS = 90;
 
