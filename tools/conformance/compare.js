@@ -1,4 +1,7 @@
 import fs from 'node:fs';
+import { getSetting } from '../../core/formats/settings.js';
+import { MAIN_SCENE_KEY } from '../../core/projects/project-summary.js';
+import { PROJECT_FILE } from '../../core/projects/res-paths.js';
 import { errorDifferences, sceneDifferences } from './differences.js';
 import { saveSideBySide } from './frames.js';
 import { askReference } from './reference.js';
@@ -16,7 +19,7 @@ async function compareScene(stage, file, theirs) {
  * Godot's run, and the `differences`.
  */
 export async function compareWithGodot(workspace, { name, folder, scenes, played, frames }) {
-  const mainScene = await workspace.run.mainScene();
+  const mainScene = getSetting(workspace.documents.get(PROJECT_FILE), MAIN_SCENE_KEY)?.value;
   const reference = await askReference(folder, { mainScene, pictures: Boolean(frames) });
   const differences = errorDifferences(played.errors, reference.errors);
   if (played.ran !== reference.ran) {

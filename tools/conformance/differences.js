@@ -1,16 +1,16 @@
 // Only Godot's editor has a use for these, and only there are they always stored.
 const EDITOR_ONLY = /^(editor_settings\/|gi_lightmap_scale$|debug_color$)/;
-// Godot's importer works a model's rest pose out again, which changes the last digits.
-const BONE_POSE = /:bones\/\d+\/\w+$/;
-const POSE_TOLERANCE = 1e-5;
+// Godot's importer works a model's rest pose and bounds out again, which changes the last digits.
+const REWORKED = /:(bones\/\d+\/\w+|bounds)$/;
+const TOLERANCE = 1e-5;
 
 const brief = (value) => String(JSON.stringify(value) ?? 'nothing').slice(0, 120);
 const isContainer = (value) => typeof value === 'object' && value !== null;
 const isSameKind = (a, b) => isContainer(a) && isContainer(b) && 'file' in a === 'file' in b;
 
-function isSamePose(ours, theirs) {
+function isClose(ours, theirs) {
   const [a, b] = [ours, theirs].map((text) => /\((.*)\)/.exec(text)?.[1].split(','));
-  return Boolean(a && b) && a.every((part, index) => Math.abs(part - b[index]) <= POSE_TOLERANCE);
+  return Boolean(a && b) && a.every((part, index) => Math.abs(part - b[index]) <= TOLERANCE);
 }
 
 function* valueDifferences(ours, theirs, trail) {
@@ -19,7 +19,7 @@ function* valueDifferences(ours, theirs, trail) {
       const deeper = key === 'properties' ? trail : `${trail}:${key}`;
       if (!EDITOR_ONLY.test(key)) yield* valueDifferences(ours[key], theirs[key], deeper);
     }
-  } else if (ours !== theirs && !(BONE_POSE.test(trail) && isSamePose(ours, theirs))) {
+  } else if (ours !== theirs && !(REWORKED.test(trail) && isClose(ours, theirs))) {
     yield `${trail} is ${brief(ours)}, and in Godot ${brief(theirs)}`;
   }
 }

@@ -5,6 +5,9 @@ extends SceneTree
 
 func _initialize() -> void:
 	var arguments := OS.get_cmdline_user_args()
+	if not current_scene:
+		quit()
+		return
 	root.tree_exiting.connect(printerr.bind("END OF THE RUN"))
 	for frame in int(arguments[0]):
 		await process_frame

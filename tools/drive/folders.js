@@ -15,7 +15,10 @@ export function pickedFromDisk(files, place) {
   const name = path.basename(place);
   const stats = fs.statSync(place);
   if (stats.isFile()) {
-    return { name, size: stats.size, copyTo: (to) => files.append(to, fs.readFileSync(place)) };
+    // As with a real picker, the bytes do not pass through JavaScript.
+    const copyTo = (to) =>
+      files.append(to, '').then(() => fs.promises.copyFile(place, files.enginePath(to)));
+    return { name, size: stats.size, copyTo };
   }
   const list = async () =>
     fs.readdirSync(place).map((child) => pickedFromDisk(files, path.join(place, child)));
