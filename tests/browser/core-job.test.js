@@ -18,7 +18,7 @@ func _process(delta: float) -> void:
 const NODES = `
 ; A comment, and a number in a spelling of its own.
 [node name="Hero" type="Polygon2D" parent="."]
-position = Vector2(500.00, 500)
+position = Vector2(500.00, 399)
 color = Color(1, 0, 0, 1)
 polygon = PackedVector2Array(-70, -70, 70, -70, 70, 70, -70, 70)
 
@@ -38,9 +38,16 @@ test('open, drag, change a property, Run, play, Stop, change a label and see it 
   };
 
   await tap('Open Game', 'Open');
-  const drawn = await waitForPatch(app, RED);
-  await app.swipe(drawn, { dy: -40 });
-  await waitForPatch(app, RED, ({ y }) => Math.abs(y - (drawn.y - 40)) < 4, 'Viewport');
+  await waitForPatch(app, RED);
+  await tap('Hero', 'Frame Selected');
+  const middle = await app.pointOf('Viewport');
+  const isLower =
+    (drop) =>
+    ({ y }) =>
+      Math.abs(middle.y + drop - y) < 4;
+  await waitForPatch(app, RED, isLower(0), 'Viewport');
+  await app.swipe(middle, { dy: 30 });
+  await waitForPatch(app, RED, isLower(30), 'Viewport');
   await tap('Main', 'Speed', '9', '0', '0', 'OK');
 
   await tap('Run', /^Buy for/);
@@ -59,12 +66,12 @@ test('open, drag, change a property, Run, play, Stop, change a label and see it 
   assert.deepEqual({ ...saved, 'main.tscn': '' }, { ...game, 'main.tscn': '' });
   const diff = lineDiff(game['main.tscn'], saved['main.tscn']);
   assert.deepEqual(
-    diff.map((line) => line.replace(/3\d\d\)$/, '3…)')),
+    diff.map((line) => line.replace(/4\d\d\)$/, '4…)')),
     [
-      '-position = Vector2(500.00, 500)',
+      '-position = Vector2(500.00, 399)',
       '-text = "Hi"',
       '+speed = 900.0',
-      '+position = Vector2(500.00, 3…)',
+      '+position = Vector2(500.00, 4…)',
       '+text = "Hello there"',
     ],
   );
