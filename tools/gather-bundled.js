@@ -1,3 +1,0 @@
-import { gatherBundledFiles } from './setup/bundled-files.js';
-
-gatherBundledFiles();
