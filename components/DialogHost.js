@@ -13,7 +13,8 @@ export default function DialogHost({ children }) {
   const [dialogs] = useState(createDialogs);
   const { stack, toast } = useStore(dialogs.store);
   const top = stack.at(-1);
-  const toastView = toast && <Toast key={toast.id} {...toast} onDone={dialogs.hideToast} />;
+  // Only news from the open dialog shows over it, and never with a button that could take its taps.
+  const overDialog = Boolean(top) && toast?.id > top.id && !toast.action;
 
   useEffect(() => {
     if (!top || Platform.OS !== 'android') return undefined;
@@ -29,8 +30,9 @@ export default function DialogHost({ children }) {
       <View collapsable={false} aria-hidden={Boolean(top)} style={styles.app}>
         {children}
       </View>
-      {/* A toast's button must never take a tap that was meant for a dialog's. */}
-      {toast?.action && toastView}
+      {toast && (
+        <Toast key={toast.id} {...toast} overDialog={overDialog} onDone={dialogs.hideToast} />
+      )}
       {stack.map((entry) => (
         <View
           key={entry.id}
@@ -41,7 +43,6 @@ export default function DialogHost({ children }) {
           {entry.element}
         </View>
       ))}
-      {!toast?.action && toastView}
     </DialogsContext>
   );
 }

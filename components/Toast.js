@@ -9,8 +9,10 @@ const SHOWN_MS = 3000;
 const SHOWN_WITH_ACTION_MS = 7000;
 const MS_PER_LETTER = 60;
 
-export default function Toast({ message, icon, action, onDone }) {
-  const { padding } = useDialogRoom();
+export default function Toast({ message, icon, action, overDialog, onDone }) {
+  const { cramped, padding } = useDialogRoom();
+  // It keeps clear of a dialog's buttons, which are at the foot unless the dialog is cramped.
+  const place = overDialog && [styles.front, !cramped && styles.top];
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
@@ -22,7 +24,7 @@ export default function Toast({ message, icon, action, onDone }) {
   }, [message, action, onDone]);
 
   return (
-    <View style={[styles.layer, padding]}>
+    <View style={[styles.layer, padding, place]}>
       <View role="status" style={[styles.toast, !action && styles.untouchable]}>
         {icon && <Icon name={icon} size={sizes.smallIcon} color={colors.onFill} />}
         <Text style={styles.message}>{message}</Text>
@@ -39,6 +41,8 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     pointerEvents: 'box-none',
   },
+  front: { zIndex: 1 },
+  top: { justifyContent: 'flex-start' },
   toast: {
     ...shadow,
     maxWidth: 520,
