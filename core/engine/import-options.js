@@ -1,5 +1,5 @@
 import { getSetting, settingsOf } from '../formats/settings.js';
-import { extensionOf } from '../projects/res-paths.js';
+import { extensionOf, folderOf, resolvePath } from '../projects/res-paths.js';
 
 /** The same list as in bridge/media/media.gd; a test holds them together. */
 export const MEDIA_EXTENSIONS = new Set(
@@ -23,4 +23,12 @@ export function importOptions(document) {
   if (typeof importer !== 'string' || importer === 'keep' || importer === 'skip') return {};
   const params = settingsOf(document, 'params').map(([key, value]) => [key, toJson(value)]);
   return { importer, params: Object.fromEntries(params) };
+}
+
+/** The material files that a model may use by name alone, where its options have them extracted. */
+export function extractedMaterials(catalog, path, { params }) {
+  if (!params?.['materials/extract']) return [];
+  const folder = resolvePath(path, String(params['materials/extract_path'] || folderOf(path)));
+  const children = catalog.item(folder)?.children ?? [];
+  return children.filter((child) => /Material/.test(catalog.get(child)?.resourceType));
 }

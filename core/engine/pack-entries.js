@@ -9,6 +9,7 @@ import { adaptText, isEngineText } from './pack-copies.js';
 import { readGameFacts } from './game-facts.js';
 
 const LARGE_BYTES = MIB / 4;
+const GROUP_BYTES = 4 * MIB;
 
 // Working files of art and sound tools, which no game reads.
 const SOURCE_ART = new Set([
@@ -31,6 +32,21 @@ export const versionOf = ({ sizeBytes, modifiedAt }) => `${sizeBytes}-${modified
 
 /** Differs whenever the pack's copy would. */
 export const stampOf = (entry) => (isNameOnly(entry) ? '' : versionOf(entry));
+
+/** Splits entries into groups whose copies fit in a phone's memory together. */
+export function groupBySize(entries) {
+  const groups = [[]];
+  let bytes = 0;
+  for (const entry of entries) {
+    if (bytes >= GROUP_BYTES) {
+      groups.push([]);
+      bytes = 0;
+    }
+    groups.at(-1).push(entry);
+    if (!isNameOnly(entry)) bytes += entry.sizeBytes;
+  }
+  return groups;
+}
 
 /** `{ data, facts }`: what the pack holds for a file, and what the file tells of the game. */
 export async function readCopy(files, entry, options) {

@@ -1,4 +1,4 @@
-// A project reaches the engine as two packs: a base that outlives the app, and what has changed
+// A project reaches the engine in two layers of packs: a base that outlives the app, and what has changed
 // since. Play and the trusted stage share them.
 import { z } from 'zod';
 import { createStoredFile } from '../app/stored-file.js';
@@ -7,16 +7,17 @@ import { PROJECT_FILE } from '../projects/res-paths.js';
 import { createSlicer } from '../slicer.js';
 import { CLASS_CACHE_FILE, prepareEngineFolders, printClassCache } from './bridge-pack.js';
 import { engineCacheOf } from './engine-paths.js';
-import { findLargeFiles, readCopy, stampOf, versionOf } from './pack-entries.js';
+import { findLargeFiles, groupBySize, readCopy, stampOf, versionOf } from './pack-entries.js';
 import { encodePack } from './pck.js';
 import { gameFactsSchema } from './game-facts.js';
 
 // Raise this with any change to the pack's copies, so that kept packs are made again.
-const COPIES_VERSION = 1;
+const COPIES_VERSION = 2;
 const NEW_BASE_AFTER_CHANGES = 50;
 
 const indexSchema = z.object({
   userFolder: z.string(),
+  baseCount: z.int().positive(),
   files: z.array(z.tuple([z.string(), z.string(), gameFactsSchema.nullable()])),
 });
 
@@ -33,17 +34,20 @@ function createProjectPacks(workspace) {
   const { catalog, project, services } = workspace;
   const { files } = services;
   const folder = `${engineCacheOf(project.id)}/packs`;
-  const [basePath, indexPath] = [`${folder}/base.pck`, `${folder}/base.json`];
+  const indexPath = `${folder}/base.json`;
+  const basePath = (number) => `${folder}/base-${number}.pck`;
+  const basePaths = () => Array.from({ length: baseCount }, (_, number) => basePath(number));
   const storedIndex = createStoredFile(files, {
     path: indexPath,
     version: COPIES_VERSION,
     schema: indexSchema,
   });
   const slicer = createSlicer();
-  // By path, `{ stamp, facts, entry }` of each file in the two packs together.
+  // By path, `{ stamp, facts, entry }` of each file in the two layers together.
   let packed = null;
   // By path, the data that differs from the base; null for a file that is gone.
   const changes = new Map();
+  let baseCount = 0;
   let written = null;
   let lastInUse = [];
   let generation = Date.now();
@@ -69,23 +73,33 @@ function createProjectPacks(workspace) {
     return false;
   }
 
+  // A phone empties its cache when it likes.
+  const hasBase = async () =>
+    (await Promise.all(basePaths().map((path) => files.stat(path)))).every(Boolean);
+
+  async function reuseBase(entries, { userFolder }) {
+    const index = await storedIndex.read();
+    if (index?.userFolder !== userFolder) return false;
+    baseCount = index.baseCount;
+    packed = new Map(index.files.map(([path, stamp, facts]) => [path, { stamp, facts }]));
+    return entries.filter(isStale).length <= NEW_BASE_AFTER_CHANGES && hasBase();
+  }
+
   async function prepareBase(entries, options) {
-    const exists = await files.stat(basePath);
-    if (exists && packed) return;
+    if (packed && (await hasBase())) return;
     changes.clear();
     written = null;
-    const index = exists && (await storedIndex.read());
-    if (index?.userFolder === options.userFolder) {
-      packed = new Map(index.files.map(([path, stamp, facts]) => [path, { stamp, facts }]));
-      if (entries.filter(isStale).length <= NEW_BASE_AFTER_CHANGES) return;
-    }
+    if (await reuseBase(entries, options)) return;
     packed = new Map();
-    const copies = new Map();
+    baseCount = 0;
     await files.remove(indexPath);
-    await readInto(copies, entries, options);
-    await files.write(basePath, encodePack(copies));
+    for (const group of groupBySize(entries)) {
+      const copies = new Map();
+      await readInto(copies, group, options);
+      await files.write(basePath(baseCount++), encodePack(copies));
+    }
     const listed = Array.from(packed, ([path, { stamp, facts }]) => [path, stamp, facts]);
-    await storedIndex.keep({ userFolder: options.userFolder, files: listed });
+    await storedIndex.keep({ userFolder: options.userFolder, baseCount, files: listed });
   }
 
   function noteRemovals(entries) {
@@ -121,7 +135,7 @@ function createProjectPacks(workspace) {
 
   function describeContent(entries, large) {
     const content = {
-      packs: [basePath, written.path].map((path) => files.enginePath(path)),
+      packs: [...basePaths(), written.path].map((path) => files.enginePath(path)),
       largeFiles: large.map(({ path, pack }) => ({
         path: composed(path),
         file: workspace.files.enginePath(path),
@@ -157,7 +171,7 @@ function createProjectPacks(workspace) {
       path: entry.path,
       pack: `${folder}/large-${hashOf(entry.path)}-${versionOf(entry)}.pck`,
     }));
-    await removeOldPacks([basePath, written.path, ...large.map(({ pack }) => pack)]);
+    await removeOldPacks([...basePaths(), written.path, ...large.map(({ pack }) => pack)]);
     return { content: describeContent(entries, large), gameFacts };
   }
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import fs from 'node:fs';
 import { after, before, describe, test } from 'node:test';
 import { userFolderOf } from '../../core/engine/engine-paths.js';
-import { MEDIA_EXTENSIONS } from '../../core/engine/import-options.js';
+import { extractedMaterials, MEDIA_EXTENSIONS } from '../../core/engine/import-options.js';
 import { playFrames } from '../../core/engine/play-frames.js';
 import { askGodot } from '../support/engine.js';
 import { FONT, makeGltf, makePng, makeWav } from '../support/media.js';
@@ -22,6 +22,8 @@ common lineHeight=8 base=6 scaleW=16 scaleH=24 pages=1 packed=0
 page id=0 file="page.png"
 ${[65, 66, 67].map((id) => `char id=${id} x=0 y=0 width=4 height=8 xadvance=5 page=0`).join('\n')}
 `;
+const GOLD =
+  '[gd_resource type="StandardMaterial3D" format=3]\n\n[resource]\nalbedo_color = Color(1, 0.8, 0, 1)\n';
 const LINKED = makeGltf({ bufferUri: 'level%20data.bin', imageUri: 'paint.png' });
 const EMBEDDED = makeGltf({
   bufferUri: `data:application/octet-stream;base64,${LINKED.buffer.toString('base64')}`,
@@ -118,6 +120,7 @@ const MEDIA = {
     'gltf/naming_version=2',
     `_subresources={"nodes": {"PATH:Skeleton3D": {${BONE_MAP}}}}`,
   ],
+  'extracted.gltf': [LINKED.json, 'scene', 'gltf/naming_version=2', 'materials/extract=1'],
   'triangle.fbx': [fs.readFileSync(fixture('play/triangle.fbx'))],
   'binary.glb': [
     fs.readFileSync(
@@ -157,8 +160,8 @@ describe("media match Godot's own import", () => {
           '[gd_resource type="BoneMap" format=3]\n[sub_resource type="SkeletonProfileHumanoid" id="1"]\n[resource]\nprofile = SubResource("1")\nbone_map/LeftHand = &"Hand"\n',
         'page.png': PNG,
         'box.mtl': 'newmtl Red\nKd 1 0 0\nmap_Kd paint.png\n',
-        'gold.tres':
-          '[gd_resource type="StandardMaterial3D" format=3]\n\n[resource]\nalbedo_color = Color(1, 0.8, 0, 1)\n',
+        'gold.tres': GOLD,
+        'Paint.tres': GOLD,
         ...mediaFiles({
           'text.csv': [
             'keys,en,pt-BR\nGREETING,Hello,Olá\\nmundo\n',
@@ -184,6 +187,12 @@ describe("media match Godot's own import", () => {
       result.warnings.map(({ file }) => file),
       ['res://mapped.gltf'],
     );
+  });
+
+  test("a model's extracted materials are found by their folder", () => {
+    const options = { params: { 'materials/extract': 1 } };
+    const found = extractedMaterials(workspace.catalog, 'res://extracted.gltf', options);
+    assert.deepEqual(found.sort(), ['res://Paint.tres', 'res://gold.tres']);
   });
 
   for (const path of PATHS) {

@@ -83,6 +83,7 @@ test('the game sees its project as it would from a folder', async (t) => {
       'art/dot.png': makePng(2, 2),
       'cafe\u0301.png': makePng(5, 5),
       'level.dat': new Uint8Array(2_000_000),
+      'long.gd': `# ${'long '.repeat(1_000_000)}`,
       'notes.txt': 'a\r\n',
     }),
   );

@@ -23,6 +23,7 @@ const MESH_PROPERTIES := [
 	"visibility_range_end_margin",
 	"visibility_range_fade_mode",
 ]
+const EXTRACT_FORMATS := {0: ".tres", 1: ".res", 2: ".material"}
 const GI_MODES := {0: GeometryInstance3D.GI_MODE_DISABLED, 3: GeometryInstance3D.GI_MODE_DYNAMIC}
 
 
@@ -48,7 +49,19 @@ static func _use_saved_files(source: Source, node: MeshInstance3D) -> void:
 		if material and not material.resource_path:
 			var options := source.part("materials", material.resource_name)
 			var external := source.saved_as(options, "use_external") as Material
+			if not external:
+				external = _extracted_material(source, material.resource_name)
 			node.mesh.surface_set_material(surface, external if external else material)
+
+
+## The file that Godot's editor wrote for a material, where the model has all of them extracted.
+static func _extracted_material(source: Source, name: String) -> Material:
+	if not source.option("materials/extract", 0):
+		return null
+	var folder: String = source.option("materials/extract_path", "")
+	var extension: String = EXTRACT_FORMATS.get(source.option("materials/extract_format", 0), "")
+	var file_name := name.validate_filename() + extension
+	return source.linked(folder.path_join(file_name) if folder else source.beside(file_name)) as Material
 
 
 static func _apply_to_mesh(source: Source, node: MeshInstance3D, options: Dictionary) -> void:
