@@ -26,6 +26,8 @@ function Pages({ crumbs }) {
   const isWide = useRowWidth() >= WIDE;
   const offsets = useMemo(() => new Map(), []);
   const crumb = crumbs.at(-1);
+  // Nodes of one class share a list, so that it stays at the same property from one to the next.
+  const place = crumb.nodes > 0 ? String(crumb.className) : crumb.id;
   const { value, List } = TABS.find((tab) => crumb.nodes > 0 && tab.value === chosen) ?? TABS[0];
   const canFilter = List === PropertyList;
   const tabs = TABS.map(({ icon, ...tab }) => (isWide ? tab : { ...tab, icon, iconOnly: true }));
@@ -37,9 +39,9 @@ function Pages({ crumbs }) {
     );
   }
   return (
-    <View key={crumb.id} style={styles.dock}>
+    <View key={place} style={styles.dock}>
       <InspectorHeader crumbs={crumbs} canFilter={canFilter} />
-      <List crumb={crumb} header={header} offsets={offsets} />
+      <List crumb={crumb} place={place} header={header} offsets={offsets} />
     </View>
   );
 }
@@ -66,7 +68,7 @@ export default function InspectorDock() {
     >
       <WidthContext value={width}>
         {crumbs.length > 0 ? (
-          <Pages key={crumbs[0].id} crumbs={crumbs} />
+          <Pages crumbs={crumbs} />
         ) : (
           <EmptyState compact icon="tune-variant" message="Select a node to see its properties." />
         )}

@@ -53,11 +53,11 @@ function NoRows({ isLoading }) {
   );
 }
 
-/** `offsets` remembers how far each page of the breadcrumb was scrolled. */
-export default function PropertyList({ crumb, header, offsets }) {
+/** `offsets` remembers how far the list was scrolled at each `place`. */
+export default function PropertyList({ crumb, place, header, offsets }) {
   const ids = useInspector((state) => state.ids);
   const list = useRef(null);
-  const wanted = useRef(offsets.get(crumb.id));
+  const wanted = useRef(offsets.get(place));
 
   // Rows are laid out in batches, so the way back to the old place may take several.
   function restoreOffset(_, height) {
@@ -79,7 +79,7 @@ export default function PropertyList({ crumb, header, offsets }) {
       contentContainerStyle={styles.content}
       onContentSizeChange={restoreOffset}
       onTouchStart={() => (wanted.current = 0)}
-      onScroll={({ nativeEvent }) => offsets.set(crumb.id, nativeEvent.contentOffset.y)}
+      onScroll={({ nativeEvent }) => offsets.set(place, nativeEvent.contentOffset.y)}
       ListEmptyComponent={<NoRows isLoading={crumb.isLoading} />}
       ListHeaderComponent={
         <>

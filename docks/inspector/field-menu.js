@@ -5,10 +5,24 @@ import { convert, zeroOf } from '../../core/inspector/values/convert';
 import { pickResourceFile } from './resource-menu';
 
 const UNSAVED_TYPES = ['RID', 'Callable', 'Signal'];
-const TYPES = TYPE_NAMES.filter((type) => !UNSAVED_TYPES.includes(type)).map((type) => ({
-  type,
-  title: { Nil: 'null', Object: 'Resource' }[type] ?? type,
-}));
+const USUAL_TYPES = [
+  'bool',
+  'int',
+  'float',
+  'String',
+  'Vector2',
+  'Vector3',
+  'Color',
+  'Object',
+  'Array',
+  'Dictionary',
+];
+const TYPES = [...new Set([...USUAL_TYPES, ...TYPE_NAMES])]
+  .filter((type) => !UNSAVED_TYPES.includes(type))
+  .map((type) => ({
+    type,
+    title: { Nil: 'null', Object: 'Resource' }[type] ?? type,
+  }));
 
 /** Asks for a type, and gives `old` as that type where it converts, or else an empty value. */
 export async function pickTypedValue({ workspace, dialogs }, old) {

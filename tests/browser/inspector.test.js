@@ -128,17 +128,10 @@ test('a label is anchored and given a font size, which a held finger can copy', 
   assert.equal(await app.page.evaluate(() => navigator.clipboard.readText()), '64');
 });
 
-test('a sound is set to loop, and an input action gets a key', async () => {
-  await tapAll(
-    'Music',
-    'Stream',
-    'Load',
-    'beep.wav',
-    'Stream',
-    'Set Options',
-    'Loop Mode',
-    'Forward',
-  );
+test('a sound is dropped on its field and set to loop, and an input action gets a key', async () => {
+  await tapAll('Music', 'Files');
+  await app.holdAndDrag('beep.wav', dock().getByLabel('Stream', { exact: true }));
+  await tapAll('Scene', 'beep.wav', 'Set Options', 'Loop Mode', 'Forward');
   await saved('beep.wav.import', /edit\/loop_mode=2/);
 
   await tapAll('Menu', /^Project settings$/i, 'Application group', 'Input Map group', 'Add Action');

@@ -87,6 +87,8 @@ script = ExtResource("1")
     ['friend = NodePath(".")', 'Friend', 'Hero'],
     ['raw_path = "res://rules.gd"', 'Raw Path', 'rules.gd'],
     ['moods = Array[int]([-1, 0])', 'Moods', 'Add Item', 'Item 1', 'Angry', 'Back to Hero'],
+    ['loaded = null', 'Loaded actions', 'Clear'],
+    ['variant = ExtResource(', 'Variant', 'Resource', 'fade.tres'],
     ['loot = SubResource(', 'Loot', 'New', 'Back to Hero'],
   ];
   for (const [line, ...taps] of steps) {

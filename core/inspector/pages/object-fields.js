@@ -132,6 +132,7 @@ export function objectFields(subject) {
   }
   const exports = [...(subject.script?.properties.values() ?? [])]
     .filter(({ usage, hint }) => usage & USAGE.editor && hint !== HINT.toolButton)
+    .filter((property) => subject.declared(property.name) === property)
     .map(place);
   const fields = [...exports, ...classFields(subject)];
   const last = { section: 'Script and Metadata', groups: [] };

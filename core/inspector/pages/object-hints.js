@@ -141,6 +141,8 @@ export function withObjectHints(subject, field) {
   if (pattern && pattern.exec(field.name)?.[1] - first >= subject.raw(count).value) {
     return { ...field, isHidden: true, shownWhen: [] };
   }
+  const pair = field.owner === 'ParticleProcessMaterial' && /(.*)_(min|max)$/.exec(field.name)?.[1];
+  if (pair && subject.declared(pair)) return { ...field, isHidden: true };
   const isRange = field.type === 'Vector2' && isParticleRange(subject, field.name);
   const adjust = field.scriptPath ? undefined : BY_OWNER.get(field.owner)?.[field.name];
   const changes = isRange ? { partNames: ['min', 'max'] } : adjust?.(subject);

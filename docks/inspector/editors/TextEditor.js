@@ -10,6 +10,7 @@ export async function askText({ field, value }, editing, type = value.type) {
   const text = await editing.dialogs.prompt({
     title: field.title,
     label: field.label,
+    hideLabel: true,
     value: value.value ?? '',
     multiline: multiline || Boolean(value.value?.includes('\n')),
     placeholder: field.hint === HINT.placeholder ? field.hintString : undefined,

@@ -259,3 +259,30 @@ test('metadata holds any type, and long containers come in pages', async (t) => 
   [1, 2].forEach(() => app.documents.undo(MAIN));
   assert.equal(app.crumb().title, 'table');
 });
+
+test('a stored key that would undo an edit on load gives way to it', async (t) => {
+  const app = await openInspector(
+    t,
+    `[node name="Text" type="Label"]
+anchors_preset = 15
+anchor_right = 1.0
+anchor_bottom = 1.0
+visible_ratio = 0.5
+
+[node name="Sheet" type="Sprite2D" parent="."]
+hframes = 4
+frame = 3`,
+  );
+  await app.select('.');
+  app.set('anchor_right', '0.0');
+  app.set('visible_characters', '2');
+  await app.select('Sheet');
+  app.set('hframes', '2');
+  const lines = [
+    'anchors_preset = -1',
+    'anchor_bottom = 1.0',
+    'visible_characters = 2',
+    'hframes = 2',
+  ];
+  assert.deepEqual(app.text().match(/.* = .*/g), lines);
+});
