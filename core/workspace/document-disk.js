@@ -10,8 +10,8 @@ export const isDirty = (entry) => entry.document !== entry.saved;
 
 export const stampOf = (stat) => (stat ? `${stat.size}@${stat.modifiedAt}` : null);
 
-// `linked` lists the files that share an unsaved edit with this one. `conflict` is 'changed' or
-// 'deleted' while the disk and the unsaved edits disagree.
+// `shared` lists the unsaved transactions that changed other files too. `conflict` is 'changed'
+// or 'deleted' while the disk and the unsaved edits disagree.
 export const newEntry = (document, stamp) => ({
   document,
   saved: document,
@@ -19,7 +19,7 @@ export const newEntry = (document, stamp) => ({
   focus: { selection: [], carets: {} },
   past: [],
   future: [],
-  linked: [],
+  shared: [],
   conflict: null,
 });
 
@@ -53,37 +53,45 @@ export function createDocumentDisk(workspace, { entries, update }) {
   }
 
   /** Shows `saved` as a step of its own, so that Undo brings back what was there. */
-  function showSaved(path, label, saved) {
+  function showSaved(path, saved, transaction = { label: 'Reload', paths: [path] }) {
     update(path, (entry) => ({
-      ...recorded(entry, saved, { label, paths: [path] }),
+      ...recorded(entry, saved, transaction),
       saved,
-      linked: [],
+      shared: [],
       conflict: null,
     }));
   }
 
   async function reload(path) {
     const { text, stamp } = await read(path);
-    showSaved(path, 'Reload', reparsed(entries().get(path).document, text, path));
+    showSaved(path, reparsed(entries().get(path).document, text, path));
     update(path, () => ({ stamp }));
   }
 
   async function compare(path) {
     const stamp = stampOf(await files.stat(path));
     if (!entries().has(path) || stamp === entries().get(path).stamp) return;
-    const disk = stamp && (await read(path));
+    // A file that can no longer be read has changed, but gives nothing to show.
+    const disk = stamp && (await read(path).catch((error) => ({ error })));
     const entry = entries().get(path);
     if (!entry) return;
     if (!disk) {
       update(path, () => ({ conflict: isDirty(entry) ? 'deleted' : null }));
     } else if (disk.text === printDocument(entry.document)) {
-      update(path, () => ({ saved: entry.document, stamp: disk.stamp, conflict: null }));
+      update(path, () => ({
+        saved: entry.document,
+        stamp: disk.stamp,
+        shared: [],
+        conflict: null,
+      }));
     } else if (entry.saved && disk.text === printDocument(entry.saved)) {
       update(path, () => ({ stamp: disk.stamp, conflict: null }));
     } else if (isDirty(entry)) {
       update(path, () => ({ conflict: 'changed' }));
+    } else if (disk.error) {
+      workspace.notify(disk.error.message);
     } else {
-      showSaved(path, 'Reload', reparsed(entry.document, disk.text, path));
+      showSaved(path, reparsed(entry.document, disk.text, path));
       update(path, () => ({ stamp: disk.stamp }));
     }
   }
@@ -103,13 +111,14 @@ export function createDocumentDisk(workspace, { entries, update }) {
     const free = paths.filter((path) => !blocked.has(path));
     // Killed between two files of one edit, the app finds the rest of it in the journal.
     if (free.length > 1) await workspace.journal.flush();
+    const start = entries();
     for (const path of free) {
-      const { document } = entries().get(path);
+      const { document, shared } = start.get(path);
       const stamp = await write(path, document);
       update(path, (now) => ({
         saved: document,
         stamp,
-        linked: now.document === document ? [] : now.linked,
+        shared: now.shared.filter((transaction) => !shared.includes(transaction)),
       }));
     }
     await Promise.all(free.map((path) => workspace.catalog.noteWritten(path)));
@@ -124,10 +133,10 @@ export function createDocumentDisk(workspace, { entries, update }) {
   /** The unsaved files that are saved or discarded together with this one, itself included. */
   function unsavedWith(path) {
     const group = new Set([fileOf(path)]);
-    for (const member of group)
-      entries()
-        .get(member)
-        ?.linked.forEach((other) => group.add(other));
+    for (const member of group) {
+      const { shared = [] } = entries().get(member) ?? {};
+      shared.flatMap(({ paths }) => paths).forEach((other) => group.add(other));
+    }
     return [...group].filter((member) => entries().has(member) && isDirty(entries().get(member)));
   }
 
@@ -149,13 +158,15 @@ export function createDocumentDisk(workspace, { entries, update }) {
     /** Ends a conflict in favour of the edits. The disk's version is one Undo away. */
     keepEdits: (path) =>
       inTurn(async () => {
-        const { document, conflict } = entries().get(path);
-        if (conflict === 'deleted') {
-          update(path, () => ({ saved: null, stamp: null, conflict: null }));
-          return;
-        }
-        await reload(path);
-        update(path, (entry) => recorded(entry, document, { label: 'Keep edits', paths: [path] }));
+        const [{ value: disk }] = await Promise.allSettled([read(path)]);
+        // A file that is gone, or is no longer text, leaves no version to go back to.
+        const stamp = disk?.stamp ?? stampOf(await files.stat(path));
+        update(path, (entry) => {
+          const saved = disk ? reparsed(entry.document, disk.text, path) : null;
+          const step = (from, to, label) => recorded(from, to, { label, paths: [path] });
+          const kept = saved && step(step(entry, saved, 'Reload'), entry.document, 'Keep edits');
+          return { ...kept, saved, stamp, conflict: null };
+        });
       }),
 
     /** Writes a new file and opens its document. */
@@ -171,9 +182,10 @@ export function createDocumentDisk(workspace, { entries, update }) {
 
     /** Goes back to what is saved, in the file and in those that share its edits. */
     discard(anyPath) {
-      for (const path of unsavedWith(anyPath)) {
+      const transaction = { label: 'Discard changes', paths: unsavedWith(anyPath) };
+      for (const path of transaction.paths) {
         const { saved } = entries().get(path);
-        if (saved) showSaved(path, 'Discard changes', saved);
+        if (saved) showSaved(path, saved, transaction);
         else update(path, () => null);
       }
     },

@@ -3,7 +3,7 @@ import { changedSections } from '../formats/document.js';
 import { sectionText } from '../formats/section.js';
 import { createDocumentDisk, isDirty, newEntry } from './document-disk.js';
 import { fileOf, splitBuiltIn, textOf, withText } from './document-text.js';
-import { recorded, remapped, stepped } from './history.js';
+import { recorded, remapped, sharing, stepped } from './history.js';
 
 const MERGE_WINDOW_MS = 1000;
 
@@ -61,6 +61,9 @@ export function createDocuments(workspace, now = Date.now) {
     const transaction = transactionFor(paths, options);
     const next = new Map(entries());
     for (const path of paths) next.set(path, recorded(next.get(path), changes[path], transaction));
+    for (const path of transaction.paths.filter(entryOf)) {
+      next.set(path, sharing(next.get(path), transaction));
+    }
     const [first] = Object.keys(changes);
     next.set(first, { ...next.get(first), focus: refocus(next.get(first).focus) });
     publish(next);
@@ -133,18 +136,25 @@ export function createDocuments(workspace, now = Date.now) {
       if (entryOf(file)) update(file, ({ focus }) => ({ focus: withCaret(focus, id, caret) }));
     },
 
-    /** Brings back a journalled edit, `{ path, text, stamp, linked }`, as an unsaved one. */
-    recover({ path, text, stamp, linked }) {
-      const entry = entryOf(path) ?? newEntry({ format: 'text', text: '' }, null);
-      const document = withText(entry.document, path, text);
-      if (document === entry.document) return;
-      const conflict = stamp === entry.stamp ? null : entry.stamp ? 'changed' : 'deleted';
-      const transaction = { label: 'Recover edits', paths: [path] };
-      update(path, () => ({ ...recorded(entry, document, transaction), linked, conflict }));
+    /** Brings back journalled edits, `[{ path, text, stamp }]`, as one unsaved transaction. */
+    recover(edits) {
+      const lacking = edits.flatMap(({ path, text, stamp }) => {
+        const entry = entryOf(path) ?? newEntry({ format: 'text', text: '' }, null);
+        const document = withText(entry.document, path, text);
+        return document === entry.document ? [] : { path, entry, document, stamp };
+      });
+      const transaction = { label: 'Recover edits', paths: lacking.map(({ path }) => path) };
+      for (const { path, entry, document, stamp } of lacking) {
+        const conflict = stamp === entry.stamp ? null : entry.stamp ? 'changed' : 'deleted';
+        update(path, () => ({ ...recorded(entry, document, transaction), conflict }));
+      }
     },
 
     /** After files moved. `mapDocument(document, oldPath)` rewrites the references in one. */
-    remap: (mapPath, mapDocument) => publish(remapped(entries(), (p) => mapPath(p), mapDocument)),
+    remap(mapPath, mapDocument) {
+      gesture = null;
+      publish(remapped(entries(), (path) => mapPath(path), mapDocument));
+    },
 
     /** Drops a deleted file's document, and gives a function that puts it back. */
     forget(path) {

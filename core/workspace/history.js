@@ -7,8 +7,17 @@ import { fileName } from '../projects/res-paths.js';
 
 const stepOf = ({ document, focus }, transaction) => ({ document, focus, transaction });
 
-const linkedBy = (entry, { paths }) =>
-  paths.length > 1 ? [...new Set([...entry.linked, ...paths])] : entry.linked;
+/** The entry, noting that it has an unsaved part in a transaction. */
+export const sharing = (entry, transaction) =>
+  transaction.paths.length > 1 && !entry.shared.includes(transaction)
+    ? { ...entry, shared: [...entry.shared, transaction] }
+    : entry;
+
+/** Stepping over an unsaved transaction leaves nothing of it to save; over a saved one, all of it. */
+const sharedAfterStep = (entry, transaction) =>
+  entry.shared.includes(transaction)
+    ? entry.shared.filter((other) => other !== transaction)
+    : sharing(entry, transaction).shared;
 
 /** The entry after an edit. Another edit of the same transaction joins its step. */
 export function recorded(entry, document, transaction) {
@@ -16,7 +25,7 @@ export function recorded(entry, document, transaction) {
   const past = joins
     ? entry.past
     : [...entry.past.slice(1 - HISTORY_STEPS), stepOf(entry, transaction)];
-  return { ...entry, document, past, future: [], linked: linkedBy(entry, transaction) };
+  return { ...sharing(entry, transaction), document, past, future: [] };
 }
 
 function refusal({ label }, path, reachable, from) {
@@ -45,7 +54,7 @@ export function stepped(entries, path, from) {
       ...entry,
       document: step.document,
       focus: step.focus,
-      linked: linkedBy(entry, transaction),
+      shared: sharedAfterStep(entry, transaction),
       [from]: entry[from].slice(0, -1),
       [to]: [...entry[to], stepOf(entry, transaction)],
     });
@@ -57,6 +66,8 @@ export function stepped(entries, path, from) {
 export function remapped(entries, mapPath, mapDocument) {
   const once = (cache, key, make) => cache.get(key) ?? cache.set(key, make(key)).get(key);
   const transactions = new Map();
+  const mapTransaction = (transaction) =>
+    once(transactions, transaction, (t) => ({ ...t, paths: t.paths.map(mapPath) }));
   const next = new Map();
   for (const [path, entry] of entries) {
     const documents = new Map();
@@ -65,7 +76,7 @@ export function remapped(entries, mapPath, mapDocument) {
     const mapStep = ({ document, focus, transaction }) => ({
       document: rewrite(document),
       focus,
-      transaction: once(transactions, transaction, (t) => ({ ...t, paths: t.paths.map(mapPath) })),
+      transaction: mapTransaction(transaction),
     });
     next.set(mapPath(path), {
       ...entry,
@@ -73,7 +84,7 @@ export function remapped(entries, mapPath, mapDocument) {
       saved: rewrite(entry.saved),
       past: entry.past.map(mapStep),
       future: entry.future.map(mapStep),
-      linked: entry.linked.map(mapPath),
+      shared: entry.shared.map(mapTransaction),
     });
   }
   return next;

@@ -32,8 +32,13 @@ export function createJournal(workspace) {
     const unsaved = [...documents.store.getState().entries].filter(([, entry]) => isDirty(entry));
     const state = unsaved.flatMap(([file, entry]) => [file, entry.document, entry.stamp]);
     if (written?.length === state.length && state.every((item, i) => item === written[i])) return;
-    const edits = unsaved.map(([file, { document, stamp, linked }]) => {
-      return { path: file, text: printDocument(document), stamp, linked };
+    const edits = unsaved.map(([file, { document, stamp }]) => {
+      return {
+        path: file,
+        text: printDocument(document),
+        stamp,
+        linked: documents.unsavedWith(file),
+      };
     });
     if (edits.length) await files.write(path, JSON.stringify({ version: VERSION, edits }));
     else await files.remove(path);
@@ -48,15 +53,20 @@ export function createJournal(workspace) {
     });
   }
 
-  async function recover(stored) {
+  async function load(stored) {
     const edit = Edit.parse(stored);
     if (await workspace.files.stat(edit.path)) await documents.load(edit.path);
-    documents.recover(edit);
+    return edit;
   }
 
   async function recoverAll() {
     const { edits } = Journal.parse(JSON.parse(decodeText(await files.readBytes(path), path)));
-    const results = await Promise.allSettled(edits.map(recover));
+    const results = await Promise.allSettled(edits.map(load));
+    const waiting = new Set(results.flatMap((result) => result.value ?? []));
+    for (const first of waiting) {
+      const goesAlong = (edit) => edit === first || first.linked.includes(edit.path);
+      documents.recover([...waiting].filter((edit) => goesAlong(edit) && waiting.delete(edit)));
+    }
     const failed = results.find((result) => result.status === 'rejected');
     if (failed) throw failed.reason;
   }

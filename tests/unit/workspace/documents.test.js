@@ -7,6 +7,8 @@ import { fixture, openTestWorkspace } from '../../support/workspace.js';
 
 const [A, B] = ['res://a.txt', 'res://b.txt'];
 const text = (content) => ({ format: 'text', text: content });
+const editBoth = (documents) =>
+  documents.commit({ label: 'Both', changes: { [A]: text('A'), [B]: text('B') } });
 
 async function openTwo(t, options) {
   const workspace = await openTestWorkspace({ 'a.txt': 'a', 'b.txt': 'b' }, options);
@@ -64,7 +66,7 @@ test('a gesture is one step; cancelled, or ended where it began, it is none', as
 
 test('an edit across files is undone, saved and discarded as one', async (t) => {
   const { documents, both, onDisk } = await openTwo(t);
-  documents.commit({ label: 'Both', changes: { [A]: text('A'), [B]: text('B') } });
+  editBoth(documents);
   documents.setText(B, 'later');
   assert.throws(
     () => documents.undo(A),
@@ -79,9 +81,56 @@ test('an edit across files is undone, saved and discarded as one', async (t) => 
   assert.deepEqual([both(), documents.dirtyPaths()], [['A', 'B'], []]);
 });
 
+test('a discard across files is undone as one', async (t) => {
+  const { documents, both } = await openTwo(t);
+  editBoth(documents);
+  documents.discard(A);
+  documents.undo(A);
+  assert.deepEqual([both(), documents.unsavedWith(A)].flat(), ['A', 'B', A, B]);
+});
+
+test('a file that joins an edit later is saved and discarded with the first', async (t) => {
+  const { documents, both } = await openTwo(t);
+  documents.setText(A, 'A');
+  documents.setText(B, 'B', { amends: A });
+  documents.discard(A);
+  assert.deepEqual(both(), ['a', 'b']);
+});
+
+test('files are apart again once their common edit is undone', async (t) => {
+  const { documents, both } = await openTwo(t);
+  documents.setText(B, 'keep this');
+  editBoth(documents);
+  documents.undo(A);
+  documents.setText(A, 'not this');
+  documents.discard(A);
+  assert.deepEqual(both(), ['a', 'keep this']);
+});
+
+test('edits that are kept after a conflict are still saved with their partners', async (t) => {
+  const { documents, files, onDisk } = await openTwo(t);
+  editBoth(documents);
+  await files.write(A, 'theirs');
+  await documents.checkDisk();
+  await documents.keepEdits(A);
+  await documents.save(A);
+  assert.deepEqual([A, B].map(onDisk), ['A', 'B']);
+});
+
+test('a file that turned unreadable outside is a conflict, and stops no other save', async (t) => {
+  const { documents, files, onDisk } = await openTwo(t);
+  [A, B].forEach((path) => documents.setText(path, 'mine'));
+  await files.write(A, Buffer.from('\uFEFFtheirs', 'utf16le'));
+  await assert.rejects(documents.saveAll(), /a.txt was changed outside the app/);
+  assert.equal(onDisk(B), 'mine');
+  await documents.keepEdits(A);
+  await documents.saveAll();
+  assert.equal(onDisk(A), 'mine');
+});
+
 test('a move carries a file’s history along', async (t) => {
   const { documents } = await openTwo(t);
-  documents.commit({ label: 'Both', changes: { [A]: text('A'), [B]: text('B') } });
+  editBoth(documents);
   documents.remap(
     (path) => path.replace('a.txt', 'c.txt'),
     (old, path) => (path === B ? text(`${old.text}!`) : old),
@@ -106,18 +155,15 @@ test('a save never overwrites an outside change, and neither version is lost', a
   assert.deepEqual([onDisk(A), documents.text(A)], ['mine', 'theirs']);
 });
 
-test('an edit made while its file is being written stays unsaved', async (t) => {
+test('an edit made while its files are being written stays unsaved in all of them', async (t) => {
   const wrapFiles = (files) => ({
     ...files,
-    write: (path, data) => (
-      path.endsWith('a.txt') && documents.setText(A, '2'),
-      files.write(path, data)
-    ),
+    write: (path, data) => (path.endsWith('.txt') && editBoth(documents), files.write(path, data)),
   });
   const { documents, onDisk } = await openTwo(t, { wrapFiles });
-  documents.setText(A, '1');
-  await documents.save(A);
-  assert.deepEqual([onDisk(A), documents.isDirty(A)], ['1', true]);
+  [A, B].forEach((path) => documents.setText(path, '1'));
+  await documents.saveAll();
+  assert.deepEqual([onDisk(A), onDisk(B), documents.unsavedWith(A)], ['1', '1', [A, B]]);
 });
 
 test('text that is not UTF-8, or is past a limit, is refused', async (t) => {

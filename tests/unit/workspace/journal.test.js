@@ -37,6 +37,9 @@ test('unsaved edits are journalled within a second, and come back after a kill',
     ],
   );
   assert.match(noticesOf(second), /came back: [ab].txt, [ab].txt/);
+  second.documents.undo(PATHS[0]);
+  assert.deepEqual(PATHS.map(second.documents.text), ['old', 'old']);
+  second.documents.redo(PATHS[1]);
   await second.documents.save(PATHS[0]);
   assert.deepEqual(PATHS.map(second.onDisk), ['newer', 'newer']);
   assert.equal(await second.services.files.stat(journalPath(first.project.id)), null);
