@@ -97,7 +97,7 @@ export const strayMoves = (catalog, change, moves) =>
 
 /** Moves files and folders, `[from, to]`, and makes all that names them follow. */
 export async function moveFiles(workspace, change, pairs) {
-  const { catalog, documents, journal, tabs } = workspace;
+  const { catalog, documents, journal, sceneOps, tabs } = workspace;
   await checkMoves(catalog, pairs);
   // No save may come between reading the files and rewriting them.
   await documents.inTurn(async () => {
@@ -108,6 +108,7 @@ export async function moveFiles(workspace, change, pairs) {
     } finally {
       documents.remap(mapPath, mapDocument);
       tabs.remap(mapPath);
+      sceneOps.remap(mapPath, mapDocument);
     }
   });
   await documents.checkDisk();

@@ -13,7 +13,8 @@ export function createDocumentRewriter(redirect) {
     const own = sectionText(section);
     const mayRefer = section.tag === 'ext_resource' || own.includes('://');
     if (!mayRefer || ['gd_scene', 'gd_resource'].includes(section.tag)) return section;
-    const text = format === 'resource' ? `[gd_scene]${section.style.eol}${own}` : own;
+    // As a resource, since one node alone is no scene.
+    const text = format === 'resource' ? `[gd_resource]${section.style.eol}${own}` : own;
     const next = rewriteReferences(path, text, redirect, newPath);
     if (next === text) return section;
     const rewritten = parseDocument(next, path, format).sections.at(-1);

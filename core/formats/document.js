@@ -65,10 +65,9 @@ function spaced(section, previous) {
 
 /** The index after the last section that Godot writes no later than those with this tag. */
 export function endOfTag({ sections }, tag) {
-  const rank = TAG_ORDER.indexOf(tag);
-  const later = new Set(TAG_ORDER.slice(rank + 1));
+  const earlier = new Set(TAG_ORDER.slice(0, TAG_ORDER.indexOf(tag) + 1));
   let index = sections.length;
-  while (index > 1 && later.has(sections[index - 1].tag)) index--;
+  while (index > 1 && !earlier.has(sections[index - 1].tag)) index--;
   return index;
 }
 

@@ -40,6 +40,7 @@ export function readHeader(cursor, spans) {
     cursor.peek();
     const start = cursor.at;
     const read = readVariant(cursor);
+    if (key === '__proto__') cursor.fail(`Unknown attribute "${key}"`, from);
     // Format 2 numbers its resources where later formats name them.
     attrs[key] = read.type === 'String' || key === 'id' ? String(read.value) : read;
     spans?.push({ key, from, start, end: cursor.at });

@@ -1,4 +1,4 @@
-import { MAX_DEPTH } from '../limits.js';
+import { createHeaderCheck } from './check-header.js';
 import { Cursor } from './cursor.js';
 import { readHeader } from './header.js';
 import { readVariant } from './parse-variant.js';
@@ -19,17 +19,9 @@ const PLAIN_VALUES = [
 // Most lines are checked whole by this one pattern, and decoded only when asked for.
 const PLAIN_LINE = new RegExp(String.raw`(([\w/:]+) ?= ?)(${PLAIN_VALUES.join('|')})(\r?\n)`, 'y');
 const BARE_KEY = /[^="\n;]+/y;
-const LINE_END = /[ \t]*(?:;[^\n]*)?\r?\n/y;
+const LINE_END = /[ \t]*(?:[;#][^\n]*)?\r?\n/y;
+const FILE_HEADER = /\[\s*gd_(scene|resource)\b/y;
 const CONFIG_HEADER = /\[((?:\\\]|[^\]\n])*)\]/y;
-
-const TEXT_ATTRS = ['name', 'type', 'parent', 'path', 'uid', 'from', 'to', 'signal', 'method'];
-const NEEDED_ATTRS = new Map([
-  ['node', ['name']],
-  ['ext_resource', ['path', 'id']],
-  ['sub_resource', ['type', 'id']],
-  ['connection', ['signal', 'from', 'to', 'method']],
-  ['editable', ['path']],
-]);
 
 const readLineEnd = (cursor) => cursor.match(LINE_END)?.[0] ?? '';
 
@@ -76,24 +68,6 @@ function readConfigHeader(cursor) {
   return { tag: name.replaceAll('\\]', ']').trim(), attrs: {} };
 }
 
-function readResourceHeader(cursor) {
-  const start = cursor.at;
-  const header = readHeader(cursor);
-  const { tag, attrs } = header;
-  for (const key of NEEDED_ATTRS.get(tag) ?? []) {
-    if (attrs[key] === undefined) cursor.fail(`A ${tag} without "${key}"`, start);
-  }
-  for (const key in attrs) {
-    if (typeof attrs[key] !== 'string' && TEXT_ATTRS.includes(key)) {
-      cursor.fail(`Expected text in quotes for "${key}"`, start);
-    }
-  }
-  if (attrs.parent?.length > MAX_DEPTH && attrs.parent.split('/').length >= MAX_DEPTH) {
-    cursor.fail(`Nodes nested deeper than the limit of ${MAX_DEPTH}`, start);
-  }
-  return header;
-}
-
 /** Splits a scene, resource or config file into sections, checking every value on the way. */
 export function parseSections(source, format, file) {
   const bom = source.startsWith('\uFEFF');
@@ -105,22 +79,23 @@ export function parseSections(source, format, file) {
   const style = { eol, assign: config ? '=' : ' = ', gap: config ? eol : '' };
   const cursor = new Cursor(text, { file, eol });
   const sections = [];
+  let problemOf;
 
   if (config) {
     sections.push(makeSection('', {}, readProps(cursor), style, '', '', null));
   } else {
     passLead(cursor);
-    if (!cursor.match(/\[\s*gd_(scene|resource)\b/y)) cursor.fail('No scene or resource header');
+    const [, kind] = cursor.match(FILE_HEADER) ?? cursor.fail('No scene or resource header');
+    problemOf = createHeaderCheck(kind === 'scene');
     cursor.at = 0;
   }
   let from = cursor.at;
-  let parent;
   while (passLead(cursor) !== undefined) {
     const start = cursor.at;
-    const { tag, attrs } = config ? readConfigHeader(cursor) : readResourceHeader(cursor);
-    // Siblings share one string, which is compared far sooner than two equal ones.
-    if (attrs.parent !== parent) parent = attrs.parent;
-    else if (parent) attrs.parent = parent;
+    const header = config ? readConfigHeader(cursor) : readHeader(cursor);
+    const problem = problemOf?.(header);
+    if (problem) cursor.fail(problem, start);
+    const { tag, attrs } = header;
     readLineEnd(cursor);
     const lead = text.slice(from, start);
     const head = text.slice(start, cursor.at);

@@ -115,8 +115,9 @@ export function setProp(section, key, value, { before } = {}) {
 
   const next = indexOfProp(section, before);
   const at = next < 0 ? props.length : next;
-  const lead = at === 0 && section.head ? style.gap : '';
-  if (lead && props[0]?.lead === lead) props[0] = { ...props[0], lead: '' };
+  const isMidLine = at > 0 && !props[at - 1].trail.endsWith('\n');
+  const lead = at === 0 && section.head ? style.gap : isMidLine ? style.eol : '';
+  if (at === 0 && lead && props[0]?.lead === lead) props[0] = { ...props[0], lead: '' };
   const label = (NEEDS_QUOTES.test(key) ? quote(key) : key) + style.assign;
   props.splice(at, 0, makeProp(key, lead, label, printVariant(value, style), style.eol));
   return changed(section, { props });

@@ -4,7 +4,7 @@ import { insertSections, removeSections } from '../formats/document.js';
 import { newSection } from '../formats/section.js';
 import { variant } from '../formats/variant.js';
 import { fileName } from '../projects/res-paths.js';
-import { followPath, relativePath, writtenPath } from '../scene/node-paths.js';
+import { followPath, relativePath } from '../scene/node-paths.js';
 import { detectIndent, detectLineEnd } from '../script/text-style.js';
 import { fileOf, withText } from '../workspace/document-text.js';
 import { nodeSubject } from './subject.js';
@@ -33,8 +33,8 @@ function connectionsOf(workspace, node) {
   const connections = [];
   for (let sender = node; sender; sender = sender.base) {
     for (const { id, attrs } of sender.tree.index.connections) {
-      if (writtenPath(attrs.from) !== sender.path) continue;
-      const toPath = followPath(node.path, relativePath(sender.path, writtenPath(attrs.to)));
+      if (attrs.from !== sender.path) continue;
+      const toPath = followPath(node.path, relativePath(sender.path, attrs.to));
       const target = node.tree.nodeAt(toPath);
       const method = target && methodOf(workspace, target, attrs.method);
       const isUnread = target?.scriptPath && scopesOf(workspace, target).length === 0;

@@ -32,7 +32,8 @@ function rankOf(subject, key) {
   return ranksByClass.get(properties).get(key) ?? (key.includes('/') ? last : last + 2);
 }
 
-function withProp(subject, section, key, value) {
+/** `setProp`, with a new key in its place among the others. */
+export function withProp(subject, section, key, value) {
   if (!value || getProp(section, key)) return setProp(section, key, value);
   const rank = rankOf(subject, key);
   const before = section.props.find((prop) => rankOf(subject, prop.key) > rank)?.key;

@@ -2,6 +2,7 @@
 import { UserError } from '../errors.js';
 import { MAX_DEPTH } from '../limits.js';
 import { fileName } from '../projects/res-paths.js';
+import { declares } from './scene-index.js';
 import { descendants } from './scene-tree.js';
 
 const sourceOf = (node) => fileName(node.anchor.instancePath ?? 'another scene');
@@ -10,10 +11,19 @@ export function refuse(reason) {
   if (reason) throw new UserError(reason);
 }
 
+/** A bad merge can leave two nodes at one path. What names that path names both. */
+export function twinProblem({ tree, parent, name, section }) {
+  const isTwin = (other) => other.attrs.name === name && other !== section && declares(other);
+  if (!parent || !section || !tree.index.children.get(parent.path).some(isTwin)) return null;
+  return `${parent.name} has two children named ${name}. Open the scene as text and rename one.`;
+}
+
 /** `done` ends the sentence "It cannot be …". */
 export function requireOwn(node, done) {
-  if (!node.foreign) return;
-  refuse(`${node.name} comes from ${sourceOf(node)}, so it can only be ${done} in that scene.`);
+  if (node.foreign) {
+    refuse(`${node.name} comes from ${sourceOf(node)}, so it can only be ${done} in that scene.`);
+  }
+  refuse(twinProblem(node));
 }
 
 export function requireBranch(node, done) {

@@ -21,17 +21,13 @@ export function createMoveOps(workspace, { fresh, commit, inOneStep }) {
     const repair = await prepareRepair(path);
     const current = nodes.map(fresh);
     const { relocation, outerMoves, arrange } = plan(...current);
-    const { changes, left, relocations } = repair(relocation, outerMoves);
+    const { changes, remarks, relocations } = repair(relocation, outerMoves);
     changes[path] = arrange(changes[path]);
     inOneStep(label, () => {
       documents.commit({ changes, selection: current.map((node) => node.id) });
       then?.(current);
     });
-    for (const file of left) {
-      workspace.notify(
-        `${fileName(file)} is used elsewhere too, so its tracks keep the old paths.`,
-      );
-    }
+    remarks.forEach((remark) => workspace.notify(remark));
     return { scriptRepairs: () => offerScriptRepairs(workspace, path, relocations) };
   }
 

@@ -72,6 +72,7 @@ export function planMakeRoot(node) {
   requirePlain(node, 'made the root');
   requirePlain(tree.root, 'replaced as the root');
   requireParent(tree.root, [tree.root]);
+  refuse(nodeNameProblem(tree.root.name, tree.root) && 'Rename the present root first.');
   const oldRoot = createNamer(node)(tree.root.name);
   const promotion = [node.path, ROOT_PATH];
   const demotions = tree.root.children.map(({ path }) => [path, joinNodePath(oldRoot, path)]);

@@ -36,9 +36,5 @@ export function relativePath(from, to) {
   return [...start.slice(shared).fill('..'), ...end.slice(shared)].join('/') || ROOT_PATH;
 }
 
-/** A header's `parent`, `from` or `to`. People sometimes write './Level' for 'Level'. */
-export const writtenPath = (text) =>
-  text.length > 1 && text[0] === '.' ? followPath(ROOT_PATH, text) : text;
-
 export const sectionPath = ({ attrs: { parent, name } }) =>
-  parent === undefined ? ROOT_PATH : joinNodePath(writtenPath(parent), name);
+  parent === undefined ? ROOT_PATH : joinNodePath(parent, name);

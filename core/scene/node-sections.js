@@ -1,13 +1,13 @@
 // Where node sections stand in a scene file, and the overrides of foreign nodes.
 import { endOfTag, insertSections, removeSections, replaceSection } from '../formats/document.js';
-import { newSection, setAttrs, setProp } from '../formats/section.js';
-import { isUnder, ROOT_PATH, sectionPath, splitNodePath, writtenPath } from './node-paths.js';
+import { newSection, setAttrs } from '../formats/section.js';
+import { isUnder, ROOT_PATH, sectionPath, splitNodePath } from './node-paths.js';
 
 /** The index just past the last section of the branch at `path`, or -1 if it has none. */
 function endOfBranch(document, path) {
   const { sections } = document;
   const name = path.slice(path.lastIndexOf('/') + 1);
-  for (let index = endOfTag(document, 'node') - 1; sections[index].tag === 'node'; index--) {
+  for (let index = endOfTag(document, 'node') - 1; index > 0; index--) {
     const { attrs } = sections[index];
     const inside = isUnder(attrs.parent ?? '', path);
     if (inside || (attrs.name === name && sectionPath(sections[index]) === path)) return index + 1;
@@ -31,8 +31,8 @@ function overrideIndex(document, node) {
 export function pathsIn(section) {
   const { tag, attrs } = section;
   if (tag === 'node') return [sectionPath(section)];
-  if (tag === 'connection') return [writtenPath(attrs.from), writtenPath(attrs.to)];
-  return tag === 'editable' ? [writtenPath(attrs.path)] : [];
+  if (tag === 'connection') return [attrs.from, attrs.to];
+  return tag === 'editable' ? [attrs.path] : [];
 }
 
 /** Gives a test for the sections that name a node in one of these branches. */
@@ -46,9 +46,7 @@ export function touchesBranches(tops) {
   return (section) => {
     const { name, parent } = section.attrs;
     const byParent = parent !== undefined && !names.has(name);
-    return byParent
-      ? (known.get(parent) ?? inside(writtenPath(parent)))
-      : pathsIn(section).some(inside);
+    return byParent ? (known.get(parent) ?? inside(parent)) : pathsIn(section).some(inside);
   };
 }
 
@@ -97,7 +95,3 @@ export function editNodeSection(document, node, change) {
   if (old) return replaceSection(document, next);
   return insertSections(document, [next], overrideIndex(document, node));
 }
-
-/** Stores a value on a node, or removes it for `undefined`. `options` are those of `setProp`. */
-export const setNodeProperty = (document, node, key, value, options) =>
-  editNodeSection(document, node, (section) => setProp(section, key, value, options));

@@ -6,6 +6,13 @@ const THROUGH_UNIQUE = /^(?:([^%]*)\/)?%([^/]+)\/?(.*)$/;
 
 const joined = (...parts) => parts.filter((part) => part && part !== ROOT_PATH).join('/');
 
+/** The path of the node that a NodePath value means to the node at `from`. */
+export function targetPath(tree, from, { value }) {
+  const step = (at, name) =>
+    (name[0] === '%' && findUnique(tree, at, name.slice(1))) || followPath(at, name);
+  return String(value).split(':')[0].split('/').reduce(step, from);
+}
+
 /**
  * How the paths of one scene change when nodes are renamed or moved. `moves` maps the old path of
  * each such node to its new one, and `rootName` is what the root is called afterwards.

@@ -2,8 +2,9 @@ import { mapSections } from '../formats/document.js';
 import { getProp, hasNodePaths, mapSection, setProp, withParent } from '../formats/section.js';
 import { mapVariant, variant, visitVariant } from '../formats/variant.js';
 import { nodeKeysOf, withNodeKeys } from './instance-edits.js';
-import { followPath, sectionPath } from './node-paths.js';
+import { sectionPath } from './node-paths.js';
 import { withPaths } from './node-sections.js';
+import { targetPath } from './relocation.js';
 
 const PARENT = variant('NodePath', '..');
 
@@ -16,14 +17,26 @@ function startKeyOf(classes, type) {
 /** The path from which the tracks of a node's animations and its other resources start. */
 export function trackStartOf(classes, node) {
   const key = startKeyOf(classes, node.type);
-  return key ? followPath(node.path, (node.stored(key)?.value ?? PARENT).value) : node.path;
+  return key ? targetPath(node.tree, node.path, node.stored(key)?.value ?? PARENT) : node.path;
 }
 
-/** Gives a function for `mapVariant` that repairs the NodePaths written from one node. */
-export const pathRepairer = (relocation, from) => (value) => {
-  const text = value.type === 'NodePath' && relocation.mapNodePath(value.value, from);
-  return !text || text === value.value ? value : variant('NodePath', text);
-};
+/** The property that names a node's parent where no file stores it. */
+function parentKeyOf(classes, { type, parent }) {
+  const is = (base) => classes.inherits(type, base);
+  if (is('MeshInstance3D')) return classes.inherits(parent?.type, 'Skeleton3D') && 'skeleton';
+  const enables = is('VisibleOnScreenEnabler2D') || is('VisibleOnScreenEnabler3D');
+  return enables ? 'enable_node_path' : startKeyOf(classes, type);
+}
+
+/**
+ * A NodePath that is written from the node at `from`, repaired; any other value as it is. `isPath`
+ * is for the few places where Godot stores one as a String.
+ */
+export function repairPath(relocation, from, value, isPath = false) {
+  const holdsPath = value.type === 'NodePath' || (isPath && value.type === 'String');
+  const text = holdsPath && relocation.mapNodePath(value.value, from);
+  return !text || text === value.value ? value : variant(value.type, text);
+}
 
 /** `[key, value]` for what a scene's root stores about nodes outside that scene. */
 function outwardValues(root) {
@@ -50,17 +63,21 @@ export function repairNodes(classes, relocation, document) {
 
   function repairValues(section) {
     const node = tree.nodeAt(sectionPath(section));
-    const own = pathRepairer(relocation, node.path);
-    const tracks = pathRepairer(relocation, trackStartOf(classes, node));
-    let next = mapSection(section, 'NodePath', (value, key) =>
-      (key === 'root_motion_track' ? tracks : own)(value),
-    );
+    const own = (value) => repairPath(relocation, node.path, value);
+    const skeleton = node.type === 'Polygon2D' && node.stored('skeleton')?.value;
+    let next = mapSection(section, skeleton ? '"' : 'NodePath', (value, key) => {
+      if (key === 'bones' && skeleton) {
+        return repairPath(relocation, targetPath(tree, node.path, skeleton), value, true);
+      }
+      const isTrack = key === 'root_motion_track';
+      return isTrack ? repairPath(relocation, trackStartOf(classes, node), value) : own(value);
+    });
 
     // A value that this file does not store may have to be stored from now on.
-    const startKey = startKeyOf(classes, node.type);
+    const parentKey = parentKeyOf(classes, node);
     const unstored = [
       ...(outward.get(section.attrs.instance?.value) ?? []),
-      ...(startKey && !node.foreign && !node.stored(startKey) ? [[startKey, PARENT]] : []),
+      ...(parentKey && !node.foreign && !node.stored(parentKey) ? [[parentKey, PARENT]] : []),
     ];
     for (const [key, value] of unstored) {
       const repaired = mapVariant(value, own);

@@ -37,11 +37,11 @@ export function createProjectRepair({ catalog, classes, documents, scenes }) {
     const paths = new Set([scenePath, ...documents.dirtyPaths().filter(isTextScene)]);
     for (const path of paths)
       (await savedUsers(path)).filter(isTextScene).forEach((user) => paths.add(user));
-    // What cannot be read cannot be repaired, and says so when it is opened.
     await Promise.allSettled([...paths].map((path) => scenes.load(path)));
 
     const trackUsers = new Map();
-    const { locate } = scenes.tree(scenePath);
+    const { locate } =
+      scenes.tree(scenePath) ?? refuse(`${fileName(scenePath)} is no longer open.`);
     const files = new Set(paths);
     for (const path of files) {
       const document = documents.get(path);
@@ -57,7 +57,7 @@ export function createProjectRepair({ catalog, classes, documents, scenes }) {
   }
 
   /**
-   * Gives `repair(relocation, outerMoves)` for one scene, whose result is `{ changes, left,
+   * Gives `repair(relocation, outerMoves)` for one scene, whose result is `{ changes, remarks,
    * relocations }`. `outerMoves` are the moves as the scenes that hold this one see them.
    */
   return async function prepare(scenePath) {
@@ -89,7 +89,9 @@ export function createProjectRepair({ catalog, classes, documents, scenes }) {
 
       const relocations = [own, ...outer];
       const changes = {};
-      const left = [];
+      const remarks = [...paths]
+        .filter((path) => !scenes.tree(path))
+        .map((path) => `${fileName(path)} cannot be read, so it keeps the old paths.`);
       for (const relocation of relocations) {
         const { path, document } = relocation.tree;
         const isShared = (file) => usedOutside(file, path);
@@ -101,9 +103,13 @@ export function createProjectRepair({ catalog, classes, documents, scenes }) {
         Object.assign(changes, resources.changes, {
           [path]: repairNodes(classes, relocation, settled),
         });
-        left.push(...resources.left);
+        for (const file of resources.left) {
+          remarks.push(
+            `${fileName(file)} is used elsewhere too, so its tracks keep the old paths.`,
+          );
+        }
       }
-      return { changes, left, relocations };
+      return { changes, remarks, relocations };
     };
   };
 }

@@ -7,10 +7,11 @@ import {
   referencesOf,
   resourcesOf,
 } from '../formats/resources.js';
-import { hasNodePaths, mapSection, sectionText } from '../formats/section.js';
+import { getProp, hasNodePaths, mapSection, sectionText } from '../formats/section.js';
 import { variant } from '../formats/variant.js';
 import { ROOT_PATH, sectionPath } from './node-paths.js';
-import { pathRepairer, trackStartOf } from './repair-nodes.js';
+import { targetPath } from './relocation.js';
+import { repairPath, trackStartOf } from './repair-nodes.js';
 
 const FILE_TYPES_WITH_PATHS = /^Animation|^SceneReplicationConfig$/;
 
@@ -27,13 +28,15 @@ export function trackFilesOf({ document, path }, locate) {
 
 function repairResource(section, relocation, from) {
   const start = section.attrs.type === 'ViewportTexture' ? ROOT_PATH : from;
-  const repaired = mapSection(section, 'NodePath', pathRepairer(relocation, start));
-  if (!isFilter(section)) return repaired;
-  return mapSection(repaired, '"', (value, key) =>
-    key === 'filters' && value.type === 'String'
-      ? variant('String', relocation.mapNodePath(value.value, start))
-      : value,
-  );
+  return mapSection(section, isFilter(section) ? '"' : 'NodePath', (value, key) => {
+    // A key's value is read by the node that its track animates.
+    const track =
+      value.type === 'NodePath' &&
+      key.endsWith('/keys') &&
+      getProp(section, key.replace(/keys$/, 'path'));
+    const reader = track ? targetPath(relocation.tree, start, track) : start;
+    return repairPath(relocation, reader, value, key === 'filters');
+  });
 }
 
 /** Every resource section that these references lead to, each with the path of its file. */

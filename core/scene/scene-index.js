@@ -1,4 +1,4 @@
-import { ROOT_PATH, sectionPath, splitNodePath, writtenPath } from './node-paths.js';
+import { ROOT_PATH, sectionPath, splitNodePath } from './node-paths.js';
 
 const indexes = new WeakMap();
 
@@ -35,28 +35,28 @@ function buildIndex({ sections }) {
   };
   let previous = null;
   let siblings = null;
-  let lastWritten;
+  let lastParent;
   for (let i = 0; i < sections.length; i++) {
     const section = sections[i];
     const { tag, attrs } = section;
     if (tag !== 'node') {
       if (tag === 'connection') {
         index.connections.push(section);
-        index.senders.add(writtenPath(attrs.from));
+        index.senders.add(attrs.from);
       }
-      if (tag === 'editable') index.editables.add(writtenPath(attrs.path));
+      if (tag === 'editable') index.editables.add(attrs.path);
       continue;
     }
-    const { instance, parent: written } = attrs;
+    const { instance, parent } = attrs;
     if (instance) index.instanceIds.add(instance.value);
     else if (!attrs.type && !declares(section)) noteAncestors(index.implied, sectionPath(section));
-    if (attrs.index !== undefined) index.reordered.add(writtenPath(written ?? ROOT_PATH));
+    if (attrs.index !== undefined) index.reordered.add(parent);
     if (!previous) {
       index.root = section;
-    } else if (siblings && written === lastWritten) {
+    } else if (siblings && parent === lastParent) {
       siblings.push(section);
     } else {
-      const parent = writtenPath((lastWritten = written) ?? ROOT_PATH);
+      lastParent = parent;
       siblings = index.children.get(parent);
       if (!siblings) {
         index.children.set(parent, (siblings = []));

@@ -177,7 +177,7 @@ function childrenOf(parent) {
   for (let i = 0; i < own.length; i++) {
     const { index } = own[i].attrs;
     const node = declaredNode(tree, parent, own[i]);
-    if (index === undefined || index < 0) children.push(node);
+    if (index === undefined || (index.value ?? index) < 0) children.push(node);
     else children.splice(index.value ?? index, 0, node);
   }
 

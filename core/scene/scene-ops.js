@@ -3,6 +3,8 @@ import { formatOf, printDocument } from '../formats/document.js';
 import { addExternal } from '../formats/resources.js';
 import { NIL, variant } from '../formats/variant.js';
 import { externalFor } from '../inspector/file-types.js';
+import { nodeSubject } from '../inspector/subject.js';
+import { withProp } from '../inspector/write.js';
 import { fileName } from '../projects/res-paths.js';
 import { globalTransform, placeChanges } from '../view/transforms.js';
 import { pasteBranches } from './copy-branch.js';
@@ -12,8 +14,8 @@ import { createMoveOps } from './move-ops.js';
 import { nodeForFile, startingProps } from './new-nodes.js';
 import { addNode, deleteNodes, setEditableChildren, setGroups } from './node-edits.js';
 import { nodeNameFor } from './node-names.js';
-import { setNodeProperty } from './node-sections.js';
-import { descendants } from './scene-tree.js';
+import { editNodeSection } from './node-sections.js';
+import { descendants, SceneTree } from './scene-tree.js';
 import { UNIQUE_KEY, uniqueNameProblem } from './unique-names.js';
 
 export const LOCK_KEY = 'metadata/_edit_lock_';
@@ -73,7 +75,10 @@ export function createSceneOps(workspace) {
       const inherited = node.base?.stored(key)?.value ?? blank;
       return value.type !== 'ExtResource' && value.value === inherited.value ? undefined : value;
     };
-    const write = (next, node) => setNodeProperty(next, node, key, written(node));
+    const write = (next, node) =>
+      editNodeSection(next, node, (section) =>
+        withProp(nodeSubject(workspace, node), section, key, written(node)),
+      );
     commit(label, tree, { document: nodes.map(fresh).reduce(write, document) });
   }
 
@@ -155,6 +160,24 @@ export function createSceneOps(workspace) {
         );
         if (position) moveTo(scenes.selectedNodes()[0], position);
       });
+    },
+
+    /** After files moved, as for `documents.remap`. The clipboard holds a scene of its own. */
+    remap(mapPath, mapDocument) {
+      const { clipboard } = store.getState();
+      if (clipboard.length === 0) return;
+      const { path, document, instances, locate } = clipboard[0].tree;
+      const moved = [...instances].map(([id, to]) => [
+        id,
+        { ...to, path: to.path && mapPath(to.path) },
+      ]);
+      const tree = new SceneTree(
+        mapPath(path),
+        mapDocument(document, path),
+        new Map(moved),
+        locate,
+      );
+      store.setState({ clipboard: clipboard.map(({ id }) => tree.node(id)) });
     },
 
     cut(nodes) {

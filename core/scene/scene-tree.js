@@ -1,5 +1,5 @@
 import { externalOf, externalTarget } from '../formats/resources.js';
-import { joinNodePath, namesOf, ROOT_PATH, writtenPath } from './node-paths.js';
+import { joinNodePath, namesOf } from './node-paths.js';
 import { indexScene } from './scene-index.js';
 import { declaredNode, FEW } from './scene-node.js';
 
@@ -51,7 +51,7 @@ function findNode(tree, id) {
   const section = tree.sectionWithId(Number(id));
   if (section?.tag !== 'node') return undefined;
   if (section === tree.index.root) return tree.root;
-  const parent = tree.nodeAt(writtenPath(section.attrs.parent ?? ROOT_PATH));
+  const parent = tree.nodeAt(section.attrs.parent);
   // Not by name: siblings may share one in a file that was merged badly.
   const sections =
     parent && (parent.childSections ?? parent.children.map((child) => child.section));

@@ -1,5 +1,6 @@
 import { referencesOf } from '../formats/resources.js';
 import { fileName } from '../projects/res-paths.js';
+import { twinProblem } from './edit-rules.js';
 
 // By class without its 2D or 3D: what a node does nothing without, and what it must be under.
 const NEEDS_VALUE = {
@@ -15,9 +16,19 @@ const NEEDS_PARENT = {
   PathFollow: ['Path', 'a path'],
   VehicleWheel: ['VehicleBody', 'a vehicle body'],
 };
+const HASH_COMMENT = /^[ \t]*#/m;
 
 const isSet = (stored) =>
   !!stored && stored.value.type !== 'Nil' && stored.value.value?.length !== 0;
+
+function* textWarnings(node) {
+  const twin = twinProblem(node);
+  if (twin) yield twin;
+  const { lead = '', props = [] } = node.section ?? {};
+  if (HASH_COMMENT.test(lead) || props.some((prop) => HASH_COMMENT.test(prop.lead + prop.trail))) {
+    yield 'In the scene’s text it has a # comment, so Godot skips the next line. Write ; for #.';
+  }
+}
 
 function* sourceWarnings({ catalog, classes }, node) {
   const { tree, section, instance, anchor } = node;
@@ -58,6 +69,7 @@ function* setUpWarnings({ classes }, node) {
 
 /** What is likely to be wrong with a node, in sentences. */
 export const warningsOf = (workspace, node) => [
+  ...textWarnings(node),
   ...sourceWarnings(workspace, node),
   ...setUpWarnings(workspace, node),
 ];

@@ -5,7 +5,7 @@ import { hasAncestorIn, pairUp, topsOf } from '../engine/stage/section-diff.js';
 import { isTextResource } from '../files/kinds.js';
 import { changedSections } from '../formats/document.js';
 import { resourcesOf } from '../formats/resources.js';
-import { ROOT_PATH, isUnder, sectionPath, writtenPath } from '../scene/node-paths.js';
+import { ROOT_PATH, isUnder, sectionPath } from '../scene/node-paths.js';
 import { IDENTITY_2D, IDENTITY_3D, compose2D, originOf } from './matrices.js';
 import { FIGURES, resourceOf } from './node-figures.js';
 import { boxLines } from './outlines.js';
@@ -121,7 +121,7 @@ export function createMarks(workspace, reader) {
   function pathsOf([before, after]) {
     const { tag, id, attrs } = after ?? before;
     if (tag === 'node') return [before, after].filter(Boolean).map(sectionPath);
-    if (tag === 'editable') return writtenPath(attrs.path);
+    if (tag === 'editable') return attrs.path;
     if (tag === 'ext_resource') return before && after ? ROOT_PATH : [];
     return last.marks.filter((mark) => mark.resource?.section?.id === id).map(({ path }) => path);
   }

@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { setProp } from '../../core/formats/section.js';
 import { setSetting } from '../../core/formats/settings.js';
 import { variant } from '../../core/formats/variant.js';
 import { PROJECT_FILE } from '../../core/projects/res-paths.js';
-import { setNodeProperty } from '../../core/scene/node-sections.js';
+import { editNodeSection } from '../../core/scene/node-sections.js';
 import { askGodot } from '../support/engine.js';
 import { editScene } from '../support/scenes.js';
 import { fixture } from '../support/workspace.js';
@@ -45,7 +46,7 @@ test('Godot loads what we save, and reads back the values that we set', async (t
   VALUES.forEach(([value], i) => {
     scenes.commit(
       tree(),
-      setNodeProperty(tree().document, tree().root, `metadata/v${i}`, value),
+      editNodeSection(tree().document, tree().root, (s) => setProp(s, `metadata/v${i}`, value)),
       {},
     );
   });

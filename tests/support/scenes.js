@@ -6,6 +6,9 @@ import { openTestWorkspace } from './workspace.js';
 /** The text of a scene with these sections. */
 export const sceneText = (...sections) => `${['[gd_scene format=3]', ...sections].join('\n\n')}\n`;
 
+export const nodeText = (name, parent, body = '', type = 'Node2D') =>
+  `[node name="${name}" type="${type}"${parent ? ` parent="${parent}"` : ''}]\n${body}`.trim();
+
 export const listTree = (tree) => descendants(tree.root).map(({ path, type }) => `${path} ${type}`);
 
 /** The nodes of the dock's rows. Each must also be found at its own index. */

@@ -2,7 +2,7 @@ import { splitBuiltIn } from '../../workspace/document-text.js';
 import { externalOf, externalTarget, subResourceOf } from '../../formats/resources.js';
 import { getProp, propValue } from '../../formats/section.js';
 import { resolvePath } from '../../projects/res-paths.js';
-import { sectionPath, writtenPath } from '../../scene/node-paths.js';
+import { sectionPath } from '../../scene/node-paths.js';
 import { rewriteScript } from '../rewrite-script.js';
 import { isAllowedClass, isAllowedKey } from './allow-list.js';
 import { isStageScript, routeOf } from './file-routes.js';
@@ -138,7 +138,7 @@ export function createSectionEncoder({ workspace, userFolder }, path, document, 
       const declares = type || scene !== undefined;
       return {
         name,
-        parent: writtenPath(parent),
+        parent,
         index: Number(index?.value ?? index),
         type: !declares || mayBuild(type, 'Node') ? type : standInType(classes, nodeOf(section)),
         instance: scene,

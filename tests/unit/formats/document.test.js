@@ -158,7 +158,7 @@ test('damage is reported with the file and the line', () => {
       6,
       /Expected ","/,
     ],
-    [`${head}[node name="A" parent="${'a/'.repeat(300)}a"]\n`, 3, /limit of 256/],
+    [`${head}[node name="A"]\n[node name="B" parent="${'a/'.repeat(300)}a"]\n`, 4, /limit of 256/],
   ];
   for (const [text, line, reason] of rows) {
     assert.throws(() => parseDocument(text, 'res://a.tscn'), {

@@ -1,10 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { editScene, listTree, sceneText } from '../../support/scenes.js';
+import { editScene, listTree, nodeText as node, sceneText } from '../../support/scenes.js';
 import { fixture } from '../../support/workspace.js';
 
-const node = (name, parent, body = '', type = 'Node2D') =>
-  `[node name="${name}" type="${type}"${parent ? ` parent="${parent}"` : ''}]\n${body}`.trim();
 const player = (parent, library) =>
   node('Player', parent, `libraries = {\n&"": ${library}\n}`, 'AnimationPlayer');
 const TRACK =
@@ -145,4 +143,65 @@ test('a new root takes the old one as its child, and overrides elsewhere follow'
   assert.deepEqual(added(diff('world.tscn')), [
     '+[node name="Hat" parent="Room/Room/Hero" index="0"]',
   ]);
+});
+
+test('a path that was left unwritten because it named the parent is written on a move', async (t) => {
+  const scene = sceneText(
+    node('A', '', '', 'Node3D'),
+    node('Bones', '.', '', 'Skeleton3D'),
+    node('Skin', 'Bones', '', 'MeshInstance3D'),
+    node('Rock', 'Bones/Skin', '', 'MeshInstance3D'),
+    node('Waker', 'Bones', '', 'VisibleOnScreenEnabler3D'),
+  );
+  const { ops, at, diff } = await editScene(t, { 'a.tscn': scene }, 'a.tscn');
+  for (const path of ['Bones/Skin/Rock', 'Bones/Skin', 'Bones/Waker']) {
+    await ops.move([at(path)], { parent: at('.') });
+  }
+  assert.deepEqual(
+    diff().filter((line) => line.includes('NodePath')),
+    ['+skeleton = NodePath("../Bones")', '+enable_node_path = NodePath("../Bones")'],
+  );
+});
+
+test('a polygon keeps its bones, which it names from its skeleton', async (t) => {
+  const bones = (hip) =>
+    `bones = ["${hip}", PackedFloat32Array(1), NodePath("${hip}/Leg"), PackedFloat32Array(0)]`;
+  const scene = sceneText(
+    node('A'),
+    node('Rig', '.', '', 'Skeleton2D'),
+    node('Hip', 'Rig', '', 'Bone2D'),
+    node('Leg', 'Rig/Hip', '', 'Bone2D'),
+    node('Skin', '.', `skeleton = NodePath("../Rig")\n${bones('Hip')}`, 'Polygon2D'),
+  );
+  const { ops, at, diff } = await editScene(t, { 'a.tscn': scene }, 'a.tscn');
+  await ops.rename(at('Rig/Hip'), 'Pelvis');
+  assert.equal(diff().at(-1), `+${bones('Pelvis')}`);
+});
+
+test('tracks follow from a root that is named by %, and keyed paths from their own node', async (t) => {
+  const keys = (name) => `tracks/0/keys = {"values": [NodePath("../${name}")]}`;
+  const scene = sceneText(
+    `${TRACK.replace('position', 'remote_path')}\n${keys('Hat')}`,
+    LIBRARY,
+    node('A'),
+    node('Rig', '.', 'unique_name_in_owner = true'),
+    node('Body', 'Rig', '', 'RemoteTransform2D'),
+    node('Hat', 'Rig'),
+    `${player('.', 'SubResource("all")')}\nroot_node = NodePath("%Rig")`,
+  );
+  const { ops, at, diff } = await editScene(t, { 'a.tscn': scene }, 'a.tscn');
+  await ops.rename(at('Rig/Body'), 'Torso');
+  await ops.rename(at('Rig/Hat'), 'Cap');
+  assert.deepEqual(added(diff()).slice(0, 2), [
+    '+tracks/0/path = NodePath("Torso:remote_path")',
+    `+${keys('Cap')}`,
+  ]);
+});
+
+test('a damaged scene that uses the renamed one is named, since it cannot follow', async (t) => {
+  const { ops, at, workspace } = await editScene(t, fixture('cases/node-paths'), 'room.tscn');
+  const { documents, store } = workspace;
+  documents.setText('res://world.tscn', `${documents.text('res://world.tscn')}<<<<<<< ours\n`);
+  await ops.rename(at('Hero'), 'Knight');
+  assert.match(store.getState().notices.join(), /world.tscn cannot be read/);
 });
