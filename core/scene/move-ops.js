@@ -1,4 +1,3 @@
-import { fileName } from '../projects/res-paths.js';
 import { globalTransform, placeChanges, placementOf } from '../view/transforms.js';
 import { topmost } from './edit-rules.js';
 import { planMakeRoot, planMove, planRename } from './move-plans.js';

@@ -4,19 +4,32 @@ import { kindOf } from '../files/kinds.js';
 import { fileName } from '../projects/res-paths.js';
 import { refuse } from './edit-rules.js';
 import { isUnder, joinNodePath, sectionPath } from './node-paths.js';
+import { pathsIn } from './node-sections.js';
 import { createRelocation } from './relocation.js';
 import { repairNodes } from './repair-nodes.js';
 import { repairResources, trackFilesOf } from './repair-resources.js';
 
 const isTextScene = (path) => kindOf(path) === 'scene' && formatOf(path) === 'resource';
 
-function refuseClashes({ tree, moves }) {
+/** What a scene does with the instance at `path` that its new root, `heir`, could not take over. */
+function lossAt(classes, tree, path, heir) {
+  if (heir?.section) return `changes ${heir.path}`;
+  const { name, section } = tree.nodeAt(path);
+  const isLost = ({ key }) => !key.startsWith('metadata/') && !classes.propertyOf(heir?.type, key);
+  const prop = section?.props.find((one) => one.key === 'script' || isLost(one));
+  if (prop) return `sets ${prop.key} on ${name}`;
+  const link = tree.index.connections.find((other) => pathsIn(other).includes(path));
+  return link && `connects ${link.attrs.signal} with ${name}`;
+}
+
+function refuseClashes(classes, { tree, moves }) {
   for (const [from, to] of moves) {
-    const there = tree.nodeAt(to);
-    // A node that becomes its scene's root meets the instance, which matters only to an override.
-    if (!there || there.foreign || (isUnder(from, to) && !tree.nodeAt(from)?.section)) continue;
-    const node = isUnder(from, to) ? `changes ${from}` : `has a node of its own at ${to}`;
-    refuse(`${fileName(tree.path)} uses this scene and ${node}. Change that first.`);
+    const there = from !== to && tree.nodeAt(to);
+    if (!there) continue;
+    const clash = isUnder(from, to)
+      ? lossAt(classes, tree, to, tree.nodeAt(from))
+      : !there.foreign && `has a node of its own at ${to}`;
+    refuse(clash && `${fileName(tree.path)} uses this scene and ${clash}. Change that first.`);
   }
 }
 
@@ -85,7 +98,7 @@ export function createProjectRepair({ catalog, classes, documents, scenes }) {
         .map(scenes.tree)
         .filter((tree) => tree !== own.tree && movesIn(tree).length > 0)
         .map((tree) => createRelocation(tree, new Map(movesIn(tree))));
-      outer.forEach(refuseClashes);
+      outer.forEach((relocation) => refuseClashes(classes, relocation));
 
       const relocations = [own, ...outer];
       const changes = {};

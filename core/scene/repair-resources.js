@@ -8,7 +8,6 @@ import {
   resourcesOf,
 } from '../formats/resources.js';
 import { getProp, hasNodePaths, mapSection, sectionText } from '../formats/section.js';
-import { variant } from '../formats/variant.js';
 import { ROOT_PATH, sectionPath } from './node-paths.js';
 import { targetPath } from './relocation.js';
 import { repairPath, trackStartOf } from './repair-nodes.js';

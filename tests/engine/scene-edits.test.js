@@ -72,6 +72,9 @@ func run() -> Array:
 	for result: Dictionary in JSON.parse_string(FileAccess.get_file_as_string("res://results.json")):
 		for path: String in result:
 			FileAccess.open(path, FileAccess.WRITE).store_string(result[path])
+			# A script's preload would keep the last version in use.
+			if ResourceLoader.has_cached(path):
+				ResourceLoader.get_cached_ref(path).resource_path = ""
 		for path: String in result:
 			var scene: PackedScene = ResourceLoader.load(path, "", ResourceLoader.CACHE_MODE_IGNORE)
 			var root := scene.instantiate()

@@ -205,3 +205,19 @@ test('a damaged scene that uses the renamed one is named, since it cannot follow
   await ops.rename(at('Hero'), 'Knight');
   assert.match(store.getState().notices.join(), /world.tscn cannot be read/);
 });
+
+test('a new root is refused while another scene needs what only the old one has', async (t) => {
+  const instance = '[node name="A" parent="." instance=ExtResource("1")]\nvisible = false';
+  for (const [use, reason] of [
+    ['speed = 3', /b.tscn uses this scene and sets speed on A/],
+    ['[connection signal="hit" from="A" to="." method="hide"]', /connects hit with A/],
+  ]) {
+    const external = '[ext_resource type="PackedScene" path="res://a.tscn" id="1"]';
+    const files = {
+      'a.tscn': sceneText(node('A'), node('Body', '.')),
+      'b.tscn': sceneText(external, node('B'), `${instance}\n${use}`),
+    };
+    const { ops, at } = await editScene(t, files, 'a.tscn');
+    await assert.rejects(ops.makeRoot(at('Body')), reason);
+  }
+});
