@@ -85,7 +85,10 @@ func build_scene(table: Dictionary) -> PackedScene:
 
 
 func patch(file: String, id: String, props: Array) -> void:
-	wire.fill(_parts[file].get(id), props)
+	var resource := wire.fill(_parts[file].get(id), props)
+	# Setters that are meant for loading, such as that of SpriteFrames, tell nobody.
+	if resource:
+		resource.emit_changed()
 
 
 func forget(file: String) -> void:

@@ -23,8 +23,6 @@ static func assign(object: Object, key: String, value: Variant) -> void:
 	if value is Array or value is Dictionary:
 		var present: Variant = object.get(key)
 		if typeof(present) == typeof(value) and present.is_typed():
-			if not _fits(value, present):
-				return
 			var typed: Variant = present.duplicate()
 			typed.assign(value)
 			value = typed
@@ -71,14 +69,6 @@ func fill(resource: Resource, props: Array) -> Resource:
 		for prop: Array in props:
 			assign(resource, prop[0], decode(prop[1]))
 	return resource
-
-
-## A list of the game's own resource class cannot be filled, since its script is not attached.
-static func _fits(value: Variant, typed: Variant) -> bool:
-	var script: Script = typed.get_typed_script() if typed is Array else typed.get_typed_value_script()
-	var items: Array = value if value is Array else value.values()
-	var fits := func(item: Variant) -> bool: return not item or is_instance_of(item, script)
-	return not script or items.all(fits)
 
 
 static func _to_number(number: Variant) -> float:

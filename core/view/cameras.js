@@ -7,6 +7,7 @@ import { along } from './points.js';
 import { globalTransform } from './transforms.js';
 
 const RIGS = { '2d': flat, '3d': deep };
+const ACTORS = ['CollisionObject2D', 'Sprite2D', 'AnimatedSprite2D'];
 const RADIANS_PER_POINT = 0.008;
 const SELECTION_SHARE = 0.55;
 const ORTHOGONAL = 1;
@@ -27,12 +28,10 @@ export function createCameras(workspace, reader, marksOf) {
   const isReady = () => Boolean(size() && currentPath());
 
   function framedWhole(path, camera, extent) {
-    const marks = marksOf(scenes.tree(path));
-    return rig().frame(
-      camera,
-      size(),
-      openingBox(currentMode(), marks, extent, reader.windowSize()),
-    );
+    const tree = scenes.tree(path);
+    const isActor = ACTORS.some((base) => workspace.classes.inherits(tree?.root?.type, base));
+    const scene = { marks: marksOf(tree), extent, windowSize: reader.windowSize(), isActor };
+    return rig().frame(camera, size(), openingBox(currentMode(), scene));
   }
 
   // The stage's own line says why it has no picture, and framing then goes by the marks alone.

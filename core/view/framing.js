@@ -19,6 +19,7 @@ const MAX_METRES = 150;
 const LEVEL_METRES = 25;
 const LEVEL_SHARE = 0.65;
 const SIGHT_METRES = 10;
+const ACTOR = [-100, -100, 200, 200];
 const GROUND = [-2, 0, -2, 4, 0, 4];
 
 const pointsOf = ({ origin, lines, role }) =>
@@ -37,7 +38,7 @@ export function selectionBox(paths, { marks, subjects }, extents) {
 const boxAt = (center, size) => [...along(center, size, -0.5), ...size];
 const spanOf = (box) => (box ? lengthOf(sizeOf(box)) : 0);
 
-function opening2D(marks, extent, camera, windowSize) {
+function opening2D({ marks, extent, camera, windowSize, isActor }) {
   const shapes = marks.filter(({ role }) => !extent || role === 'collision');
   const level = shapes.flatMap(pointsOf);
   const fits = (box) =>
@@ -47,10 +48,10 @@ function opening2D(marks, extent, camera, windowSize) {
     shapes.length > 1 ? level : [],
   ];
   const window = camera ? boxAround(camera.lines[0]) : [0, 0, ...windowSize];
-  return choices.map(boxAround).find(fits) ?? window;
+  return choices.map(boxAround).find(fits) ?? (isActor ? ACTOR : window);
 }
 
-function opening3D(marks, extent, camera) {
+function opening3D({ marks, extent, camera }) {
   const nodes = boxAround([...cornersOf(GROUND), ...marks.map(({ origin }) => origin)]);
   const isMostlySky = spanOf(extent) > Math.max(MAX_METRES, spanOf(nodes) * 4);
   const box = spanOf(extent) && !isMostlySky ? extent : nodes;
@@ -63,9 +64,9 @@ function opening3D(marks, extent, camera) {
 
 /**
  * The box that a scene opens on: all of a small one, and of a level what its camera looks at.
- * `extent` is what the stage draws of it, if that is known.
+ * `extent` is what the stage draws of it, if that is known. An actor is built around its origin.
  */
-export function openingBox(mode, marks, extent, windowSize) {
+export function openingBox(mode, { marks, ...scene }) {
   const camera = marks.find(({ role, lines }) => role === 'camera' && boxAround(lines[0]));
-  return (mode === '2d' ? opening2D : opening3D)(marks, extent, camera, windowSize);
+  return (mode === '2d' ? opening2D : opening3D)({ ...scene, marks, camera });
 }

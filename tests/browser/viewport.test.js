@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
 import { openApp } from '../support/browser.js';
 import { waitFor } from '../support/engine.js';
+import { waitForPatch } from '../support/patches.js';
 import { fixture } from '../support/workspace.js';
 
 const [RED, BLUE] = [
@@ -28,24 +29,8 @@ after(async () => {
 const beside = ({ x, y }, dx, dy) => ({ x: x + dx, y: y + dy });
 const isAt = (point) => (spot) => Math.hypot(spot.x - point.x, spot.y - point.y) < 4;
 
-/** Waits until the patch of one colour in the viewport, `{ x, y, width }`, passes `check`. */
-async function patchOf(color, check = (spot) => spot.width > 0) {
-  const area = await app.find('Viewport').boundingBox();
-  return waitFor(async () => {
-    const picture = await app.picture();
-    const [xs, ys] = [new Set(), new Set()];
-    for (let y = area.y; y < area.y + area.height; y++) {
-      for (let x = area.x; x < area.x + area.width; x++) {
-        if (picture.pixel(x, y).some((channel, i) => Math.abs(channel - color[i]) > 24)) continue;
-        xs.add(x);
-        ys.add(y);
-      }
-    }
-    const middle = (values) => (Math.min(...values) + Math.max(...values)) / 2;
-    const spot = { x: middle(xs), y: middle(ys), width: xs.size };
-    return check(spot) && spot;
-  }, `${color} to pass ${check}`);
-}
+const patchOf = (color, check = ({ width }) => width > 0) =>
+  waitForPatch(app, color, check, 'Viewport');
 
 async function saved(pattern) {
   await app.tap('Save');

@@ -36,6 +36,23 @@ test('edits of a shader include and of the project theme show before they are sa
   assert.deepEqual(await colorAt([90, 90]), [0, 0, 1]);
 });
 
+test('a frame added to a sprite animation shows at once', async () => {
+  const path = 'res://walker.tscn';
+  const scene = `[gd_scene format=3]
+[ext_resource type="Texture2D" path="res://square.svg" id="1"]
+[sub_resource type="SpriteFrames" id="frames"]
+animations = [{"frames": [], "loop": true, "name": &"default", "speed": 5.0}]
+[node name="Walker" type="AnimatedSprite2D"]
+sprite_frames = SubResource("frames")
+`;
+  await yard.workspace.documents.create(path, scene);
+  await yard.workspace.open(path);
+  assert.deepEqual(await colorAt([5, 5]), [0, 0, 0]);
+  assert.deepEqual(yard.toScreen([0, 0]), [200, 150]);
+  replaceText(path, '[],', '[{"duration": 1.0, "texture": ExtResource("1")}],');
+  assert.deepEqual(await colorAt([5, 5]), [1, 1, 1]);
+});
+
 test('an idle stage draws nothing, even with a shader that reads the time', async () => {
   const { catalog, files, output, sceneOps } = yard.workspace;
   const counter = `@tool

@@ -100,7 +100,8 @@ export function createMirror(context) {
       shown = scenePath;
       const kept = reachable([...roots, ...workspace.tabs.store.getState().scenes]);
       for (const path of sent.keys()) if (!kept.has(path)) forget(path, steps);
-      return [...steps, { do: 'show', file: scenePath ?? '' }];
+      // The old nodes go first, while the materials that they use are still there.
+      return [{ do: 'show', file: '' }, ...steps, { do: 'show', file: scenePath ?? '' }];
     },
 
     /** `[{ file, message }]` for what the scene on show needs and cannot have. */

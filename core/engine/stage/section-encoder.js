@@ -65,9 +65,16 @@ export function createSectionEncoder({ workspace, userFolder }, path, document, 
     return `s:${kept}`;
   }
 
+  /** A container typed by a script that is not attached would refuse its items. */
+  function holdsGameClass({ elementType, valueType }) {
+    const script = elementType ?? valueType;
+    return Boolean(script?.type) && routeOf(workspace, link(script)?.[1]) === 'unused';
+  }
+
   /** `[[key, value]]`, or nothing for a property that is withheld. */
   function pair(type, key, value) {
-    if (!trusted && !isAllowedKey(key)) return [];
+    if ((!trusted && !isAllowedKey(key)) || (!key.includes('/') && holdsGameClass(value)))
+      return [];
     if (key === 'code' && type.startsWith('Shader'))
       return [[key, shaderCode(String(value.value))]];
     if (key === SCRIPT_SOURCE) return [[key, `s:${rewriteScript(value.value, { userFolder })}`]];

@@ -4,8 +4,9 @@ import { prepareEngineFolders, writeBridgePack } from '../bridge-pack.js';
 import { BRIDGE_ROOT, engineCacheOf } from '../engine-paths.js';
 
 const EMPTY_THEME = `${BRIDGE_ROOT}/stage/theme.tres`;
-// Settings that change the picture, each with the values that may be passed on.
+// Settings that change the picture or a node's defaults, each with the values that may be passed on.
 const LOOKS = {
+  'physics/3d/physics_engine': ['Jolt Physics'],
   'rendering/lights_and_shadows/use_physical_light_units': [true],
   'rendering/textures/default_filters/anisotropic_filtering_level': [0, 1, 2, 3, 4],
 };
