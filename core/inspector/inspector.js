@@ -105,6 +105,17 @@ export function createInspector(workspace) {
     else refreshIfStale();
   }
 
+  /** An edit of the scene alone ends a file's page, or Undo would act on the wrong file. */
+  function yieldToScene(now, before) {
+    const { inspectedPath, scenePath } = tabs.store.getState();
+    const isEdited = (path) =>
+      before.entries.has(path) &&
+      before.entries.get(path).document !== now.entries.get(path)?.document;
+    if (!inspectedPath || isEdited(inspectedPath) || !isEdited(scenePath)) return;
+    if (isWatched) refreshIfStale();
+    if (tabs.store.getState().inspectedPath) tabs.inspect(null);
+  }
+
   const view = {
     /** Always current, since an edit made from an older page would undo what came after it. */
     page() {
@@ -129,6 +140,7 @@ export function createInspector(workspace) {
     store,
     ...view,
     ...createCommands(workspace, { ...view, store }),
+    dispose: documents.store.subscribe(yieldToScene),
     setTab: (tab) => store.setState({ tab }),
     setFilter: (filter) => publish(filter),
 
@@ -154,8 +166,9 @@ export function createInspector(workspace) {
       refresh(NO_FILTER);
     },
 
-    /** Goes back to the page at this place in the breadcrumb. */
+    /** Goes back to the page at this place in the breadcrumb. The scene lies before a file's first. */
     backTo(depth) {
+      if (depth < 0) tabs.inspect(null);
       const [left] = steps.splice(depth);
       refresh(left?.filter);
     },

@@ -42,6 +42,15 @@ export function describeResource(workspace, value) {
   };
 }
 
+const USUAL_FIRST = [
+  /^(Rectangle|Box)/,
+  /^(Circle|Sphere)/,
+  /^(Capsule|Cylinder|Plane|Quad)/,
+  /^(StandardMaterial|StyleBoxFlat)/,
+  /./,
+];
+const rankOf = ({ name }) => USUAL_FIRST.findIndex((pattern) => pattern.test(name));
+
 // The engine can make a bare Texture2D or Mesh, but only so that scripts can extend it.
 const isOnlyBase = (classes, name) =>
   name !== 'Resource' &&
@@ -55,7 +64,7 @@ export const newResourceChoices = (workspace, className) =>
       ({ name }) => classFits(workspace, name, className) && !isOnlyBase(workspace.classes, name),
     )
     .map((item) => ({ ...item, isCode: CODE_CLASSES.includes(item.type) }))
-    .sort((a, b) => (a.name < b.name ? -1 : 1));
+    .sort((a, b) => rankOf(a) - rankOf(b) || (a.name < b.name ? -1 : 1));
 
 /** A new resource of one of those classes, for `subject` to hold. Code starts with its first line. */
 export function resourceOfChoice({ type, script }, subject) {

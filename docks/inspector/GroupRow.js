@@ -1,4 +1,5 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { createContext, useContext } from 'react';
+import { Dimensions, Pressable, StyleSheet, View } from 'react-native';
 import Icon from '../../components/Icon';
 import IconButton from '../../components/IconButton';
 import Label from '../../components/Label';
@@ -7,10 +8,23 @@ import { useWorkspace } from '../../global/hooks';
 import { colors, radius, sizes, space, type } from '../../global/theme';
 import { itemMenu } from './field-menu';
 
+const ROOM_TO_OPEN = 3 * sizes.row;
+
+/** Gives `reveal(id)`, which scrolls a row to the top once the list has changed. */
+export const RevealContext = createContext(null);
+
 /** A heading that folds. A dot says that something under it has been changed. */
 export default function GroupRow({ row: { id, label, isOpen, isFixed, hasChanges, item } }) {
   const { inspector } = useWorkspace();
   const dialogs = useDialogs();
+  const reveal = useContext(RevealContext);
+
+  function toggle(event) {
+    const roomBelow = Dimensions.get('window').height - event?.nativeEvent.pageY;
+    if (!isOpen && roomBelow < ROOM_TO_OPEN) reveal(id);
+    inspector.setOpen(id, !isOpen);
+  }
+
   return (
     <View style={styles.row}>
       <Pressable
@@ -20,7 +34,7 @@ export default function GroupRow({ row: { id, label, isOpen, isFixed, hasChanges
         accessibilityHint={hasChanges ? 'Has changes' : undefined}
         disabled={isFixed}
         style={({ pressed }) => [styles.main, pressed && styles.pressed]}
-        onPress={() => inspector.setOpen(id, !isOpen)}
+        onPress={toggle}
       >
         <Icon name={isOpen ? 'chevron-down' : 'chevron-right'} size={sizes.smallIcon} />
         <Label numberOfLines={label.includes(' ') ? 2 : 1} style={styles.label}>

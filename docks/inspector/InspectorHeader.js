@@ -15,7 +15,7 @@ const ROOM_FOR_ICON = 150;
 function Title({ crumbs }) {
   const { classes, inspector } = useWorkspace();
   const hasRoom = useRowWidth() >= ROOM_FOR_ICON;
-  const { title, className, type: engineClass } = crumbs.at(-1);
+  const { title, className, type: engineClass, nodes } = crumbs.at(-1);
   const parent = crumbs.at(-2);
   const { icon, family } = classLook(classes, engineClass);
   const caption = parent ? `in ${parent.title}` : className;
@@ -27,7 +27,7 @@ function Title({ crumbs }) {
       {caption ? <Label style={type.caption}>{caption}</Label> : null}
     </View>
   );
-  if (!parent) {
+  if (nodes > 0) {
     return (
       <View style={[styles.title, styles.inset]}>
         {engineClass && hasRoom && <Icon name={icon} size={20} color={nodeColors[family]} />}
@@ -38,7 +38,7 @@ function Title({ crumbs }) {
   return (
     <Pressable
       role="button"
-      aria-label={`Back to ${parent.title}`}
+      aria-label={`Back to ${parent?.title ?? 'scene'}`}
       style={({ pressed }) => [styles.title, pressed && styles.pressed]}
       onPress={() => inspector.backTo(crumbs.length - 2)}
     >

@@ -1,4 +1,4 @@
-import { memo, useRef } from 'react';
+import { memo, useCallback, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
@@ -8,7 +8,7 @@ import { useDialogs } from '../../components/use-dialogs';
 import { useWorkspace } from '../../global/hooks';
 import { colors, sizes, space } from '../../global/theme';
 import FieldRow from './FieldRow';
-import GroupRow from './GroupRow';
+import GroupRow, { RevealContext } from './GroupRow';
 import SectionTitle from './parts/SectionTitle';
 import { useInspector } from './use-inspector';
 
@@ -59,35 +59,42 @@ export default function PropertyList({ crumb, place, header, offsets }) {
   const list = useRef(null);
   const wanted = useRef(offsets.get(place));
 
-  // Rows are laid out in batches, so the way back to the old place may take several.
-  function restoreOffset(_, height) {
+  const opened = useRef(null);
+  const reveal = useCallback((id) => (opened.current = id), []);
+
+  function followContent(_, height) {
+    if (opened.current) list.current.scrollToItem({ item: opened.current });
+    opened.current = null;
+    // Rows are laid out in batches, so the way back to the old place may take several.
     if (!wanted.current) return;
     list.current.scrollToOffset({ offset: wanted.current, animated: false });
     if (height > wanted.current + RESTORE_MARGIN) wanted.current = 0;
   }
 
   return (
-    <FlatList
-      ref={list}
-      aria-label="Property list"
-      data={ids}
-      keyExtractor={keyOf}
-      renderItem={renderRow}
-      initialNumToRender={12}
-      windowSize={5}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-      onContentSizeChange={restoreOffset}
-      onTouchStart={() => (wanted.current = 0)}
-      onScroll={({ nativeEvent }) => offsets.set(place, nativeEvent.contentOffset.y)}
-      ListEmptyComponent={<NoRows isLoading={crumb.isLoading} />}
-      ListHeaderComponent={
-        <>
-          {header}
-          {crumb.notice && <PageNotice notice={crumb.notice} />}
-        </>
-      }
-    />
+    <RevealContext value={reveal}>
+      <FlatList
+        ref={list}
+        aria-label="Property list"
+        data={ids}
+        keyExtractor={keyOf}
+        renderItem={renderRow}
+        initialNumToRender={12}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        onContentSizeChange={followContent}
+        onTouchStart={() => (wanted.current = 0)}
+        onScroll={({ nativeEvent }) => offsets.set(place, nativeEvent.contentOffset.y)}
+        ListEmptyComponent={<NoRows isLoading={crumb.isLoading} />}
+        ListHeaderComponent={
+          <>
+            {header}
+            {crumb.notice && <PageNotice notice={crumb.notice} />}
+          </>
+        }
+      />
+    </RevealContext>
   );
 }
 

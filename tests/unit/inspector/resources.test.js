@@ -106,6 +106,7 @@ test('a script class is offered, typed in its array, and cannot hold itself', as
   const app = await openInspector(t, SCENE, FILES);
   const names = (base) => newResourceChoices(app.workspace, base).map(({ name }) => name);
   assert.deepEqual(names('Item'), ['Item']);
+  assert.deepEqual(names('Shape2D').slice(0, 2), ['RectangleShape2D', 'CircleShape2D']);
   assert.deepEqual(names('CanvasItemMaterial,ShaderMaterial'), [
     'CanvasItemMaterial',
     'ShaderMaterial',

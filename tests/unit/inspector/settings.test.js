@@ -92,3 +92,19 @@ test('a sound’s loop is an import option, and looking writes no file', async (
   app.inspector.revert('params/loop');
   assert.match(app.text(path), /loop=false/);
 });
+
+test('an edit of the scene, or Back, leaves a file’s page, so that Undo acts on the scene', async (t) => {
+  const app = await openInspector(t, SCENE, FILES);
+  const { sceneOps, tabs } = app.workspace;
+  await app.select('.');
+  for (const leave of [
+    () => sceneOps.setVisible([app.node('.')], false),
+    () => app.inspector.backTo(-1),
+  ]) {
+    await app.workspace.open(PROJECT_FILE);
+    app.set('application/config/name', '"Game"');
+    assert.equal(app.crumb().title, 'Project Settings');
+    leave();
+    assert.deepEqual([app.crumb().title, tabs.store.getState().inspectedPath], ['Area', null]);
+  }
+});
