@@ -4,6 +4,8 @@ extends Object
 const Source := preload("source.gd")
 
 const RIFF_HEADER_BYTES := 8
+## The engine reads a missing option as 0, which for these is not the importer's default.
+const WAV_DEFAULTS := {"edit/loop_end": -1, "force/max_rate_hz": 44100}
 const LOOP_OPTIONS := ["loop", "loop_offset", "bpm", "beat_count", "bar_beats"]
 
 
@@ -16,7 +18,8 @@ static func read_wav(source: Source) -> Resource:
 		bytes.append(0)
 	bytes.encode_u32(4, bytes.size() - RIFF_HEADER_BYTES)
 	# Compressing would take longer than the rest of the start, and sounds no better.
-	return AudioStreamWAV.load_from_buffer(bytes, source.params.merged({"compress/mode": 0}, true))
+	var options := source.params.merged(WAV_DEFAULTS).merged({"compress/mode": 0}, true)
+	return AudioStreamWAV.load_from_buffer(bytes, options)
 
 
 static func read_ogg(source: Source) -> Resource:
