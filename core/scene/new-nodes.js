@@ -20,7 +20,9 @@ function familyUnder(classes, parent, mode) {
 }
 
 export const commonTypes = (classes, parent, mode) =>
-  COMMON_TYPES[familyUnder(classes, parent, mode)].split(' ');
+  COMMON_TYPES[
+    parent?.type === 'CanvasLayer' ? 'control' : familyUnder(classes, parent, mode)
+  ].split(' ');
 
 /** What Godot stores on a new node, so that a Control has a size to be seen and held by. */
 export function startingProps(classes, type, parent) {

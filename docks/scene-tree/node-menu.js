@@ -107,7 +107,7 @@ export function showNodeMenu(ui, nodes, listItems) {
   const status = statusOf(ui.workspace, nodes[0]);
   const { warnings } = status;
   return ui.dialogs.menu({
-    title: one ? `${one.name} · ${one.type}` : describeNodes(nodes),
+    title: one && one.name !== one.type ? `${one.name} · ${one.type}` : describeNodes(nodes),
     items: [
       ...section('Warning', [
         one &&
