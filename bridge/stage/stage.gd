@@ -27,6 +27,7 @@ func _enter_tree() -> void:
 	if not GameEditorRuntime.config.trusted:
 		_use_loader("stage/load_blocker.gd")
 	var bridge := get_parent()
+	bridge.register("stage-build", _build)
 	bridge.register("stage-update", _update)
 	bridge.register("stage-pick", _pick)
 	bridge.register("stage-extent", _extent)
@@ -56,9 +57,13 @@ func _use_loader(script: String) -> void:
 		ResourceLoader.add_resource_format_loader(_loader, true)
 
 
-func _update(message: Dictionary) -> Dictionary:
+func _build(message: Dictionary) -> void:
 	for step: Dictionary in message.steps:
 		_apply(step)
+
+
+func _update(message: Dictionary) -> Dictionary:
+	_build(message)
 	_picture.look(message.view)
 	_pacer.wake(SETTLE_FRAMES if message.settle else 1)
 	await _pacer.frame_done

@@ -20,6 +20,8 @@ export function createCameras(workspace, reader, marksOf) {
   const { scenes, stage, tabs } = workspace;
   const store = createStore(() => ({ size: null, through: null, isFlying: false, moves: 0 }));
   const cameras = new Map();
+  // First cameras that went by the marks alone, before the engine had measured their scenes.
+  const guesses = new WeakSet();
   const currentPath = () => scenes.store.getState().tree?.path;
   const currentMode = () => (tabs.store.getState().mode === '3d' ? '3d' : '2d');
   const keyOf = (path) => `${currentMode()} ${path}`;
@@ -37,21 +39,12 @@ export function createCameras(workspace, reader, marksOf) {
   // The stage's own line says why it has no picture, and framing then goes by the marks alone.
   const extentsOf = (paths) => stage.extents(paths, currentMode()).catch(() => []);
 
-  async function frameWhenDrawn(path, first) {
-    await stage.whenDrawn().catch(() => {});
-    const [extent] = await extentsOf(['.']);
-    if (path === currentPath() && cameras.get(keyOf(path)) === first) {
-      move(() => framedWhole(path, first, extent));
-      remember();
-    }
-  }
-
   function cameraOf(path) {
     if (!cameras.has(keyOf(path))) {
       const stored = tabs.store.getState().views[path]?.camera?.[currentMode()];
       const { data } = rig().schema.safeParse(stored);
       cameras.set(keyOf(path), data ?? framedWhole(path, rig().INITIAL));
-      if (!data && path) frameWhenDrawn(path, cameras.get(keyOf(path)));
+      if (!data && path) guesses.add(cameras.get(keyOf(path)));
     }
     return cameras.get(keyOf(path));
   }
@@ -98,6 +91,7 @@ export function createCameras(workspace, reader, marksOf) {
   const turn = (camera, yaw, pitch) =>
     (store.getState().isFlying ? deep.look : deep.orbit)(camera, yaw, pitch);
 
+  const viewOf = (path) => size() && rig().viewOf(cameraOf(path), size(), borrowedLens());
   const pan = (by) => move((camera) => rig().pan(camera, size(), by));
   const zoom = (factor, at) => move((camera) => rig().zoomBy(camera, size(), factor, at));
 
@@ -107,11 +101,34 @@ export function createCameras(workspace, reader, marksOf) {
     remember,
     pan,
     zoom,
-    viewOf: (path) => size() && rig().viewOf(cameraOf(path), size(), borrowedLens()),
+    viewOf,
     setSize: (next) => store.setState({ size: next.every((n) => n > 0) ? next : null }),
     setFlying: (isFlying) => store.setState({ isFlying }),
     lookThrough: (through) => store.setState({ through }),
     fly: (push, seconds) => move((camera) => deep.fly(camera, push, seconds)),
+
+    /** The view for the stage's next frame. A scene is framed before its first. */
+    async viewToDraw(path, build) {
+      const guess = size() && cameraOf(path);
+      if (!guesses.delete(guess)) return viewOf(path);
+      await build();
+      const [extent] = await extentsOf(['.']);
+      if (cameras.get(keyOf(path)) === guess && size()) {
+        cameras.set(keyOf(path), framedWhole(path, guess, extent));
+        remember();
+      }
+      return viewOf(path);
+    },
+
+    /** Pans to a point of the world that is out of view. */
+    reveal(point) {
+      const isSeen = viewOf(currentPath())
+        .toScreen(point)
+        ?.every((n, i) => n >= 0 && n <= size()[i]);
+      if (isSeen || !point.every(Number.isFinite)) return;
+      move((camera) => ({ ...camera, [point.length === 2 ? 'center' : 'target']: point }));
+      remember();
+    },
 
     /** `fields` are those of a 3D camera, such as an axis view's. */
     adjust(fields) {

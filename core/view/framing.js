@@ -48,7 +48,10 @@ function opening2D({ marks, extent, camera, windowSize, isActor }) {
     shapes.length > 1 ? level : [],
   ];
   const window = camera ? boxAround(camera.lines[0]) : [0, 0, ...windowSize];
-  return choices.map(boxAround).find(fits) ?? (isActor ? ACTOR : window);
+  const box = choices.map(boxAround).find(fits);
+  if (!box) return isActor ? ACTOR : window;
+  const isInWindow = (corner) => corner.every((n, i) => n > 0 && n <= windowSize[i]);
+  return !isActor && cornersOf(box).every(isInWindow) ? [0, 0, ...windowSize] : box;
 }
 
 function opening3D({ marks, extent, camera }) {

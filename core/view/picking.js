@@ -1,7 +1,16 @@
 // What is under a finger. A hit is `{ node, isScenery }`.
 import { splitNodePath } from '../scene/node-paths.js';
+import { meetPlane } from './drags-3d.js';
 import { REACH } from './handles.js';
-import { centerOf, distance, distanceToLine, isInPolygon, sizeOf } from './points.js';
+import {
+  along,
+  centerOf,
+  distance,
+  distanceToLine,
+  isInPolygon,
+  sizeOf,
+  snapTo,
+} from './points.js';
 
 /** How far beside a small thing a finger may land and still mean it. */
 const NEAR = 12;
@@ -13,6 +22,17 @@ export const queryAt = (view, point) =>
   view.mode === '2d'
     ? { point: view.toWorld(point), reach: NEAR / view.scaleAt() }
     : view.rayAt(point);
+
+/** The place in the world under a point: in 3D on what is drawn there, else on the ground. */
+export function placeAt(view, point, [hit], step) {
+  if (view.mode === '2d') return view.toWorld(point).map((n) => snapTo(n, step || 1));
+  const ray = view.rayAt(point);
+  const ground = hit ? null : meetPlane(ray, [0, 0, 0], [0, 1, 0]);
+  const depth = hit?.distance ?? distance(ray.from, view.camera.target);
+  const isNear = ground && distance(ground, ray.from) < depth * 4;
+  const place = isNear ? ground : along(ray.from, ray.direction, depth);
+  return place.map((n, axis) => snapTo(n, (axis !== 1 && step) || 0.001));
+}
 
 /** The node that a tap on `path` means: its instance, or its group. Null if that is locked. */
 function selectable(reader, tree, path) {

@@ -1,14 +1,13 @@
 import { createStore } from 'zustand/vanilla';
 import { isUnder } from '../scene/node-paths.js';
 import { createCameras } from './cameras.js';
-import { meetPlane } from './drags-3d.js';
 import { createGestures } from './gestures.js';
 import { REACH, handleAt, handlesOf } from './handles.js';
 import { createMarks } from './marks.js';
 import { startNodeDrag } from './node-drag.js';
 import { drawOverlay } from './overlay.js';
-import { hitsAt, queryAt } from './picking.js';
-import { along, distance, snapTo, subtract } from './points.js';
+import { hitsAt, placeAt, queryAt } from './picking.js';
+import { distance, subtract } from './points.js';
 import { createSceneReader } from './scene-reader.js';
 import { subjectOf } from './subjects.js';
 import { GRID, GRID_STEPS, SNAP, TOOL } from './view-prefs.js';
@@ -143,16 +142,15 @@ export function createViewport(workspace, { backdrop }) {
     return hitsUnder(seen, from).then((hits) => dragWhatIsHit(seen, hits ?? [], from));
   }
 
-  /** The place in the world under a point: in 3D on what is drawn there, else on the ground. */
-  async function worldAt(view, point) {
-    if (view.mode === '2d') return view.toWorld(point).map((n) => snapTo(n, snapStep() || 1));
-    const ray = view.rayAt(point);
-    const [hit] = await drawnAt(view, point);
-    const ground = hit ? null : meetPlane(ray, [0, 0, 0], [0, 1, 0]);
-    const depth = hit?.distance ?? distance(ray.from, view.camera.target);
-    const isNear = ground && distance(ground, ray.from) < depth * 4;
-    const place = isNear ? ground : along(ray.from, ray.direction, depth);
-    return place.map((n, axis) => snapTo(n, (axis !== 1 && snapStep()) || 0.001));
+  /** A new node starts at its parent's origin, which may be far from what is on screen. */
+  async function revealNewNode({ tree, selection }, before) {
+    const isEdit = tree !== before.tree && tree?.path === before.tree?.path;
+    if (!isEdit || selection === before.selection || before.tree.node(selection[0])) return;
+    // The edit that adds a node may go on to place it.
+    await Promise.resolve();
+    const now = scenes.store.getState().tree;
+    const [subject] = now && cameras.viewOf(now.path) ? subjectsIn(now) : [];
+    if (subject) cameras.reveal(subject.pivot);
   }
 
   const gestures = createGestures({
@@ -179,13 +177,17 @@ export function createViewport(workspace, { backdrop }) {
       const subscriptions = [
         ...stores.map((other) => other.subscribe(refresh)),
         cameras.store.subscribe(redraw),
+        scenes.store.subscribe(revealNewNode),
         tabs.store.subscribe((now, before) => {
           if (now.mode === before.mode && now.scenePath === before.scenePath) return;
           gestures.cancel();
           cameras.lookThrough(null);
         }),
       ];
-      stage.setViewSource((path) => cameras.viewOf(path) && { ...cameras.viewOf(path), backdrop });
+      stage.setViewSource(async (path, build) => {
+        const view = await cameras.viewToDraw(path, build);
+        return view && { ...view, backdrop };
+      });
       return () => {
         gestures.cancel();
         subscriptions.forEach((unsubscribe) => unsubscribe());
@@ -215,7 +217,8 @@ export function createViewport(workspace, { backdrop }) {
     /** Adds a file to the scene where it was dropped. */
     async drop(path, point) {
       const seen = sight();
-      const position = seen ? await worldAt(seen.view, point) : undefined;
+      const drawn = seen?.view.mode === '3d' ? await drawnAt(seen.view, point) : [];
+      const position = seen ? placeAt(seen.view, point, drawn, snapStep()) : undefined;
       await workspace.sceneOps.addFile(path, { parentId: seen?.tree.root.id, position });
     },
   };

@@ -142,6 +142,17 @@ describe('in 2D', () => {
     assert.equal(workspace.documents.isDirty(FLAT), false);
   });
 
+  test('the view follows a new node that lands off the screen, and not a dropped one', async () => {
+    yard.viewport.cameras.pan([-1000, 0]);
+    await yard.settle();
+    await yard.viewport.drop('res://square.svg', CENTER);
+    await yard.settle();
+    assertNear(yard.toScreen([1200, 150]), CENTER);
+    workspace.sceneOps.add({ type: 'Marker2D' }, { parentId: yard.node('Hero').id });
+    await yard.settle();
+    assertNear(yard.toScreen([200, 200]), CENTER);
+  });
+
   test('a dropped image becomes a sprite at that place', async () => {
     await yard.viewport.drop('res://square.svg', [33, 44]);
     assert.deepEqual(yard.value('Square', 'position'), [33, 44]);

@@ -4,7 +4,7 @@ import { documentFromText, sectionsOf } from '../../formats/document.js';
 import { PROJECT_FILE } from '../../projects/res-paths.js';
 import { declares } from '../../scene/scene-index.js';
 import { downgradeDocument } from '../downgrade.js';
-import { importOptions } from '../import-options.js';
+import { extractedMaterials, importOptions } from '../import-options.js';
 import { isStageScript, routeOf } from './file-routes.js';
 import { encodeTable } from './scene-table.js';
 import { MAIN, createSectionEncoder } from './section-encoder.js';
@@ -52,6 +52,7 @@ async function readMedium({ workspace: { catalog, documents, files } }, path, us
     uses.add(target);
     return target;
   });
+  for (const material of extractedMaterials(catalog, path, options)) uses.add(material);
   return { steps: [{ do: 'medium', file: path, options }] };
 }
 

@@ -93,7 +93,7 @@ export function createStage(workspace, { watchdogMs = WATCHDOG_MS } = {}) {
     if (own !== life) return;
     if (!hasStarted) throw new UserError(session.store.getState().reason ?? 'The engine stopped.');
     const request = (type, data) => watched(own, type, data);
-    const currentView = (path) => viewOf?.(path) ?? null;
+    const currentView = (path, build) => viewOf?.(path, build) ?? null;
     own.updates = createUpdates({ workspace, userFolder, request, viewOf: currentView, onFrame });
     store.setState({ status: 'running' });
     await send(own);
@@ -168,7 +168,10 @@ export function createStage(workspace, { watchdogMs = WATCHDOG_MS } = {}) {
       await Promise.allSettled([session.stop('stage').then(() => booting)]);
     },
 
-    /** `source(scenePath)` gives the view to draw with; null while no viewport is on screen. */
+    /**
+     * `source(scenePath, build)` gives the view to draw with. It may await `build()` to measure the
+     * scene before any of it is drawn. Null while no viewport is on screen.
+     */
     setViewSource(source) {
       viewOf = source;
       follow();

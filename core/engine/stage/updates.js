@@ -25,7 +25,7 @@ function encodeView({ mode, size, backdrop, camera, lens }) {
 /**
  * Keeps one running stage up to date. One update is in flight at a time, and all that changes
  * meanwhile goes into the next, so nothing queues behind a slow frame. `request` reaches the engine,
- * `viewOf(scenePath)` gives the view to draw with, and `onFrame` hears of each drawn frame.
+ * `viewOf` is the stage's view source, and `onFrame` hears of each drawn frame.
  */
 export function createUpdates({ workspace, userFolder, request, viewOf, onFrame }) {
   const { catalog, documents, scenes, trusted } = workspace;
@@ -64,7 +64,7 @@ export function createUpdates({ workspace, userFolder, request, viewOf, onFrame 
     // Containers and CSG take their new shape a frame after an edit, so boxes are read twice.
     const isMeasuring = steps.length > 0 || hasChanged || String(paths) !== measured.paths;
     hasChanged = steps.length > 0;
-    const view = viewOf(scenePath);
+    const view = await viewOf(scenePath, () => request('stage-build', { steps: steps.splice(0) }));
     const boxes = await request('stage-update', {
       steps,
       settle: isWhole,
