@@ -1,28 +1,23 @@
-// Godot 4.5, the phone's engine, silently drops some of what later versions write. Each is turned
-// into the older form, which the later versions read too, or else is reported.
+// The running engine is seldom the Godot that wrote a project, and silently misreads some of what
+// another version stores. Each such form is turned into one that all versions read alike.
 import { mapSections } from '../formats/document.js';
-import { propValue, removeProps, setProp } from '../formats/section.js';
+import { getProp, mapSection, propValue, removeProps, setProp } from '../formats/section.js';
 import { variant } from '../formats/variant.js';
 
 const LIBRARY = 'libraries/';
+// From 4.7 the keyboard and the mouse have these device numbers, which no earlier event matches.
+const NUMBERED_DEVICES = [16, 32];
+const ANY_DEVICE = variant('int', -1);
 
 /** Text without this needs no downgrade. */
-export const NEWER_FORMS = /libraries\//;
-
-// Added in Godot 4.6, with nothing in 4.5 to turn them into. Found by comparing what the two store.
-const NEWER_PROPERTIES = `pivot_offset_ratio tonemap_agx_contrast tonemap_agx_white abort_on_reset
-  mutable_bone_axes instance_index plural_rules_override scroll_hint_mode tile_scroll_hint
-  custom_arrow_round icon_expand_mode right_icon_scale scaling_menus shrink_width shrink_height
-  switch_on_drag_hover enable_drag_unfolding gui_drag_threshold nonclient_area deleting_enabled
-  overwrite_warning_enabled gutters_line_numbers_min_digits settings/\\d+/reference_type`;
-const NEWER_PROPERTY = new RegExp(`\n(${NEWER_PROPERTIES.split(/\s+/).join('|')}) = `, 'g');
-
-/** The properties in a scene's or resource's text that Godot 4.5 leaves out. */
-export const findNewerProperties = (text) => [
-  ...new Set(Array.from(text.matchAll(NEWER_PROPERTY), ([, key]) => key)),
-];
+export const VERSIONED_FORMS =
+  /\n(?:"?libraries\/|(?:skin|split_offsets|sync_mode|device) = )|"device":(?:16|32)|type="(?:Environment|PopupMenu|AudioStreamPlayer[23]D)"/;
 
 const isLibrary = (key) => key.startsWith(LIBRARY);
+
+/** A stored value wins over one that is put first. */
+const withFallback = (section, key, value) =>
+  getProp(section, key) ? section : setProp(section, key, value, { before: section.props[0]?.key });
 
 function gatherLibraries(section) {
   const libraries = section.props.filter(({ key }) => isLibrary(key));
@@ -38,20 +33,54 @@ function gatherLibraries(section) {
   );
 }
 
-/** Gives the same document back where nothing needs to change. Sections keep their ids. */
-export const downgradeDocument = (document) =>
-  document.format === 'resource'
-    ? mapSections(document, (section) =>
-        section.tag === 'node' ? gatherLibraries(section) : section,
-      )
-    : document;
+function withSplitOffset(section) {
+  const offsets = getProp(section, 'split_offsets');
+  if (offsets?.type !== 'PackedInt32Array' || offsets.value.length === 0) return section;
+  return withFallback(section, 'split_offset', variant('int', offsets.value[0]));
+}
 
-/** A warning for each of the `files`, `[{ path, newer }]`, that an engine of this version reads in part. */
-export const warnOfOlderEngine = (version, files) =>
-  files
-    .filter(({ newer }) => version === '4.5' && newer.length > 0)
-    .map(({ path, newer }) => ({
-      file: path,
-      severity: 'warning',
-      message: `The preview runs Godot 4.5, which leaves out ${newer.join(', ')}. The file keeps it.`,
-    }));
+const withSync = (section) =>
+  getProp(section, 'sync_mode')?.value
+    ? withFallback(section, 'sync', variant('bool', true))
+    : section;
+
+const knownDevice = (value, key) =>
+  key === 'device' && NUMBERED_DEVICES.includes(value.value) ? ANY_DEVICE : value;
+
+function withKnownDevices(whole) {
+  const { type, value } = whole;
+  if (type === 'Array') return { ...whole, value: value.map(withKnownDevices) };
+  if (type !== 'Dictionary' && type !== 'Object') return whole;
+  const pairs = value.map(([key, part]) => [key, knownDevice(withKnownDevices(part), key)]);
+  return { ...whole, value: pairs };
+}
+
+const withKnownActions = (section) =>
+  section.props.reduce(
+    (next, prop) => setProp(next, prop.key, withKnownDevices(propValue(section, prop))),
+    section,
+  );
+
+function inOlderForm(section, type) {
+  if (section.tag === 'node') return withSplitOffset(gatherLibraries(section));
+  if (section.tag === 'input') return withKnownActions(section);
+  if (type.startsWith('InputEvent')) return mapSection(section, '', knownDevice);
+  return type.startsWith('AnimationNodeBlendSpace') ? withSync(section) : section;
+}
+
+// A level may hold thousands of meshes, and only one with a skin has a use for its skeleton.
+const withDefault = (section, [key, value]) =>
+  key === 'skeleton' && !getProp(section, 'skin') ? section : withFallback(section, key, value);
+
+/**
+ * A section of `document` as the engine gets it, with the project's `versionDefaults` written out.
+ * Gives the same section back where nothing needs to change.
+ */
+export function downgradeSection(section, document, defaults) {
+  if (section.tag === 'gd_resource' || section.tag === 'ext_resource') return section;
+  const type = String((section.tag === 'resource' ? document.sections[0] : section).attrs.type);
+  return (defaults?.get(type) ?? []).reduce(withDefault, inOlderForm(section, type));
+}
+
+export const downgradeDocument = (document, defaults) =>
+  mapSections(document, (section) => downgradeSection(section, document, defaults));

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { formatOf } from '../formats/document.js';
-import { findNewerProperties } from './downgrade.js';
+import { findNewerProperties } from './newer-properties.js';
 
 const USES_INPUT = /action|get_axis|get_vector/i;
 const READS_FILES = /FileAccess|_from_file|load_\w+_font|\.load\(/;
@@ -14,14 +14,14 @@ const texts = z.array(z.string());
 /**
  * `names` may be input actions, `vectors` are the four actions of each `get_vector`, `keys` are the
  * KEY_ constants without their prefix, and `reads` are files that it may open as bytes.
- * `newer` are a scene's properties that the phone's engine lacks.
+ * `newer` are a scene's properties that older engines lack.
  */
 export const gameFactsSchema = z.object({
   names: texts,
   vectors: z.array(texts),
   keys: texts,
   reads: texts,
-  newer: texts,
+  newer: z.array(texts),
 });
 
 const captures = (text, pattern) => [

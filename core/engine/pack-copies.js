@@ -1,7 +1,7 @@
 import { documentFromText, formatOf, mapSections, printDocument } from '../formats/document.js';
 import { mapSection } from '../formats/section.js';
 import { extensionOf } from '../projects/res-paths.js';
-import { downgradeDocument, NEWER_FORMS } from './downgrade.js';
+import { downgradeDocument, VERSIONED_FORMS } from './downgrade.js';
 import { redirectUserPath, rewriteScript } from './rewrite-script.js';
 
 const ENGINE_TEXT = new Set(['gd', 'gdshader', 'gdshaderinc', 'po']);
@@ -23,17 +23,16 @@ function adaptSection(section, options) {
   });
 }
 
-/** The pack's copy of a script, scene, resource or settings file. `options` is `{ userFolder }`. */
+/** The pack's copy of a script, scene, resource or settings file, for `{ userFolder, defaults }`. */
 export function adaptText(path, source, options) {
   const text = source.replace(/^\uFEFF/, '').replaceAll('\r\n', '\n');
   if (extensionOf(path) === 'gd') return rewriteScript(text, options);
   const mayChange =
-    text.includes('user://') || text.includes(SCRIPT_SOURCE) || NEWER_FORMS.test(text);
+    text.includes('user://') || text.includes(SCRIPT_SOURCE) || VERSIONED_FORMS.test(text);
   if (!mayChange) return text;
   const document = documentFromText(text, path);
   // The engine reports a damaged file itself, and only if the game uses it.
   if (!document.sections) return text;
-  return printDocument(
-    mapSections(downgradeDocument(document), (section) => adaptSection(section, options)),
-  );
+  const older = downgradeDocument(document, options.defaults);
+  return printDocument(mapSections(older, (section) => adaptSection(section, options)));
 }

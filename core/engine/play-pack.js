@@ -1,3 +1,4 @@
+import { versionSettings } from '../classes/version-defaults.js';
 import { PROJECT_FILE } from '../projects/res-paths.js';
 import { prepareEngineFolders, writeBridgePack } from './bridge-pack.js';
 import { BRIDGE_ROOT, engineCacheOf, ERROR_TRAIL_FILE } from './engine-paths.js';
@@ -36,6 +37,7 @@ export async function writePlayPack(workspace, scenePath) {
     projectText,
     settings: {
       ...settings,
+      ...versionSettings(workspace),
       'application/run/main_scene': scenePath,
       'gui/theme/custom': BOOT_THEME,
     },

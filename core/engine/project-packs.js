@@ -2,6 +2,7 @@
 // since. Play and the trusted stage share them.
 import { z } from 'zod';
 import { createStoredFile } from '../app/stored-file.js';
+import { versionDefaults } from '../classes/version-defaults.js';
 import { createInTurn } from '../in-turn.js';
 import { PROJECT_FILE } from '../projects/res-paths.js';
 import { createSlicer } from '../slicer.js';
@@ -12,17 +13,19 @@ import { encodePack } from './pck.js';
 import { gameFactsSchema } from './game-facts.js';
 
 // Raise this with any change to the pack's copies, so that kept packs are made again.
-const COPIES_VERSION = 2;
+const COPIES_VERSION = 3;
 const NEW_BASE_AFTER_CHANGES = 50;
 
 const indexSchema = z.object({
-  userFolder: z.string(),
+  madeFor: z.string(),
   baseCount: z.int().positive(),
   files: z.array(z.tuple([z.string(), z.string(), gameFactsSchema.nullable()])),
 });
 
 /** A Mac stores accents decomposed, while scenes name them composed. */
 const composed = (path) => (/[^ -~]/.test(path) ? path.normalize() : path);
+
+const keyOf = ({ userFolder, defaults }) => JSON.stringify([userFolder, ...defaults]);
 
 function hashOf(text) {
   let hash = 0;
@@ -48,6 +51,7 @@ function createProjectPacks(workspace) {
   // By path, the data that differs from the base; null for a file that is gone.
   const changes = new Map();
   let baseCount = 0;
+  let madeFor = null;
   let written = null;
   let lastInUse = [];
   let generation = Date.now();
@@ -77,19 +81,20 @@ function createProjectPacks(workspace) {
   const hasBase = async () =>
     (await Promise.all(basePaths().map((path) => files.stat(path)))).every(Boolean);
 
-  async function reuseBase(entries, { userFolder }) {
+  async function reuseBase(entries) {
     const index = await storedIndex.read();
-    if (index?.userFolder !== userFolder) return false;
+    if (index?.madeFor !== madeFor) return false;
     baseCount = index.baseCount;
     packed = new Map(index.files.map(([path, stamp, facts]) => [path, { stamp, facts }]));
     return entries.filter(isStale).length <= NEW_BASE_AFTER_CHANGES && hasBase();
   }
 
   async function prepareBase(entries, options) {
-    if (packed && (await hasBase())) return;
+    if (packed && madeFor === keyOf(options) && (await hasBase())) return;
+    madeFor = keyOf(options);
     changes.clear();
     written = null;
-    if (await reuseBase(entries, options)) return;
+    if (await reuseBase(entries)) return;
     packed = new Map();
     baseCount = 0;
     await files.remove(indexPath);
@@ -99,7 +104,7 @@ function createProjectPacks(workspace) {
       await files.write(basePath(baseCount++), encodePack(copies));
     }
     const listed = Array.from(packed, ([path, { stamp, facts }]) => [path, stamp, facts]);
-    await storedIndex.keep({ userFolder: options.userFolder, baseCount, files: listed });
+    await storedIndex.keep({ madeFor, baseCount, files: listed });
   }
 
   function noteRemovals(entries) {
@@ -152,7 +157,8 @@ function createProjectPacks(workspace) {
   }
 
   async function update() {
-    const [options] = await Promise.all([prepareEngineFolders(workspace), catalog.whenReady()]);
+    const [folders] = await Promise.all([prepareEngineFolders(workspace), catalog.whenReady()]);
+    const options = { ...folders, defaults: versionDefaults(workspace) };
     const entries = [...catalog.store.getState().entries.values()].filter(
       ({ path, ignored }) => !ignored && path !== PROJECT_FILE,
     );

@@ -4,9 +4,9 @@ import { UserError } from '../errors.js';
 import { createInTurn } from '../in-turn.js';
 import { findMainScene } from '../workspace/last-tabs.js';
 import { lastErrorOf, leaveCrashNote, readErrorTrail, removeCrashNote } from './crash-note.js';
-import { warnOfOlderEngine } from './downgrade.js';
 import { ERROR_TRAIL_FILE } from './engine-paths.js';
 import { createGameInput } from './game-input.js';
+import { describeLoss } from './newer-properties.js';
 import { errorsOfRun } from './output.js';
 import { writePlayPack } from './play-pack.js';
 import { NO_CONTROLS, planControls } from './touch-plan.js';
@@ -93,9 +93,16 @@ export function createRun(workspace) {
       followAppState().catch((error) => output.report({ message: error.message }));
   }
 
+  function warnOfOlderEngine(version, gameFacts) {
+    for (const { path, newer } of gameFacts) {
+      const message = describeLoss(version, newer);
+      if (message) output.report({ file: path, severity: 'warning', message });
+    }
+  }
+
   function listen(gameFacts) {
     const handlers = {
-      ready: ({ version }) => warnOfOlderEngine(version, gameFacts).forEach(output.report),
+      ready: ({ version }) => warnOfOlderEngine(version, gameFacts),
       started: onStarted,
       quit: () => end(),
       exit: ({ crashed }) => end(crashed ? describeCrash : undefined),

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
-import { warnOfOlderEngine } from '../../../core/engine/downgrade.js';
 import { readGameFacts } from '../../../core/engine/game-facts.js';
 import { importOptions } from '../../../core/engine/import-options.js';
+import { describeLoss } from '../../../core/engine/newer-properties.js';
 import { adaptText } from '../../../core/engine/pack-copies.js';
 import { parseDocument } from '../../../core/formats/document.js';
 import { getProp } from '../../../core/formats/section.js';
@@ -106,11 +106,29 @@ test('a damaged scene is packed as it is', () => {
   assert.equal(adaptText('res://a.tscn', damaged, OPTIONS), damaged);
 });
 
-test('a property that Godot 4.5 lacks is reported on that engine alone', () => {
-  const facts = { path: 'res://a.tscn', ...readGameFacts('res://a.tscn', SCENE) };
-  assert.deepEqual(facts.names, ['hop']);
-  assert.deepEqual(warnOfOlderEngine('4.6', [facts]), []);
-  assert.match(warnOfOlderEngine('4.5', [facts])[0].message, /leaves out pivot_offset_ratio\./);
+test('what an engine lacks is reported on that engine alone, and only for its own class', () => {
+  const more = `
+[node name="Bar" type="TabBar" parent="."]
+tab_0/title = "Known to 4.5"
+instance_index = 3
+
+[node name="Sparks" type="CPUParticles2D" parent="."]
+emission_shape = 6
+
+[node name="Box" type="CSGBox3D" parent="."]
+autosmooth = true`;
+  for (const text of [SCENE + more, (SCENE + more).replaceAll('\n', '\r\n')]) {
+    const { names, newer } = readGameFacts('res://a.tscn', text);
+    assert.equal(names[0], 'hop');
+    assert.match(
+      describeLoss('4.5', newer),
+      /leaves out pivot_offset_ratio, emission_shape = 6, autosmooth\./,
+    );
+    assert.match(describeLoss('4.6', newer), /leaves out autosmooth\./);
+    assert.equal(describeLoss('4.10', newer), undefined);
+  }
+  const conic = '[gd_resource type="GradientTexture2D" format=3]\n\n[resource]\nfill = 3\n';
+  assert.deepEqual(readGameFacts('res://a.tres', conic).newer, [['fill = 3', '4.7']]);
 });
 
 test('import options are plain JSON, and build no objects', () => {
