@@ -9,6 +9,8 @@ import FlyControls from './FlyControls';
 import StageLine from './StageLine';
 import ViewMenuButton from './ViewMenuButton';
 
+const STACKED_FROM_HEIGHT = 240;
+
 const TOOLS = [
   { value: 'move', label: 'Move', icon: 'cursor-move' },
   { value: 'rotate', label: 'Rotate', icon: 'rotate-right' },
@@ -21,6 +23,7 @@ export default function ViewportControls({ viewport }) {
   const dialogs = useDialogs();
   const is3D = useStore(useWorkspace().tabs.store, ({ mode }) => mode === '3d');
   const isFlying = useStore(cameras.store, (state) => state.isFlying) && is3D;
+  const isLow = useStore(cameras.store, ({ size }) => size?.[1] < STACKED_FROM_HEIGHT);
   const [tool, setTool] = usePref(TOOL);
   const [isSnapping, setSnapping] = usePref(SNAP);
 
@@ -56,7 +59,7 @@ export default function ViewportControls({ viewport }) {
       <View style={styles.bottom}>
         {isFlying && <FlyControls cameras={cameras} />}
         <View style={styles.middle}>{!isFlying && <StageLine viewport={viewport} />}</View>
-        <View style={styles.glass}>
+        <View style={[styles.glass, isLow && styles.across]}>
           {is3D && (
             <IconButton
               onDark
@@ -97,5 +100,6 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineColor: dark.border,
   },
+  across: { flexDirection: 'row' },
   tools: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap' },
 });

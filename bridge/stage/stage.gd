@@ -57,13 +57,16 @@ func _use_loader(script: String) -> void:
 		ResourceLoader.add_resource_format_loader(_loader, true)
 
 
+## Makes the changes and draws nothing, with Controls laid out so that they can be measured.
 func _build(message: Dictionary) -> void:
 	for step: Dictionary in message.steps:
 		_apply(step)
+	_picture.viewport.size_2d_override = _picture.game_window.size
 
 
 func _update(message: Dictionary) -> Dictionary:
-	_build(message)
+	for step: Dictionary in message.steps:
+		_apply(step)
 	_picture.look(message.view)
 	_pacer.wake(SETTLE_FRAMES if message.settle else 1)
 	await _pacer.frame_done

@@ -174,6 +174,15 @@ describe('in 3D', () => {
     assert.deepEqual(yard.selected(), ['Far']);
   });
 
+  test('a menu opened next is framed on the window that it fills', async () => {
+    const menu = '[node name="Menu" type="Panel"]\nanchor_right = 1.0\nanchor_bottom = 1.0\n';
+    workspace.services.engineSession.setRect({ x: 0, y: 0, width: 800, height: 600 });
+    await workspace.documents.create('res://menu.tscn', `[gd_scene format=3]\n${menu}`);
+    await workspace.open('res://menu.tscn');
+    await yard.settle();
+    assertNear(yard.toScreen([200, 150]), CENTER);
+  });
+
   test('a mesh is dragged over the ground, and by an arrow along one axis', async () => {
     await yard.drag(CENTER, yard.toScreen([2, 0.5, 1]));
     assertNear(cube().position, [2, 0.5, 1]);
