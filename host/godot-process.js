@@ -41,7 +41,7 @@ function acceptRelay(server, token, onPacket) {
 
 /**
  * Starts one Godot on a pack, with the relay in it. `connected` resolves when the relay answers,
- * and `ended` with `{ code, signal }` when the process is gone.
+ * `left` when the game's nodes are all freed, and `ended` with `{ code, signal }` when the process is gone.
  */
 export async function launchGodot({ program, pack, args, size, dataFolder, onPacket, onOutput }) {
   const token = randomUUID();
@@ -92,5 +92,6 @@ export async function launchGodot({ program, pack, args, size, dataFolder, onPac
 
   const send = (kind, text) =>
     void connected.then((relay) => relay.write(encodePacket(kind, text)));
-  return { pid: child.pid, connected, ended, send, kill };
+  const left = connected.then((relay) => new Promise((resolve) => relay.once('close', resolve)));
+  return { pid: child.pid, connected, left, ended, send, kill };
 }

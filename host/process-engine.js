@@ -15,7 +15,7 @@ const describeEnd = ({ code, signal }) =>
 export function createProcessEngine({ files, getProgram, stopPatienceMs = STOP_PATIENCE_MS }) {
   let size = { width: 960, height: 540 };
   let current = null;
-  let output = '';
+  let latest = { output: '' };
   let kills = 0;
 
   // A run that fails to launch says so through `start`, and its packets have nowhere to go.
@@ -34,7 +34,7 @@ export function createProcessEngine({ files, getProgram, stopPatienceMs = STOP_P
       args,
       size,
       onPacket: (kind, body) => handlers[kind](body),
-      onOutput: (text) => (output = (output + text).slice(-KEPT_OUTPUT)),
+      onOutput: (text) => (run.output = (run.output + text).slice(-KEPT_OUTPUT)),
     });
   }
 
@@ -45,8 +45,7 @@ export function createProcessEngine({ files, getProgram, stopPatienceMs = STOP_P
 
   async function start(options) {
     if (current) throw new Error('The engine is already running.');
-    const run = (current = { screenshots: [], isStopping: false });
-    output = '';
+    const run = (current = latest = { screenshots: [], output: '', isStopping: false });
     const launching = launch(run, options);
     run.launched = launching.catch(() => forget(run));
     const godot = await launching;
@@ -55,8 +54,8 @@ export function createProcessEngine({ files, getProgram, stopPatienceMs = STOP_P
 
     const early = await Promise.race([godot.connected.then(() => null), godot.ended]);
     if (early && !run.isStopping) {
-      const cause = /^(?:SCRIPT )?ERROR: (.*)/im.exec(output)?.[1] ?? describeEnd(early);
-      throw new UserError(`Godot did not start. ${cause}`, { cause: output });
+      const cause = /^(?:SCRIPT )?ERROR: (.*)/im.exec(run.output)?.[1] ?? describeEnd(early);
+      throw new UserError(`Godot did not start. ${cause}`, { cause: run.output });
     }
     godot.ended.then((end) => {
       // A game may quit with any code that it likes. Windows reports a crash as a very large one.
@@ -66,14 +65,19 @@ export function createProcessEngine({ files, getProgram, stopPatienceMs = STOP_P
   }
 
   async function stop() {
-    if (!current) return;
-    current.isStopping = true;
-    const godot = await current.launched;
+    const run = current;
+    if (!run) return;
+    run.isStopping = true;
+    const godot = await run.launched;
     if (!godot) return;
     godot.send(PACKET.QUIT);
-    const deadline = setTimeout(() => (kills += Number(godot.kill())), stopPatienceMs);
-    await godot.ended;
-    clearTimeout(deadline);
+    const kill = () => (kills += Number((run.wasKilled = godot.kill())));
+    const deadline = setTimeout(kill, stopPatienceMs);
+    godot.ended.then(() => clearTimeout(deadline));
+    // The next engine need not wait while this one shuts down its drivers.
+    await Promise.race([godot.left, godot.ended]);
+    if (run.wasKilled) await godot.ended;
+    forget(run);
   }
 
   return {
@@ -96,6 +100,6 @@ export function createProcessEngine({ files, getProgram, stopPatienceMs = STOP_P
         send(PACKET.SCREENSHOT);
       }),
     /** `output` is the end of what the latest process printed; `kills` counts forced stops. */
-    inspect: () => ({ pid: current?.pid ?? null, output, kills }),
+    inspect: () => ({ pid: current?.pid ?? null, output: latest.output, kills }),
   };
 }

@@ -5,6 +5,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 import * as fc from 'fast-check';
 import { isLive } from '../../core/engine/run.js';
 import { collectGarbage } from '../../tools/drive/garbage.js';
+import { waitFor } from '../support/engine.js';
 import { openPhoneTwin } from '../support/twins/twins.js';
 import { openTestWorkspace } from '../support/workspace.js';
 
@@ -71,7 +72,7 @@ test(`${CYCLES} times Run and Stop leave no process, no worklet and no memory be
   assert.ok(bytesPerCycle < 8192, `${bytesPerCycle} bytes a cycle`);
   assert.ok(handles <= CYCLES * HANDLES_PER_ENGINE);
   assert.equal(pids.size, CYCLES);
-  assert.deepEqual([...pids].filter(isAlive), []);
+  await waitFor(() => ![...pids].some(isAlive), 'every game’s process to end');
   await assertNothingLeaked();
 });
 
@@ -94,6 +95,6 @@ test('hurried taps on Run and Stop end with one engine, which is the stage', asy
   assert.equal(await stage.request('ping'), true);
   assert.equal(workspace.services.engineSession.store.getState().mode, 'stage');
   await noteEngine();
-  assert.equal([...pids].filter(isAlive).length, 1);
+  await waitFor(() => [...pids].filter(isAlive).length === 1, 'one process to be left');
   await assertNothingLeaked();
 });
