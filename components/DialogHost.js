@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { createDialogs } from './create-dialogs';
+import FaultBoundary from './FaultBoundary';
 import Toast from './Toast';
 import { DialogsContext } from './use-dialogs';
 
@@ -25,6 +26,11 @@ export default function DialogHost({ children }) {
     return () => listener.remove();
   }, [top]);
 
+  function giveUp(entry, { message }) {
+    entry.close();
+    dialogs.alert({ title: 'That could not be shown', tone: 'error', message });
+  }
+
   return (
     <DialogsContext value={dialogs}>
       <View collapsable={false} aria-hidden={Boolean(top)} style={styles.app}>
@@ -40,7 +46,7 @@ export default function DialogHost({ children }) {
           aria-hidden={entry !== top}
           style={StyleSheet.absoluteFill}
         >
-          {entry.element}
+          <FaultBoundary onFault={(error) => giveUp(entry, error)}>{entry.element}</FaultBoundary>
         </View>
       ))}
     </DialogsContext>

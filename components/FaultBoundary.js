@@ -3,12 +3,16 @@ import { StyleSheet } from 'react-native';
 import { colors } from '../global/theme';
 import EmptyState from './EmptyState';
 
-/** Keeps a fault in one panel from taking the rest of the Editor, and Save, with it. */
+/** Keeps a fault in drawing one part from taking the rest of the app, and Save, with it. */
 export default class FaultBoundary extends Component {
   state = { error: null };
 
   static getDerivedStateFromError(error) {
     return { error };
+  }
+
+  componentDidCatch(error) {
+    this.props.onFault?.(error);
   }
 
   render() {
@@ -17,7 +21,7 @@ export default class FaultBoundary extends Component {
       <EmptyState
         compact
         tone="error"
-        title="This panel failed"
+        title={this.props.title ?? 'This panel failed'}
         message={this.state.error.message}
         actions={[{ label: 'Try Again', onPress: () => this.setState({ error: null }) }]}
         style={styles.panel}

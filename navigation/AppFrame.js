@@ -5,6 +5,7 @@ import DialogHost from '../components/DialogHost';
 import { isTablet } from '../core/app/dock-layout';
 import LandscapeOnly from './LandscapeOnly';
 import Lifecycle from './Lifecycle';
+import ScreenBoundary from './ScreenBoundary';
 
 /** What every screen stands in: safe areas, the status bar, dialogs and the app's lifecycle. */
 export default function AppFrame({ children }) {
@@ -14,7 +15,7 @@ export default function AppFrame({ children }) {
       <LandscapeOnly>
         <DialogHost>
           <Lifecycle />
-          {children}
+          <ScreenBoundary>{children}</ScreenBoundary>
         </DialogHost>
       </LandscapeOnly>
     </SafeAreaProvider>
