@@ -43,6 +43,9 @@ export function createEditor(services) {
     const { workspace: previous, openCount } = store.getState();
     const project = await projects.recheck(id);
     if (!project.canOpen) throw new UserError(project.problem);
+    if (previous && !(await previous.journal.flush())) {
+      throw new UserError('Your unsaved edits would be lost. Save or discard them first.');
+    }
     try {
       if (previous) await release(previous);
       const opening = project.trusted && !recovery;

@@ -172,9 +172,12 @@ export function createProjectIndex({ files, storage, newId }) {
         const fields = await edit(get(id));
         if (!fields) return publish(others);
         const project = { ...get(id), ...fields };
-        if (project.trusted && !project.hasIdFile) {
-          await writeId(project.folderPath, id);
+        try {
+          if (!project.hasIdFile) await writeId(project.folderPath, id);
           project.hasIdFile = true;
+        } catch (error) {
+          // Trust needs the id. Unsaved edits need it only once the folder or the index changes.
+          if (project.trusted) throw error;
         }
         await publish([{ ...project, ...(await summarize(files, project.folderPath)) }, ...others]);
         return get(id);

@@ -45,12 +45,17 @@ export function createJournal(workspace) {
     written = state;
   }
 
+  /** Gives false, and says why, if the edits are in memory only. */
   function flush() {
     clearTimeout(timer);
     timer = null;
-    return inTurn(write).catch((error) => {
-      workspace.notify(`Unsaved edits could not be backed up: ${error.message}`);
-    });
+    return inTurn(write).then(
+      () => true,
+      (error) => {
+        workspace.notify(`Unsaved edits could not be backed up: ${error.message}`);
+        return false;
+      },
+    );
   }
 
   async function load(stored) {

@@ -11,6 +11,7 @@ import { createNodeAdapters, rootsIn } from '../../../host/node-adapters.js';
 import { createMemoryStorage } from '../../../host/node-services.js';
 import { createTestStore } from '../../../platform/test-store.js';
 import { temporaryFolder, waitFor } from '../../support/engine.js';
+import { createFault } from '../../support/faulty-files.js';
 
 const OFFLINE = { network: { isOnline: async () => false } };
 
@@ -106,17 +107,23 @@ test('an app that dies while a project opens leaves it marked; one that lives do
   await next.editor.close();
 });
 
-test('an untrusted project opens in Recovery, and unsaved edits survive leaving it', async () => {
-  const { launch, files } = createDevice();
-  await files.write('Projects/Gift/project.godot', 'config_version=5\n');
-  await files.write('Projects/Gift/a.gd', 'extends Node\n');
-  const { projects, editor } = await launch();
+/** A folder that was put under Projects from outside, open and with an unsaved edit. */
+async function editGift() {
+  const device = createDevice();
+  const fault = createFault();
+  await device.files.write('Projects/Gift/project.godot', 'config_version=5\n');
+  await device.files.write('Projects/Gift/a.gd', 'extends Node\n');
+  const { projects, editor } = await device.launch({ files: fault.wrap(device.files) });
   const [{ id }] = projects.store.getState().projects;
   const first = await editor.open(id);
-  assert.deepEqual([first.recovery, first.trusted], [true, false]);
   await first.documents.load('res://a.gd');
   first.documents.setText('res://a.gd', 'extends Node2D\n');
+  return { ...device, fault, projects, editor, id, first };
+}
 
+test('an untrusted project opens in Recovery, and unsaved edits survive leaving it', async () => {
+  const { projects, editor, id, first } = await editGift();
+  assert.deepEqual([first.recovery, first.trusted], [true, false]);
   await projects.trust(id);
   const second = await editor.reopen({ recovery: false });
   assert.deepEqual(
@@ -124,6 +131,27 @@ test('an untrusted project opens in Recovery, and unsaved edits survive leaving 
     [true, 'extends Node2D\n'],
   );
   await editor.close();
+});
+
+test('on a full disk a project is not opened anew, which would lose its edits', async () => {
+  const { editor, fault, first } = await editGift();
+  fault.arm('full', 0);
+  await assert.rejects(editor.reopen({ recovery: true }), /edits would be lost/);
+  assert.equal(editor.store.getState().workspace, first);
+  fault.arm('full', Infinity);
+  await editor.close();
+});
+
+test('unsaved edits find their folder after it is renamed outside and the index is lost', async () => {
+  const { editor, files, launch } = await editGift();
+  await editor.close();
+  await files.move('Projects/Gift', 'Projects/Mine');
+  const next = await launch({ storage: createMemoryStorage() });
+  const { documents, trusted } = await next.editor.open(
+    next.projects.store.getState().projects[0].id,
+  );
+  assert.deepEqual([trusted, documents.text('res://a.gd')], [false, 'extends Node2D\n']);
+  await next.editor.close();
 });
 
 test('a project with a damaged project file opens on the faulty line', async () => {
