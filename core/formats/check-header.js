@@ -19,6 +19,7 @@ const FORMS = new Map([
   ...TEXT_ATTRS.split(' ').map((key) => [key, [isText, 'text in quotes']]),
   ['groups', [isNames, 'a list of names']],
   ['node_paths', [isNames, 'a list of names']],
+  ['id', [Boolean, 'a name']],
   ['binds', [(attr) => attr.type === 'Array', 'a list']],
   ['instance', [(attr) => !isText(attr), 'ExtResource(…)']],
   ['index', [(attr) => /^-?\d{1,9}$/.test(attr.type === 'int' ? attr.value : attr), 'a number']],
@@ -31,6 +32,10 @@ const OUTSIDE = /^(\/|\.\.(\/|$))/;
 /** People write './Level' or 'Level/' for 'Level'. The header keeps its text until it is edited. */
 const direct = (path) =>
   DETOUR.test(path) && path[0] !== '/' ? followPath(ROOT_PATH, path) : path;
+
+/** Whether a node's header makes a node, and does not just override one of an instance. */
+export const makesNode = (attrs) =>
+  (attrs.type ?? attrs.instance ?? attrs.instance_placeholder) !== undefined;
 
 function attrProblem(tag, attrs) {
   for (const key of NEEDED_ATTRS.get(tag) ?? []) {
@@ -48,10 +53,13 @@ function attrProblem(tag, attrs) {
  * puts the node paths in `attrs` in their direct form.
  */
 export function createHeaderCheck(isScene) {
-  const [parents, parentNames] = [new Set(), new Set()];
+  // By a parent's path, the attributes of its children by name.
+  const families = new Map();
+  const parentNames = new Set();
   let hasRoot = false;
   let written;
   let parent;
+  let siblings;
 
   function nodeProblem(attrs) {
     const { name } = attrs;
@@ -66,14 +74,17 @@ export function createHeaderCheck(isScene) {
       if (parent.length > MAX_DEPTH && parent.split('/').length >= MAX_DEPTH) {
         return `Nodes nested deeper than the limit of ${MAX_DEPTH}`;
       }
-      parents.add(parent);
+      families.set(parent, (siblings = families.get(parent) ?? new Map()));
       parentNames.add(splitNodePath(parent)[1]);
     }
     // Siblings share one string, which is compared far sooner than two equal ones.
     attrs.parent = parent;
     if (NO_NAME.test(name)) return 'A node name that is empty, only dots, or holds "/"';
-    const isLate = parentNames.has(name) && parents.has(joinNodePath(parent, name));
-    return isLate && (attrs.type ?? attrs.instance) ? 'A node after its own children' : null;
+    const twin = siblings.get(name);
+    if (twin && makesNode(twin) === makesNode(attrs)) return `A second "${name}" under one parent`;
+    siblings.set(name, attrs);
+    const isLate = parentNames.has(name) && families.has(joinNodePath(parent, name));
+    return isLate && makesNode(attrs) ? 'A node after its own children' : null;
   }
 
   function placeProblem(tag, attrs) {

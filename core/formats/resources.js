@@ -94,6 +94,12 @@ function dropUnusedResources(before, after, changed = changedSections(before, af
       .filter((section) => section.attrs.instance || !survivors.has(section.props))
       .flatMap((section) => targetsOf(table, section)),
   );
+  const old = resourcesOf(before);
+  for (const section of changed.after) {
+    if (section.tag === 'node') break;
+    if (old[REFERENCE_TYPES.get(section.tag)]?.has(section.attrs.id) === false)
+      doubtful.add(section);
+  }
   for (const sections of [changed.after, after.sections]) {
     for (let i = 0; i < sections.length && doubtful.size > 0; i++) {
       for (const { type, value } of referencesOf(sections[i])) {

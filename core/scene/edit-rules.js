@@ -2,7 +2,6 @@
 import { UserError } from '../errors.js';
 import { MAX_DEPTH } from '../limits.js';
 import { fileName } from '../projects/res-paths.js';
-import { declares } from './scene-index.js';
 import { descendants } from './scene-tree.js';
 
 const sourceOf = (node) => fileName(node.anchor.instancePath ?? 'another scene');
@@ -11,19 +10,10 @@ export function refuse(reason) {
   if (reason) throw new UserError(reason);
 }
 
-/** A bad merge can leave two nodes at one path. What names that path names both. */
-export function twinProblem({ tree, parent, name, section }) {
-  const isTwin = (other) => other.attrs.name === name && other !== section && declares(other);
-  if (!parent || !section || !tree.index.children.get(parent.path).some(isTwin)) return null;
-  return `${parent.name} has two children named ${name}. Open the scene as text and rename one.`;
-}
-
 /** `done` ends the sentence "It cannot be …". */
 export function requireOwn(node, done) {
-  if (node.foreign) {
-    refuse(`${node.name} comes from ${sourceOf(node)}, so it can only be ${done} in that scene.`);
-  }
-  refuse(twinProblem(node));
+  if (!node.foreign) return;
+  refuse(`${node.name} comes from ${sourceOf(node)}, so it can only be ${done} in that scene.`);
 }
 
 export function requireBranch(node, done) {
@@ -58,7 +48,7 @@ export function requireParent(parent, branches = []) {
 }
 
 function requireDepth(depth) {
-  if (depth >= MAX_DEPTH) refuse(`Nodes cannot be nested deeper than the limit of ${MAX_DEPTH}.`);
+  if (depth > MAX_DEPTH) refuse(`Nodes cannot be nested deeper than the limit of ${MAX_DEPTH}.`);
 }
 
 /** The nodes that have no ancestor among the others, in the order of the tree. */

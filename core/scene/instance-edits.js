@@ -8,6 +8,7 @@ import { addExternal } from '../formats/resources.js';
 import { getProp, propValue, removeProps, setAttrs } from '../formats/section.js';
 import { variant, visitVariant } from '../formats/variant.js';
 import { copyBranch, insertLinks, naturalised } from './copy-branch.js';
+import { refuse } from './edit-rules.js';
 import { emptyScene, withProps } from './new-scene.js';
 import { markEditable } from './node-edits.js';
 import { followPath, isUnder, ROOT_PATH, sectionPath } from './node-paths.js';
@@ -42,6 +43,9 @@ export function makeLocal(node) {
   const { tree, section } = node;
   const { document, nodes, links } = copyBranch(node.base, tree.document, node.path);
   const mine = document.sections.filter(touchesBranches([node]));
+  const brought = new Set(nodes.slice(1).filter(declares).map(sectionPath));
+  const twin = mine.find((s) => s.tag === 'node' && declares(s) && brought.has(sectionPath(s)));
+  refuse(twin && `There would be two nodes at ${sectionPath(twin)}. Rename this scene's first.`);
   const overrides = new Map(
     mine.filter((s) => s.tag === 'node' && !declares(s)).map((s) => [sectionPath(s), s]),
   );

@@ -28,7 +28,9 @@ function refuseClashes(classes, { tree, moves }) {
     if (!there) continue;
     const clash = isUnder(from, to)
       ? lossAt(classes, tree, to, tree.nodeAt(from))
-      : !there.foreign && `has a node of its own at ${to}`;
+      : there.section &&
+        (!there.foreign || tree.nodeAt(from)?.section) &&
+        `has a node of its own at ${to}`;
     refuse(clash && `${fileName(tree.path)} uses this scene and ${clash}. Change that first.`);
   }
 }

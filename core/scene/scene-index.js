@@ -1,12 +1,9 @@
+import { makesNode } from '../formats/check-header.js';
 import { ROOT_PATH, sectionPath, splitNodePath } from './node-paths.js';
 
 const indexes = new WeakMap();
 
-/** Whether a node section makes a node, and does not just override one of an instance. */
-export const declares = ({ attrs }) =>
-  attrs.type !== undefined ||
-  attrs.instance !== undefined ||
-  attrs.instance_placeholder !== undefined;
+export const declares = (section) => makesNode(section.attrs);
 
 function noteAncestors(names, start) {
   for (let path = start; path !== ROOT_PATH;) {

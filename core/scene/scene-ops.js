@@ -15,7 +15,7 @@ import { nodeForFile, startingProps } from './new-nodes.js';
 import { addNode, deleteNodes, setEditableChildren, setGroups } from './node-edits.js';
 import { nodeNameFor } from './node-names.js';
 import { editNodeSection } from './node-sections.js';
-import { descendants, SceneTree } from './scene-tree.js';
+import { SceneTree } from './scene-tree.js';
 import { UNIQUE_KEY, uniqueNameProblem } from './unique-names.js';
 
 export const LOCK_KEY = 'metadata/_edit_lock_';
@@ -24,6 +24,7 @@ export const GROUP_KEY = 'metadata/_edit_group_';
 /** Every edit of a scene's structure, each as one undo step. `store` is `{ clipboard }`. */
 export function createSceneOps(workspace) {
   const { classes, documents, scenes, tabs } = workspace;
+  const { inOneStep } = documents;
   const store = createStore(() => ({ clipboard: [] }));
 
   /** The node as it is now: dialogs and loading leave time for other edits. */
@@ -32,16 +33,6 @@ export function createSceneOps(workspace) {
 
   const commit = (label, tree, { document, selection }) =>
     scenes.commit(tree, document, { label, selection });
-
-  function inOneStep(label, edits) {
-    const gesture = documents.startGesture(label);
-    try {
-      edits();
-      gesture.finish();
-    } finally {
-      gesture.cancel();
-    }
-  }
 
   const refer = (document, path) => addExternal(document, externalFor(workspace, path));
 
@@ -95,14 +86,8 @@ export function createSceneOps(workspace) {
       path ? refer(document, path) : { document, value: NIL },
     );
 
-  function paste(label, tops, place) {
-    const { tree } = place.parent;
-    const instanced = tops.flatMap((top) =>
-      descendants(top, (node) => node.shown).map((node) => node.instance?.path),
-    );
-    for (const path of new Set(instanced)) refuse(path && scenes.cycleProblem(tree.path, path));
-    commit(label, tree, pasteBranches(tops, place));
-  }
+  const paste = (label, tops, place) =>
+    commit(label, place.parent.tree, pasteBranches(tops, place));
 
   function copy(nodes) {
     const clipboard = topmost(nodes.map(fresh));
@@ -146,7 +131,7 @@ export function createSceneOps(workspace) {
     async addFile(path, { parentId, position } = {}) {
       if (formatOf(path) === 'resource') await scenes.load(path);
       const { tree, parent } = placeUnder(parentId);
-      refuse(documents.get(path)?.error?.message ?? scenes.cycleProblem(tree.path, path));
+      refuse(documents.get(path)?.error?.message);
       const { type, key } = nodeForFile(classes, path, parent, tabs.store.getState().mode);
       const { document, value } = refer(tree.document, path);
       const node = type

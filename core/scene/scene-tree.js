@@ -52,7 +52,7 @@ function findNode(tree, id) {
   if (section?.tag !== 'node') return undefined;
   if (section === tree.index.root) return tree.root;
   const parent = tree.nodeAt(section.attrs.parent);
-  // Not by name: siblings may share one in a file that was merged badly.
+  // Not by name: an instance may bring a sibling that has the same.
   const sections =
     parent && (parent.childSections ?? parent.children.map((child) => child.section));
   return parent?.childAt(sections.indexOf(section));

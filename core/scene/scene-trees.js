@@ -1,6 +1,6 @@
 import { UserError } from '../errors.js';
 import { formatOf, insertSections } from '../formats/document.js';
-import { externalOf, externalTarget } from '../formats/resources.js';
+import { externalOf, externalTarget, resourcesOf } from '../formats/resources.js';
 import { newSection } from '../formats/section.js';
 import { fileName } from '../projects/res-paths.js';
 import { emptyScene, withProps } from './new-scene.js';
@@ -57,27 +57,39 @@ export function createSceneTrees(workspace, onChange) {
     return targets.get(path);
   }
 
-  /** The chain of instances that leads from one scene to another, or null. */
-  function route(from, to, seen = new Set()) {
+  const instancedBy = (path) => targetsOf(path).map(([, target]) => target);
+
+  /** The engine loads these with a file, whether they are instances or values. */
+  function usedBy(path) {
+    const document = documentOf(path);
+    const externals = document?.sections ? resourcesOf(document).ExtResource.values() : [];
+    return Array.from(externals, (external) => locate(externalTarget(external, path)));
+  }
+
+  /** The chain of files that leads from one to another, or null. */
+  function route(from, to, nextOf, seen = new Set()) {
     if (from === to) return [to];
     if (!from || seen.has(from)) return null;
     seen.add(from);
-    for (const [, next] of targetsOf(from)) {
-      const rest = route(next, to, seen);
+    for (const next of nextOf(from)) {
+      const rest = route(next, to, nextOf, seen);
       if (rest) return [from, ...rest];
     }
     return null;
   }
 
-  function cycleProblem(owner, path) {
-    const cycle = route(path, owner);
+  /** Why `owner` cannot use the file at `path`, as far as the loaded files tell. */
+  function cycleProblem(owner, path, nextOf = usedBy) {
+    const cycle = route(path, owner, nextOf);
     return cycle && `A scene cannot hold itself: ${[owner, ...cycle].map(fileName).join(' → ')}.`;
   }
 
   function resolveInstance(owner, id, path) {
     if (!path) return { path: null, tree: null, problem: `The file lists no resource "${id}".` };
     const problem =
-      cycleProblem(owner, path) ?? documentOf(path)?.error?.message ?? others.get(path)?.problem;
+      cycleProblem(owner, path, instancedBy) ??
+      documentOf(path)?.error?.message ??
+      others.get(path)?.problem;
     return { path, tree: problem ? null : tree(path), problem: problem ?? null };
   }
 

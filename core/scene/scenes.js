@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
-import { settleResources } from '../formats/resources.js';
+import { externalOf, externalTarget, resourcesOf, settleResources } from '../formats/resources.js';
+import { refuse } from './edit-rules.js';
 import { createSceneTrees } from './scene-trees.js';
 
 /**
@@ -54,9 +55,13 @@ export function createScenes(workspace) {
       if (store.getState().tree) documents.select(currentPath(), ids);
     },
 
-    /** Commits the next document of `tree`, less the resources that it no longer uses. */
+    /** Commits the next document of `tree`, less its unused resources. A new cycle is refused. */
     commit(tree, document, options) {
       const changes = { [tree.path]: settleResources(tree.document, document) };
+      for (const [id, external] of resourcesOf(changes[tree.path]).ExtResource) {
+        if (externalOf(tree.document, id)) continue;
+        refuse(trees.cycleProblem(tree.path, tree.locate(externalTarget(external, tree.path))));
+      }
       documents.commit({ ...options, changes: { ...changes, ...options.changes } });
     },
 

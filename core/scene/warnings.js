@@ -1,6 +1,5 @@
 import { referencesOf } from '../formats/resources.js';
 import { fileName } from '../projects/res-paths.js';
-import { twinProblem } from './edit-rules.js';
 
 // By class without its 2D or 3D: what a node does nothing without, and what it must be under.
 const NEEDS_VALUE = {
@@ -21,9 +20,11 @@ const HASH_COMMENT = /^[ \t]*#/m;
 const isSet = (stored) =>
   !!stored && stored.value.type !== 'Nil' && stored.value.value?.length !== 0;
 
-function* textWarnings(node) {
-  const twin = twinProblem(node);
-  if (twin) yield twin;
+function* clashWarnings(node) {
+  const { parent, name, foreign } = node;
+  if (!foreign && parent?.base?.child(name)?.orphan === false) {
+    yield `${parent.name} gets a child with this name from its own scene too. Rename this one.`;
+  }
   const { lead = '', props = [] } = node.section ?? {};
   if (HASH_COMMENT.test(lead) || props.some((prop) => HASH_COMMENT.test(prop.lead + prop.trail))) {
     yield 'In the scene’s text it has a # comment, so Godot skips the next line. Write ; for #.';
@@ -69,7 +70,7 @@ function* setUpWarnings({ classes }, node) {
 
 /** What is likely to be wrong with a node, in sentences. */
 export const warningsOf = (workspace, node) => [
-  ...textWarnings(node),
+  ...clashWarnings(node),
   ...sourceWarnings(workspace, node),
   ...setUpWarnings(workspace, node),
 ];

@@ -25,6 +25,7 @@ export function createDocuments(workspace, now = Date.now) {
   const entries = () => store.getState().entries;
   const entryOf = (path) => (path ? entries().get(fileOf(path)) : undefined);
   let gesture = null;
+  let isInStep = false;
 
   function publish(next, edited = true) {
     store.setState(({ revision }) => ({ entries: next, revision: revision + Number(edited) }));
@@ -93,6 +94,22 @@ export function createDocuments(workspace, now = Date.now) {
     };
   }
 
+  /** Makes one undo step of all that `edits` commits, or none if it throws. Calls may nest. */
+  function inOneStep(label, edits) {
+    if (isInStep) return edits();
+    // A drag that is under way ends here, or its cancel would take these edits along.
+    const { finish, cancel } = startGesture(label);
+    isInStep = true;
+    try {
+      const result = edits();
+      finish();
+      return result;
+    } finally {
+      isInStep = false;
+      cancel();
+    }
+  }
+
   function step(path, from) {
     gesture = null;
     const next = stepped(entries(), fileOf(path), from);
@@ -102,6 +119,7 @@ export function createDocuments(workspace, now = Date.now) {
   return {
     store,
     startGesture,
+    inOneStep,
     ...createDocumentDisk(workspace, { entries, update }),
 
     get: (path) => entryOf(path)?.document,

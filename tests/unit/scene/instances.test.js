@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { statusOf } from '../../../core/scene/node-status.js';
 import { sceneRows } from '../../../core/scene/rows.js';
+import { sceneUsing } from '../../support/project-files.js';
 import { editScene, listTree, sceneText } from '../../support/scenes.js';
 import { fixture } from '../../support/workspace.js';
 
@@ -99,6 +100,23 @@ test('a cycle is refused, and one on disk opens as a placeholder that names it',
   assert.deepEqual(statusOf(workspace, at('Other')).warnings, [
     'A scene cannot hold itself: cycle_a.tscn → cycle_b.tscn → cycle_a.tscn.',
   ]);
+});
+
+test('a scene that has this one as a value cannot be instanced in it either', async (t) => {
+  const files = { 'main.tscn': sceneUsing('res://mob.tscn'), 'mob.tscn': sceneUsing() };
+  const { ops, diff } = await editScene(t, files, 'mob.tscn');
+  await assert.rejects(ops.addFile('res://main.tscn'), /mob.tscn → main.tscn → mob.tscn/);
+  assert.deepEqual(diff(), []);
+});
+
+test('a scene made local brings no resource that this one overrides', async (t) => {
+  const files = {
+    'a.tscn': `${sceneUsing('res://b.tscn')}[node name="B" parent="." instance=ExtResource("1")]\nscript = null`,
+    'b.tscn': `${sceneUsing('res://b.gd')}script = ExtResource("1")`,
+  };
+  const { ops, at, workspace } = await editScene(t, files, 'a.tscn');
+  ops.makeLocal(at('B'));
+  assert.doesNotMatch(workspace.documents.text('res://a.tscn'), /ext_resource/);
 });
 
 test('an override whose node was deleted is kept, with a warning', async (t) => {
