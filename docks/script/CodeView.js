@@ -117,6 +117,5 @@ const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
   layer: { position: 'absolute', left: 0, right: 0 },
   sample: { position: 'absolute', opacity: 0 },
-  ground: { cursor: 'auto', userSelect: 'none' },
   untouchable: { pointerEvents: 'none' },
 });

@@ -8,7 +8,16 @@ import { dark, fonts, opacity, radius, sizes, space } from '../../global/theme';
 
 const REPEAT_MS = 60;
 const FIRST_KEYS = ['indent', 'outdent', 'left', 'right'];
-const LAST_KEYS = ['up', 'down', 'comment', 'moveUp', 'moveDown', 'duplicate', 'find'];
+const LAST_KEYS = [
+  'up',
+  'down',
+  'comment',
+  'moveUp',
+  'moveDown',
+  'duplicate',
+  'deleteLines',
+  'find',
+];
 // The most used first, since a small phone shows only six without scrolling.
 const SYMBOLS = [...'_(.:="$),[]-+*/<>!#@%{}\'&|\\;^~', '->', ':='];
 

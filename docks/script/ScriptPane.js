@@ -63,6 +63,8 @@ export default function ScriptPane({ editor }) {
       word && editor.assistant && actions.goToDefinition,
       ...(word ? [actions.find, actions.searchFiles, actions.copy] : []),
       actions.paste,
+      actions.comment,
+      actions.deleteLines,
       {
         label: word ? 'Select' : 'Type here',
         icon: 'cursor-text',

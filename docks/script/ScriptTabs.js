@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import FileTabs from '../../components/FileTabs';
@@ -8,6 +9,7 @@ import { nameSome } from '../../core/amounts';
 import { fileName, folderOf } from '../../core/projects/res-paths';
 import { fileOf } from '../../core/workspace/document-text';
 import { useWorkspace } from '../../global/hooks';
+import { dark, sizes } from '../../global/theme';
 
 /** Files of the same name are told apart by their folders. */
 function titleOf(path, open) {
@@ -60,16 +62,27 @@ export default function ScriptTabs({ editor, actions }) {
     dialogs.menu({ title: titleOf(current, open), items: menuItems(editor, actions) });
 
   return (
-    <FileTabs
-      label="Open scripts"
-      tabs={open.map((path) => ({ path, title: titleOf(path, open), dirty: dirty.includes(path) }))}
-      current={current}
-      onSelect={tabs.showText}
-      onClose={(path) => dialogs.attempt(() => close(path))}
-    >
-      {editor?.assistant && button(actions.goToFunction)}
-      {editor && button(actions.find)}
-      {editor && button({ icon: 'dots-vertical', label: 'Script menu', onPress: showMenu })}
-    </FileTabs>
+    <View style={styles.bar}>
+      <FileTabs
+        label="Open scripts"
+        tabs={open.map((path) => ({
+          path,
+          title: titleOf(path, open),
+          dirty: dirty.includes(path),
+        }))}
+        current={current}
+        onSelect={tabs.showText}
+        onClose={(path) => dialogs.attempt(() => close(path))}
+      >
+        {editor?.assistant && button(actions.goToFunction)}
+        {editor && button(actions.find)}
+        {editor && button({ icon: 'dots-vertical', label: 'Script menu', onPress: showMenu })}
+      </FileTabs>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // The left dock's grip sits here, clear of the gutter.
+  bar: { paddingLeft: sizes.target, backgroundColor: dark.panel },
+});

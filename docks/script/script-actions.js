@@ -1,6 +1,7 @@
 import { Keyboard } from 'react-native';
 import { stepLines, stepSideways } from '../../core/script/editing/caret-moves';
 import {
+  deleteLines,
   duplicateLines,
   indentLines,
   matchIndentation,
@@ -33,6 +34,7 @@ const SHORTCUTS = {
   'Mod+/': 'comment',
   'Mod+K': 'comment',
   'Mod+Shift+D': 'duplicate',
+  'Mod+Shift+K': 'deleteLines',
   'Alt+ARROWUP': 'moveUp',
   'Alt+ARROWDOWN': 'moveDown',
   'Mod+HOME': 'top',
@@ -99,6 +101,7 @@ export function createScriptActions(context) {
     moveUp: command('Move lines up', 'transfer-up', moveLines, -1),
     moveDown: command('Move lines down', 'transfer-down', moveLines, 1),
     duplicate: command('Duplicate lines', 'content-duplicate', duplicateLines),
+    deleteLines: command('Delete lines', 'playlist-remove', deleteLines),
     matchIndentation: command('Fix mixed indentation', 'format-align-left', matchIndentation),
 
     find: action('Find and replace', 'magnify', context.openFind),

@@ -13,7 +13,7 @@ const ACTIONS = [
 ];
 
 /** The handle on a dock's inner edge: a drag resizes the dock, and a tap collapses or restores it. */
-export default function DockGrip({ side, name, shown, sizing, onShow }) {
+export default function DockGrip({ side, name, shown, atTop, sizing, onShow }) {
   const [held, setHeld] = useState(false);
   const growth = ({ translationX }) => (side === 'left' ? translationX : -translationX);
 
@@ -44,7 +44,7 @@ export default function DockGrip({ side, name, shown, sizing, onShow }) {
         accessibilityHint="Drag to resize"
         accessibilityActions={ACTIONS}
         onAccessibilityAction={act}
-        style={[styles.target, { [side]: 0 }]}
+        style={[styles.target, { [side]: 0 }, atTop && styles.atTop]}
       >
         <View style={[styles.tab, styles[side], held && styles.held]}>
           <Icon
@@ -65,6 +65,7 @@ const styles = StyleSheet.create({
     width: sizes.target,
     height: sizes.target,
   },
+  atTop: { top: 0 },
   tab: {
     position: 'absolute',
     width: 16,

@@ -111,6 +111,7 @@ export default function EditorLayout({ runner }) {
                     side="left"
                     name="scene and files"
                     shown={shown.left}
+                    atTop={inScript}
                     sizing={left}
                     onShow={(on) => set('left', on)}
                   />

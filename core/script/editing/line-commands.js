@@ -1,6 +1,6 @@
-import { isInString } from '../tokenize.js';
+import { isInString, START_STATE } from '../tokenize.js';
 import { TAB_WIDTH } from './display.js';
-import { indentOf } from './typing.js';
+import { caretAt, indentOf } from './typing.js';
 
 // A command takes `{ buffer, selection, indent, language }` and returns the edits to make, in file
 // order, with the selection after them; or null if there is nothing to do.
@@ -67,7 +67,10 @@ export function toggleComment(editor) {
   const edits = lines.map(({ text, start, margin }) => {
     if (!areComments) return { from: start + depth, to: start + depth, insert: `${comment} ` };
     const from = start + margin.length;
-    const space = text[margin.length + comment.length] === ' ' ? 1 : 0;
+    // Godot puts no space after the mark, so whole levels of spaces are the line's own.
+    const spaces = /^ */.exec(text.slice(margin.length + comment.length))[0].length;
+    const isIndent = editor.indent !== '\t' && spaces % editor.indent.length === 0;
+    const space = spaces > 0 && !isIndent ? 1 : 0;
     return { from, to: from + comment.length + space, insert: '' };
   });
   return changeLines(editor, edits);
@@ -101,16 +104,32 @@ export function duplicateLines(editor) {
   return { edits: [{ from: to, to, insert }], selection: shifted(editor.selection, insert.length) };
 }
 
+export function deleteLines(editor) {
+  const { from, to } = selectedLines(editor);
+  const isLast = to === editor.buffer.text.length;
+  const gone = isLast ? { from: Math.max(0, from - 1), to } : { from, to: to + 1 };
+  if (gone.from === gone.to) return null;
+  return { edits: [{ ...gone, insert: '' }], selection: caretAt(gone.from) };
+}
+
+/** How many spaces make a level among these lines. Comments and bracketed lists have no say. */
+function spacesPerLevel(lines) {
+  const counts = lines
+    .filter(({ text, before }) => before === START_STATE && /^\s*[^\s#/*]/.test(text))
+    .map(({ margin }) => margin.replaceAll('\t', '').length);
+  return [TAB_WIDTH, 3, 2].find((size) => counts.every((count) => count % size === 0)) ?? TAB_WIDTH;
+}
+
 /** Gives every line the file's own kind of indentation, as after pasting code from elsewhere. */
 export function matchIndentation(editor) {
   const { buffer, indent } = editor;
-  const [foreign, own] = indent === '\t' ? [' '.repeat(TAB_WIDTH), '\t'] : ['\t', indent];
-  const edits = linesOf(editor, { first: 0, last: buffer.lineCount() - 1 })
-    .filter(({ before }) => !isInString(before))
-    .map(({ start, margin }) => ({
-      from: start,
-      to: start + margin.length,
-      insert: margin.replaceAll(foreign, own),
-    }));
+  const all = linesOf(editor, { first: 0, last: buffer.lineCount() - 1 });
+  const lines = all.filter(({ before }) => !isInString(before));
+  const foreign = indent === '\t' ? ' '.repeat(spacesPerLevel(lines)) : '\t';
+  const edits = lines.map(({ start, margin }) => ({
+    from: start,
+    to: start + margin.length,
+    insert: margin.replaceAll(foreign, indent),
+  }));
   return changeLines(editor, edits);
 }

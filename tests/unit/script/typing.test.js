@@ -56,6 +56,10 @@ const COMMANDS = [
   ['a|\nb', lines.moveLines, 'a|\nb', -1],
   ['a|b\nc', lines.duplicateLines, 'ab\na|b\nc'],
   ['a:\n\tb\n    c|"""\n    d"""', lines.matchIndentation, 'a:\n\tb\n\tc|"""\n    d"""'],
+  ['a:\n\tb\nc:\n  d:\n    e|', lines.matchIndentation, 'a:\n\tb\nc:\n\td:\n\t\te|'],
+  ['a:\n    b\n#    c|', lines.toggleComment, 'a:\n    b\n    c|'],
+  ['a\nb|\nc', lines.deleteLines, 'a\n|c'],
+  ['a\n|b\nc|', lines.deleteLines, 'a|'],
 ];
 
 for (const [before, command, expected, argument] of COMMANDS) {
