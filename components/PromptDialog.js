@@ -3,7 +3,10 @@ import Dialog from './Dialog';
 import TextField from './TextField';
 import { useDialogRoom } from './use-dialog-room';
 
-/** `validate(text)` gives the reason why the text will not do, or nothing. */
+/**
+ * `validate(text)` gives the reason why the text will not do, or nothing. `correct(before, after)`
+ * gives the text to keep after a key.
+ */
 export default function PromptDialog({
   title,
   message,
@@ -11,6 +14,7 @@ export default function PromptDialog({
   value = '',
   confirmLabel = 'OK',
   validate,
+  correct,
   onClose,
   ...inputProps
 }) {
@@ -42,7 +46,7 @@ export default function PromptDialog({
         hint={message}
         value={text}
         error={tried || text !== value ? problem : null}
-        onChangeText={setText}
+        onChangeText={(typed) => setText(correct?.(text, typed) ?? typed)}
         {...(!inputProps.multiline && {
           returnKeyType: 'done',
           submitBehavior: 'submit',

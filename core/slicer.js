@@ -1,6 +1,14 @@
 const SLICE_MS = 5;
 const READERS = 8;
 
+/** What a generator returns. Such work yields wherever it could rest. */
+export function finishAtOnce(steps) {
+  for (;;) {
+    const { done, value } = steps.next();
+    if (done) return value;
+  }
+}
+
 /** Cuts long work into slices, so that touches and frames get their turn in between. */
 export function createSlicer() {
   let sliceEnd = Date.now() + SLICE_MS;
@@ -25,6 +33,14 @@ export function createSlicer() {
       for (const item of items) {
         if (isDue()) await pause();
         step(item);
+      }
+    },
+    /** Like `finishAtOnce`, in slices. */
+    async finish(steps) {
+      for (;;) {
+        if (isDue()) await pause();
+        const { done, value } = steps.next();
+        if (done) return value;
       }
     },
     /** Runs an async step on each item of an array, several at a time. */

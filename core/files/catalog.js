@@ -135,6 +135,8 @@ export function createCatalog(workspace) {
     /** A `resolve` that goes on answering for the files as they are now. */
     resolver: () => lookup.resolve,
     scriptClasses: () => store.getState().scriptClasses,
+    /** The class that a saved script extends, or null if it has not been read. */
+    scriptBaseOf: (path) => lookup.baseOf(path),
     /** Why a file or folder could not be read, if it could not. */
     problemOf: (path) => (index.get(path) ?? catalog.item(path))?.problem,
   };

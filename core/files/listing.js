@@ -54,6 +54,7 @@ export function createLookup(entries, index) {
 
   return {
     resolve,
+    baseOf: (path) => (index.get(path)?.script ? baseOf(path) : null),
     add({ path, uid, kind, ignored, scriptClass }) {
       if (!isAscii(path)) byComposedPath.set(composed(path), path);
       if (ignored) return;

@@ -7,6 +7,7 @@ import { classFits, fileFits } from './file-types.js';
 import { itemTypesOf, optionsOf } from './hints.js';
 import { isBuiltIn } from './links.js';
 import { resourceSubject } from './subject.js';
+import { colorOfHex } from './values/colors.js';
 import { convert, TEXT_TYPES } from './values/convert.js';
 import { numberPartsOf } from './values/number-parts.js';
 import { checkNumber } from './values/numbers.js';
@@ -83,6 +84,9 @@ export function readValue(text) {
   }
 }
 
-/** Text from the clipboard as a value. In a text property it is just text. */
-export const readPasted = (field, text) =>
-  TEXT_TYPES.has(field.type) ? variant(field.type, text) : readValue(text);
+/** Text from the clipboard as a value. In a text property it is just text, and a colour may be hex. */
+export function readPasted(field, text) {
+  if (TEXT_TYPES.has(field.type)) return variant(field.type, text);
+  const color = field.type === 'Color' && colorOfHex(text);
+  return color ? variant('Color', color) : readValue(text);
+}

@@ -8,18 +8,10 @@ import { METADATA } from './pages/object-fields.js';
 import { refusalOf } from './refusal.js';
 import { copyOfResource, saveResourceAs } from './resources.js';
 import { followRenames } from './sprite-frames.js';
+import { moved, without } from './values/arrays.js';
 import { TEXT_TYPES } from './values/convert.js';
 import { isIdentifier } from './values/words.js';
 import { changesOf } from './write.js';
-
-/** The items with the one at `index` moved by `distance`. */
-export function moved(items, index, distance) {
-  const next = [...items];
-  next.splice(index + distance, 0, ...next.splice(index, 1));
-  return next;
-}
-
-export const without = (items, index) => items.filter((_, other) => other !== index);
 
 /**
  * The inspector's edits, on the fields of the page on show, by name. A `change` is a Variant, or a
@@ -49,8 +41,6 @@ export function createCommands(workspace, view) {
 
   const set = (name, change, page) => documents.commit(plan(name, change, page));
   const commit = (label, edits) => documents.commit({ label, changes: changesOf(edits) });
-  const adding = (list, seed) =>
-    view.page().itemEdits(list, (items, create) => [...items, create(seed)]);
 
   function metadataEdits(name, value) {
     const { subjects } = view.page();
@@ -88,14 +78,23 @@ export function createCommands(workspace, view) {
 
     /** `seed` is the name or path that the list asks for, if it asks. */
     addItem(list, seed) {
-      const before = view.store.getState().rows;
-      commit('Add item', adding(list, seed));
-      view.turnTo(Infinity);
+      let placeOfNew;
+      const edits = view.page().itemEdits(list, (items, create) => {
+        const added = create(seed);
+        const next = [...items, added];
+        // A list that is kept in order is sorted after this.
+        placeOfNew = () => next.lastIndexOf(added);
+        return next;
+      });
+      commit('Add item', edits);
+      const index = placeOfNew();
+      view.turnTo(index);
       for (const { id, item } of view.store.getState().rows.values()) {
-        if (item?.list === list && !before.has(id)) view.setOpen(id, true);
+        if (item?.list === list && item.index === index) view.setOpen(id, true);
       }
     },
-    itemProblem: (list, seed) => refusalOf(() => adding(list, seed)),
+    itemProblem: (list, seed) =>
+      refusalOf(() => view.page().itemEdits(list, (items, create) => [...items, create(seed)])),
     removeItem: ({ list, index }) =>
       commit(
         'Remove item',

@@ -13,6 +13,14 @@ export const makeField = (name, type, more) => ({
 export const resourceField = (name, className, more) =>
   makeField(name, 'Object', { hint: HINT.resourceType, hintString: className, className, ...more });
 
-/** A row that only has a button. The dock knows each `command`. */
+export const rangeHint = (hintString) => ({ hint: HINT.range, hintString });
+
+export const enumHint = (hintString) => ({ hint: HINT.enum, hintString });
+
+/** A row that stands for no value. */
+export const makeDisplay = (editor, label, more) =>
+  makeField(`<${label}>`, 'Nil', { editor, isVirtual: true, label, ...more });
+
+/** The dock knows each `command`. */
 export const makeButton = (command, label, more) =>
-  makeField(`<${label}>`, 'Nil', { editor: 'button', isVirtual: true, command, label, ...more });
+  makeDisplay('button', label, { command, ...more });

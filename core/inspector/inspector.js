@@ -4,8 +4,11 @@ import { createCommands } from './commands.js';
 import { pagesAlong } from './pages/trail.js';
 import { rowsOf, sameRow } from './rows.js';
 
-const TYPING_PAUSE_MS = 300;
+// By then the script editor has read the new text, in slices.
+const TYPING_PAUSE_MS = 800;
 const NO_FILTER = { query: '', changedOnly: false };
+
+const firstSteps = () => [{ start: 0 }];
 
 const crumbOf = ({ id, title, className, type, path, notice, isLoading, subjects }, depth) => ({
   ...{ id, title, className, type, path, notice, isLoading },
@@ -28,7 +31,7 @@ export function createInspector(workspace) {
   }));
   const folds = new Map();
   let pages = [];
-  let steps = [];
+  let steps = firstSteps();
   let file = null;
   // The top bar's Undo acts on the inspected path, so a page in another file borrows that.
   let borrowed = null;
@@ -39,7 +42,7 @@ export function createInspector(workspace) {
   function follow() {
     const { inspectedPath } = tabs.store.getState();
     if (inspectedPath === (borrowed ?? file)) return;
-    [file, borrowed, steps] = [inspectedPath, null, []];
+    [file, borrowed, steps] = [inspectedPath, null, firstSteps()];
     store.setState(NO_FILTER);
   }
 
@@ -70,7 +73,7 @@ export function createInspector(workspace) {
     const rootId = pages[0]?.id;
     pages = pagesAlong(workspace, file, steps);
     if (pages[0]?.id !== rootId) pages = pages.slice(0, 1);
-    steps = steps.slice(0, Math.max(0, pages.length - 1));
+    steps = steps.slice(0, Math.max(1, pages.length));
     publish(changes);
     if (isWatched) borrow(pages.at(-1)?.path);
   }
@@ -86,7 +89,7 @@ export function createInspector(workspace) {
     };
     if (shallow(now, seen)) return;
     // Selecting the same node again leads back to it from inside one of its resources.
-    if (now.selection !== seen.selection && now.revision === seen.revision) steps = [];
+    if (now.selection !== seen.selection && now.revision === seen.revision) steps = firstSteps();
     seen = now;
     refresh();
   }
@@ -122,16 +125,17 @@ export function createInspector(workspace) {
       refreshIfStale();
       return pages.at(-1);
     },
-    firstPage: () => pages[0],
+    /** What the page at this place in the breadcrumb edits. */
+    subjects: (depth = -1) => pages.at(depth)?.subjects ?? [],
     /** The page and field that the current page was entered from. */
     origin: () => view.page() && { page: pages.at(-2), name: steps.at(-1)?.name },
     setOpen(id, isOpen) {
       folds.set(id, isOpen);
       publish();
     },
-    /** Shows a container's items from this index on. */
+    /** Shows the page of a long list that holds this index. */
     turnTo(start) {
-      if (steps.length > 0) steps.at(-1).start = start;
+      steps.at(-1).start = start;
       refresh();
     },
   };
@@ -169,7 +173,7 @@ export function createInspector(workspace) {
     /** Goes back to the page at this place in the breadcrumb. The scene lies before a file's first. */
     backTo(depth) {
       if (depth < 0) tabs.inspect(null);
-      const [left] = steps.splice(depth);
+      const [left] = steps.splice(Math.max(1, depth + 1));
       refresh(left?.filter);
     },
   };

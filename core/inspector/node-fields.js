@@ -5,7 +5,7 @@ import { classFits } from './file-types.js';
 import { nodeSubject } from './subject.js';
 
 // A path in a resource starts from the node that the resource was reached through.
-const holderOf = ({ inspector }) => inspector.firstPage().subjects[0]?.node;
+const holderOf = ({ inspector }) => inspector.subjects(0)[0]?.node;
 
 export const pathFrom = ({ node, workspace }, target) =>
   variant('NodePath', relativePath((node ?? holderOf(workspace)).path, target.path));

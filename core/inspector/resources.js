@@ -9,8 +9,9 @@ import { newUid } from '../formats/uid.js';
 import { variant } from '../formats/variant.js';
 import { extensionOf, fileName } from '../projects/res-paths.js';
 import { classChoices } from '../scene/choices.js';
+import { scriptMisfit } from '../script/base-class.js';
 import { splitBuiltIn } from '../workspace/document-text.js';
-import { classFits, classOfFile, externalFor } from './file-types.js';
+import { classFits, classOfFile, externalFor, fileFits } from './file-types.js';
 import { isBuiltIn, link, newResource, withReferences } from './links.js';
 import { resourceSubject } from './subject.js';
 
@@ -40,6 +41,13 @@ export function describeResource(workspace, value) {
     isCopyable: isText && !CODE_CLASSES.includes(type),
     opensElsewhere: CODE_CLASSES.includes(type) || kindOf(path) === 'scene' || type === 'JSON',
   };
+}
+
+/** Whether a resource field of the page on show can hold the file of a catalog entry. */
+export function fieldTakes(workspace, field, entry) {
+  const misfits = ({ type }) => scriptMisfit(workspace, entry.path, type);
+  if (!fileFits(workspace, entry, field.className)) return false;
+  return field.name !== 'script' || !workspace.inspector.subjects().some(misfits);
 }
 
 const USUAL_FIRST = [

@@ -4,6 +4,7 @@ import { settleResources } from '../formats/resources.js';
 import { getProp, setAttrs, setProp } from '../formats/section.js';
 import { sameVariant, variant, visitVariant } from '../formats/variant.js';
 import { editNodeSection } from '../scene/node-sections.js';
+import { scriptMisfit } from '../script/base-class.js';
 import { storeSetting } from './config/config-subject.js';
 import { holdsNodes } from './hints.js';
 import { withReferences } from './links.js';
@@ -60,6 +61,11 @@ function refuseCircle(subject, value, seen = new Set()) {
     }
     inner?.keys().forEach((key) => refuseCircle(subject, inner.stored(key), seen));
   });
+}
+
+function refuseMisfit({ workspace, type }, script) {
+  const problem = script.type === 'Resource' && scriptMisfit(workspace, script.value, type);
+  if (problem) throw new UserError(problem);
 }
 
 /** One file in the middle of an edit. Edited sections go in at the end, in one pass over it. */
@@ -131,6 +137,7 @@ export function changesOf(edits) {
     if (!written.has(id)) written.set(id, new Map());
     const get = (other) => written.get(id).get(other) ?? subject.raw(other);
     if (value) refuseCircle(subject, value);
+    if (value && key === 'script') refuseMisfit(subject, value);
 
     for (const [storedKey, stored] of Object.entries(keysOf(edit, get))) {
       // A rule restates keys that it does not change, and their lines must stay as they are.

@@ -21,7 +21,7 @@ export async function findErrors({ classes, scripts, stage, trusted }, { buffer,
   if (!errors) return lint(buffer);
 
   // Godot notices an open bracket at the end of the file; the tokens show where it began.
-  const unclosed = errors.some(({ line }) => line > lastLine) ? lint(buffer) : [];
+  const unclosed = errors.some(({ line }) => line > lastLine) ? await lint(buffer) : [];
   if (unclosed.length > 0) return unclosed;
   // A line's later errors follow from its first.
   const firsts = errors.filter((error) => error === errors.find(({ line }) => line === error.line));
@@ -39,7 +39,8 @@ export function watchForErrors(workspace, editor) {
 
   async function check() {
     const own = round;
-    editor.assistant.prepare();
+    await editor.assistant.prepare();
+    if (own !== round) return;
     const errors = await findErrors(workspace, editor);
     if (own === round) workspace.output.setProblems(path, errors);
   }

@@ -1,3 +1,4 @@
+import { finishAtOnce } from '../slicer.js';
 import { readBase, readScriptHeader } from './header.js';
 import {
   closingIndex,
@@ -98,7 +99,9 @@ function readDoc(text, gapStart, statement) {
  *   signals: { name, params }   functions: { name, params, returnType }
  *   classes: { name, extends, extendsPath, and these six lists }
  */
-export function readDeclarations(text) {
+export const readDeclarations = (text) => finishAtOnce(declarationSteps(text));
+
+export function* declarationSteps(text) {
   const script = { ...readScriptHeader(text), ...noMembers() };
   // The classes that are open; `indent` is that of their members, once one has been seen.
   const scopes = [{ members: script, outer: -1, indent: 0 }];
@@ -156,6 +159,7 @@ export function readDeclarations(text) {
     if (scope) {
       doc = readDoc(text, previousEnd, statement) || doc;
       readMembers(statement, scope);
+      yield;
     }
     previousEnd = statement.end;
   }

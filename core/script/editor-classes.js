@@ -4,5 +4,7 @@ import { tokenize } from './tokenize.js';
 export function namesEditorClass(classes, text) {
   const isEditorName = ({ kind, start, end }) =>
     kind === 'name' && classes.isEditorClass(text.slice(start, end));
-  return text.includes('Editor') && tokenize(text).some(isEditorName);
+  // Tokens tell a name from a word in a comment, but take too long to make for every script.
+  const words = (text.includes('Editor') && text.match(/\b[A-Z]\w+/g)) || [];
+  return [...new Set(words)].some(classes.isEditorClass) && tokenize(text).some(isEditorName);
 }

@@ -1,7 +1,9 @@
+import { createSlicer } from '../slicer.js';
 import { isStringToken } from './strings.js';
 import { isInString, START_STATE } from './tokenize.js';
 
 const MAX_PROBLEMS = 20;
+const LINES_PER_STEP = 50;
 const PAIRS = { '(': ')', '[': ']', '{': '}' };
 const NAMES = { '\t': 'tabs', ' ': 'spaces' };
 
@@ -37,8 +39,11 @@ function describeCharacter(character) {
 /**
  * The faults that show in a GDScript buffer's tokens alone: strings, brackets, indentation and
  * stray characters, as `[{ line, message }]`. Nothing of the project reaches the engine for this.
+ * It works in slices, and the answer means nothing if the buffer was edited meanwhile.
  */
-export function lint(buffer) {
+export const lint = (buffer) => createSlicer().finish(lintSteps(buffer));
+
+export function* lintSteps(buffer) {
   const problems = [];
   const checkIndent = createIndentCheck();
   const brackets = [];
@@ -47,6 +52,7 @@ export function lint(buffer) {
 
   for (let line = 1; line <= buffer.lineCount(); line++) {
     const { text, tokens, before } = buffer.line(line - 1);
+    if (line % LINES_PER_STEP === 0) yield;
     if (tokens.length === 0 || tokens[0].kind === 'comment') continue;
     if (before === START_STATE) {
       const message = checkIndent(text.slice(0, tokens[0].start), blockLine > 0);

@@ -5,6 +5,7 @@ import { watchForErrors } from './check.js';
 import { createCopiedText } from './editing/copied-text.js';
 import { createEditor } from './editing/editor.js';
 import { GDSCRIPT } from './languages.js';
+import { createOpenDeclarations } from './open-declarations.js';
 import { createAssistant } from './symbols/assistant.js';
 import { createProjectSymbols } from './symbols/project-symbols.js';
 import { scriptTemplate } from './templates.js';
@@ -16,14 +17,15 @@ import { scriptTemplate } from './templates.js';
 export function createScripts(workspace) {
   const { classes, documents, tabs } = workspace;
   const store = createStore(() => ({ runRequests: 0 }));
-  const symbols = createProjectSymbols(workspace);
+  const declarations = createOpenDeclarations(documents);
+  const symbols = createProjectSymbols(workspace, declarations);
   const copiedText = createCopiedText();
   const opened = new Map();
 
   function open(path) {
     const editor = createEditor({ workspace, path, copiedText });
     if (editor.language !== GDSCRIPT) return { editor };
-    editor.assistant = createAssistant(editor, symbols);
+    editor.assistant = createAssistant(editor, symbols, declarations);
     return { editor, stopChecking: watchForErrors(workspace, editor) };
   }
 
@@ -40,6 +42,7 @@ export function createScripts(workspace) {
 
   return {
     store,
+    declarations,
     symbols,
     askToRun: () => store.setState(({ runRequests }) => ({ runRequests: runRequests + 1 })),
 

@@ -18,7 +18,8 @@ function Title({ crumbs }) {
   const { title, className, type: engineClass, nodes } = crumbs.at(-1);
   const parent = crumbs.at(-2);
   const { icon, family } = classLook(classes, engineClass);
-  const caption = parent ? `in ${parent.title}` : className;
+  const kind = className === title ? engineClass : className;
+  const caption = parent ? `in ${parent.title}` : kind;
   const words = (
     <View style={styles.fill}>
       <Label role="heading" style={type.strong}>

@@ -2,7 +2,8 @@ import { FlatList, StyleSheet } from 'react-native';
 import EmptyState from '../../components/EmptyState';
 import Row from '../../components/Row';
 import { useDialogs } from '../../components/use-dialogs';
-import { connect, disconnect, signalsOf } from '../../core/inspector/signals';
+import { connect, disconnect } from '../../core/inspector/connect';
+import { signalsOf } from '../../core/inspector/signals';
 import { fileName } from '../../core/projects/res-paths';
 import { useWorkspace } from '../../global/hooks';
 import { colors, tones } from '../../global/theme';
@@ -13,7 +14,7 @@ import { useInspectedNodes } from './use-inspector';
 function ConnectionRow({ node, connection }) {
   const workspace = useWorkspace();
   const dialogs = useDialogs();
-  const { method, toName, handler, isBroken, madeIn } = connection;
+  const { method, toName, handler, isBroken, madeIn, options } = connection;
   const openMenu = () =>
     dialogs.menu({
       title: `${toName}.${method}`,
@@ -39,7 +40,7 @@ function ConnectionRow({ node, connection }) {
       icon={isBroken ? tone.icon : 'subdirectory-arrow-right'}
       iconColor={tone.color}
       title={method}
-      subtitle={isBroken ? `Not found in ${toName}` : toName}
+      subtitle={isBroken ? `Not found in ${toName}` : [toName, ...options].join(' · ')}
       titleStyle={styles.name}
       style={{ backgroundColor: tone.ground }}
       onPress={openMenu}

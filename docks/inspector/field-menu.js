@@ -1,7 +1,9 @@
 import { TYPE_NAMES } from '../../core/classes/description';
 import { printVariant } from '../../core/formats/print-variant';
 import { readValue } from '../../core/inspector/check';
+import { ANY_TYPE } from '../../core/inspector/hints';
 import { convert, zeroOf } from '../../core/inspector/values/convert';
+import { straightQuotes } from '../../core/script/editing/smart-punctuation';
 import { pickResourceFile } from './resource-menu';
 
 const UNSAVED_TYPES = ['RID', 'Callable', 'Signal'];
@@ -27,7 +29,7 @@ const TYPES = [...new Set([...USUAL_TYPES, ...TYPE_NAMES])]
 /** Asks for a type, and gives `old` as that type where it converts, or else an empty value. */
 export async function pickTypedValue({ workspace, dialogs }, old) {
   const type = (await dialogs.pick({ title: 'Type', items: TYPES }))?.type;
-  if (type === 'Object') return pickResourceFile({ workspace, dialogs }, '');
+  if (type === 'Object') return pickResourceFile({ workspace, dialogs }, ANY_TYPE);
   return type && ((type !== 'Nil' && old && convert(old, type)) || zeroOf(type));
 }
 
@@ -42,6 +44,7 @@ export async function editAsText({ field, value }, editing) {
     label: 'Value, as a scene file writes it',
     value: printVariant(value),
     mono: true,
+    correct: straightQuotes,
     multiline: true,
     validate: (typed) => editing.problemOf(() => readValue(typed)),
   });

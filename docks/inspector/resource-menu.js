@@ -3,17 +3,16 @@ import { pickFromTree } from '../../components/pick-from-tree';
 import SaveAsDialog from '../../components/SaveAsDialog';
 import { fileChoices, saveAsOptions } from '../../core/files/choices';
 import { NIL } from '../../core/formats/variant';
-import { fileFits } from '../../core/inspector/file-types';
 import { link } from '../../core/inspector/links';
-import { newResourceChoices, resourceOfChoice } from '../../core/inspector/resources';
+import { fieldTakes, newResourceChoices, resourceOfChoice } from '../../core/inspector/resources';
 import { snakeCase } from '../../core/inspector/values/words';
 import { folderOf } from '../../core/projects/res-paths';
 
-/** Asks for a file that holds a resource of this class, and gives a link to it. */
-export async function pickResourceFile({ workspace, dialogs }, className, current) {
-  const accept = (entry) => fileFits(workspace, entry, className);
+/** Asks for a file that the field takes, and gives a link to it. */
+export async function pickResourceFile({ workspace, dialogs }, field, current) {
+  const accept = (entry) => fieldTakes(workspace, field, entry);
   const items = fileChoices(workspace, { accept, current });
-  const title = `Load ${className.split(',')[0] || 'Resource'}`;
+  const title = `Load ${field.className.split(',')[0] || 'Resource'}`;
   const path = await dialogs.show((close) => (
     <FilePicker title={title} items={items} onClose={close} />
   ));
@@ -24,6 +23,7 @@ export async function pickResourceFile({ workspace, dialogs }, className, curren
 export function resourceMenu({ field, value, detail }, editing) {
   const { workspace, dialogs } = editing;
   const { inspector } = workspace;
+  const isScript = field.name === 'script';
 
   async function create() {
     const items = newResourceChoices(workspace, field.className);
@@ -38,24 +38,34 @@ export function resourceMenu({ field, value, detail }, editing) {
   }
 
   async function load() {
-    const picked = await pickResourceFile(editing, field.className, value.value);
+    const picked = await pickResourceFile(editing, field, value.value);
     if (picked) editing.set(picked);
   }
 
-  async function saveAs() {
-    const place = {
-      folder: folderOf(inspector.page().path),
-      name: snakeCase(detail.type),
-      extension: 'tres',
-    };
-    const path = await dialogs.show((close) => (
-      <SaveAsDialog title="Save Resource" {...saveAsOptions(workspace, place)} onClose={close} />
+  function askPath(title, name, extension) {
+    const place = { folder: folderOf(inspector.page().path), name: snakeCase(name), extension };
+    return dialogs.show((close) => (
+      <SaveAsDialog title={title} {...saveAsOptions(workspace, place)} onClose={close} />
     ));
+  }
+
+  async function saveAs() {
+    const path = await askPath('Save Resource', detail.type, 'tres');
     if (path) await inspector.saveAs(field.name, path);
   }
 
+  async function createScript() {
+    const [{ node, type }] = inspector.subjects();
+    const path = await askPath('New Script', node?.name ?? type, 'gd');
+    if (!path) return;
+    await workspace.scripts.create(path, type);
+    inspector.set(field.name, link(path));
+    await workspace.open(path);
+  }
+
   return [
-    { label: 'New', icon: 'plus', onPress: create },
+    isScript && { label: 'New Script', icon: 'text-box-plus-outline', onPress: createScript },
+    { label: isScript ? 'New Built-in Script' : 'New', icon: 'plus', onPress: create },
     { label: 'Load', icon: 'folder-open-outline', onPress: load },
     detail && { label: 'Clear', icon: 'close-circle-outline', onPress: () => editing.set(NIL) },
     detail?.isCopyable && {

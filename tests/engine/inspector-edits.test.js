@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { variant } from '../../core/formats/variant.js';
-import { EVENT_KINDS, eventChoices } from '../../core/inspector/config/input-map.js';
+import { EVENT_KINDS, eventChoices, withModifier } from '../../core/inspector/config/input-map.js';
+import { connect, readBinds } from '../../core/inspector/connect.js';
 import { link, newResource } from '../../core/inspector/links.js';
-import { connect, signalsOf } from '../../core/inspector/signals.js';
+import { signalsOf } from '../../core/inspector/signals.js';
 import { framesFromSheet } from '../../core/inspector/sprite-frames.js';
 import { PRESET_ANCHORS } from '../../core/inspector/stored-as/control-layout.js';
 import { askGodot } from '../support/engine.js';
@@ -128,6 +129,7 @@ test('Godot plays what the purpose-made editors write', async (t) => {
     signal,
     target: app.node('.'),
     method: '_on_tick',
+    binds: readBinds('7, "easy"'),
     oneShot: true,
   });
 
@@ -138,6 +140,7 @@ test('Godot plays what the purpose-made editors write', async (t) => {
       .find(({ title }) => title === wanted)
       .event(),
   );
+  events[0] = withModifier(events[0], 'shift_pressed', true);
   app.set('input_0/events', variant('Array', events));
   inspector.addItem('autoload', 'res://score.gd');
 
@@ -162,6 +165,8 @@ test('Godot plays what the purpose-made editors write', async (t) => {
     'main.one.timeout.get_connections()[0].callable.is_valid()': true,
     'main.one.timeout.get_connections()[0].flags & CONNECT_ONE_SHOT': 4,
     'InputMap.action_get_events("move right")[0].physical_keycode == KEY_RIGHT': true,
+    'main.one.timeout.get_connections()[0].callable.get_bound_arguments()': [7, 'easy'],
+    'InputMap.action_get_events("move right")[0].get_modifiers_mask() == KEY_MASK_SHIFT': true,
     'InputMap.action_get_events("move right").slice(1, 3).map(func(e): return e.button_index)': [
       1, 14,
     ],

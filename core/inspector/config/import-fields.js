@@ -1,21 +1,17 @@
 // The import options that the preview honours. Importers belong to Godot's editor, so a running
 // engine cannot describe them.
-import { HINT } from '../../classes/description.js';
 import { kindOf } from '../../files/kinds.js';
 import { parseVariant } from '../../formats/parse-variant.js';
 import { quote } from '../../formats/print-variant.js';
 import { newUid } from '../../formats/uid.js';
 import { extensionOf } from '../../projects/res-paths.js';
-import { makeField } from '../field.js';
+import { enumHint, makeField, rangeHint } from '../field.js';
 import { classOfFile } from '../file-types.js';
-
-const range = (hintString) => ({ hint: HINT.range, hintString });
-const choice = (hintString) => ({ hint: HINT.enum, hintString });
 
 // [key, label, default, hint]
 const LOOP = [
   ['loop', 'Loop', 'false'],
-  ['loop_offset', 'Loop Offset', '0.0', range('0,60,0.001,or_greater,suffix:s')],
+  ['loop_offset', 'Loop Offset', '0.0', rangeHint('0,60,0.001,or_greater,suffix:s')],
 ];
 const OPTIONS = new Map(
   Object.entries({
@@ -26,7 +22,7 @@ const OPTIONS = new Map(
         'edit/loop_mode',
         'Loop Mode',
         '0',
-        choice('Detect From WAV,Disabled,Forward,Ping-Pong,Backward'),
+        enumHint('Detect From WAV,Disabled,Forward,Ping-Pong,Backward'),
       ],
       ['edit/loop_begin', 'Loop Begin', '0'],
       ['edit/loop_end', 'Loop End', '-1'],
@@ -39,24 +35,24 @@ const OPTIONS = new Map(
       ['process/fix_alpha_border', 'Fix Alpha Border', 'true'],
       ['process/premult_alpha', 'Premultiply Alpha', 'false'],
       ['process/normal_map_invert_y', 'Invert Normal Map Y', 'false'],
-      ['process/size_limit', 'Size Limit', '0', range('0,16383,1,suffix:px')],
-      ['svg/scale', 'SVG Scale', '1.0', range('0.001,100,0.001')],
+      ['process/size_limit', 'Size Limit', '0', rangeHint('0,16383,1,suffix:px')],
+      ['svg/scale', 'SVG Scale', '1.0', rangeHint('0.001,100,0.001')],
     ],
-    svg: [['base_scale', 'Scale', '1.0', range('0.001,100,0.001')]],
+    svg: [['base_scale', 'Scale', '1.0', rangeHint('0.001,100,0.001')]],
     scene: [
       ['nodes/root_name', 'Root Name', '""'],
-      ['nodes/root_scale', 'Root Scale', '1.0', range('0.001,1000,0.001')],
+      ['nodes/root_scale', 'Root Scale', '1.0', rangeHint('0.001,1000,0.001')],
       ['nodes/apply_root_scale', 'Apply Root Scale', 'true'],
       ['animation/import', 'Animations', 'true'],
-      ['animation/fps', 'Animation FPS', '30', range('1,120,1')],
+      ['animation/fps', 'Animation FPS', '30', rangeHint('1,120,1')],
     ],
     wavefront_obj: [
       ['scale_mesh', 'Scale', 'Vector3(1, 1, 1)'],
       ['offset_mesh', 'Offset', 'Vector3(0, 0, 0)'],
     ],
     font_data_dynamic: [
-      ['antialiasing', 'Antialiasing', '1', choice('None,Grayscale,LCD Subpixel')],
-      ['hinting', 'Hinting', '1', choice('None,Light,Normal')],
+      ['antialiasing', 'Antialiasing', '1', enumHint('None,Grayscale,LCD Subpixel')],
+      ['hinting', 'Hinting', '1', enumHint('None,Light,Normal')],
       ['multichannel_signed_distance_field', 'MSDF', 'false'],
     ],
   }),

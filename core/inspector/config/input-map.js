@@ -1,7 +1,5 @@
-import { HINT, USAGE } from '../../classes/description.js';
-import { settingsOf } from '../../formats/settings.js';
+import { USAGE } from '../../classes/description.js';
 import { NIL, variant } from '../../formats/variant.js';
-import { PROJECT_FILE } from '../../projects/res-paths.js';
 import { capitalize } from '../values/words.js';
 
 const ALL_DEVICES = -1;
@@ -12,7 +10,14 @@ const USUAL_FIRST = [
   /^KEY_\d$/,
   /./,
 ];
-const MODIFIERS = ['ctrl', 'alt', 'shift', 'meta'];
+const MODIFIERS = {
+  ctrl_pressed: 'Ctrl',
+  alt_pressed: 'Alt',
+  shift_pressed: 'Shift',
+  meta_pressed: 'Meta',
+};
+// Stands for Meta on Apple's systems and Ctrl elsewhere. The engine then refuses to set either.
+const EITHER = 'command_or_control_autoremap';
 
 const int = (value) => variant('int', value);
 
@@ -66,7 +71,7 @@ function makeEvent(classes, type, values) {
   const owners = [...classes.lineageOf(type)].reverse();
   const pairs = owners
     .flatMap((owner) => classes.propertiesOf(type).filter((property) => property.owner === owner))
-    .filter(({ name, usage }) => usage & USAGE.storage && name !== 'command_or_control_autoremap')
+    .filter(({ name, usage }) => usage & USAGE.storage && name !== EITHER)
     .map(({ name }) => [name, values[name] ?? classes.defaultOf(type, name)]);
   return { ...variant('Object', [...pairs, ['script', NIL]]), className: type };
 }
@@ -88,24 +93,42 @@ export function eventChoices(classes, kind) {
   });
 }
 
-/** `{ title, icon }` of a bound event. */
+const valueIn = (event, key) => event.value.find(([name]) => name === key)?.[1].value;
+
+/** `{ key, label, isHeld }` for each modifier that an event may ask for. */
+function modifiersOf(event) {
+  const keys = valueIn(event, EITHER)
+    ? [EITHER, 'alt_pressed', 'shift_pressed']
+    : Object.keys(MODIFIERS);
+  return keys.map((key) => ({
+    key,
+    label: MODIFIERS[key] ?? 'Ctrl or Cmd',
+    isHeld: Boolean(valueIn(event, key)),
+  }));
+}
+
+export function withModifier(event, key, isHeld) {
+  const pair = [key, variant('bool', isHeld)];
+  const pairs = event.value.map((old) => (old[0] === key ? pair : old));
+  return { ...event, value: pairs.includes(pair) ? pairs : [pair, ...pairs] };
+}
+
+/** `{ title, icon, modifiers }` of a bound event. */
 export function describeEvent(classes, event) {
   const kind = EVENT_KINDS.find(({ type }) => type === event.className);
-  if (!kind) return { title: event.className ?? 'Empty', icon: 'help-circle-outline' };
-  const get = (key) => event.value.find(([name]) => name === key)?.[1].value;
+  if (!kind)
+    return { title: event.className ?? 'Empty', icon: 'help-circle-outline', modifiers: [] };
+  const get = (key) => valueIn(event, key);
   const code = get(kind.key) || get('keycode') || get('key_label') || 0;
   const input = inputsOf(classes, kind).find(({ value }) => value === code);
-  const held = MODIFIERS.filter((name) => get(`${name}_pressed`)).map(capitalize);
+  const modifiers = classes.inherits(kind.type, 'InputEventWithModifiers')
+    ? modifiersOf(event)
+    : [];
+  const held = modifiers.filter(({ isHeld }) => isHeld).map(({ label }) => label);
   const title = [...held, input ? titleOf(input) : `${kind.label} ${code}`].join('+');
   return {
     title: kind.key === 'axis' ? `${title} ${signOf(get('axis_value'))}` : title,
     icon: kind.icon,
+    modifiers,
   };
-}
-
-/** What a property that names an action offers: the project's actions, then the built-in ones. */
-export function actionSuggestions({ documents, classes }) {
-  const own = settingsOf(documents.get(PROJECT_FILE), 'input').map(([name]) => name);
-  const builtIn = classes.settings().flatMap(({ name }) => /^input\/(.*)/.exec(name)?.[1] ?? []);
-  return { hint: HINT.enumSuggestion, choices: [...new Set([...own, ...builtIn])] };
 }

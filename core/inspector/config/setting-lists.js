@@ -4,7 +4,7 @@ import { UserError } from '../../errors.js';
 import { settingsOf } from '../../formats/settings.js';
 import { variant } from '../../formats/variant.js';
 import { stemOf } from '../../projects/res-paths.js';
-import { makeField } from '../field.js';
+import { makeField, rangeHint } from '../field.js';
 import { zeroOf } from '../values/convert.js';
 import { entryOf, withEntries } from '../values/dictionaries.js';
 import { capitalize, freeName, isIdentifier } from '../values/words.js';
@@ -52,7 +52,7 @@ const ACTIONS = settingList({
   fields: [
     makeField('/events', 'Array', { editor: 'events' }),
     makeField('/name', 'String'),
-    makeField('/deadzone', 'float', { hint: HINT.range, hintString: '0,1,0.01' }),
+    makeField('/deadzone', 'float', rangeHint('0,1,0.01')),
   ],
   decode: decodeAction,
   encode: (item) =>

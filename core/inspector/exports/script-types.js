@@ -1,7 +1,6 @@
 import { kindOf } from '../../files/kinds.js';
-import { getSetting } from '../../formats/settings.js';
 import { PROJECT_FILE } from '../../projects/res-paths.js';
-import { readDeclarations } from '../../script/declarations.js';
+import { autoloadsOf } from '../../script/project-names.js';
 import { classOfFile } from '../file-types.js';
 import { exportsOf } from './exports.js';
 import { createScope } from './scope.js';
@@ -9,7 +8,6 @@ import { createScope } from './scope.js';
 /** What the project's scripts declare, read from their text as it is now and never by running it. */
 export function createScriptTypes(workspace, sources) {
   const { catalog, classes, documents } = workspace;
-  const declarations = new Map();
   // One script's answer may rest on many others, so all answers go when any text that was read does.
   let texts = new Map();
   let scopes = new Map();
@@ -34,26 +32,18 @@ export function createScriptTypes(workspace, sources) {
       const text = sources.documentAt(path) && documents.text(path);
       texts.set(path, text);
       if (text === undefined) return undefined;
-      if (declarations.get(path)?.text !== text) {
-        declarations.set(path, { text, members: readDeclarations(text) });
-      }
-      scopes.set(path, createScope(project, path, declarations.get(path).members));
+      scopes.set(path, createScope(project, path, workspace.scripts.declarations.at(path)));
     }
     return scopes.get(path);
-  }
-
-  function autoloadPath(name) {
-    const path = getSetting(documents.get(PROJECT_FILE), `autoload/${name}`)?.value;
-    return typeof path === 'string' ? catalog.resolve({ path: path.replace(/^\*/, '') }) : null;
   }
 
   const project = {
     classes,
     scopeAt,
-    scopeNamed: (name) =>
-      scopeAt(
-        catalog.scriptClasses().find((item) => item.name === name)?.path ?? autoloadPath(name),
-      ),
+    scopeNamed(name) {
+      const globals = [...catalog.scriptClasses(), ...autoloadsOf(workspace)];
+      return scopeAt(globals.find((item) => item.name === name)?.path);
+    },
     resourceAt(target) {
       const path = catalog.resolve({ path: target }) ?? target;
       const scriptClass = kindOf(path) === 'resource' ? catalog.get(path)?.scriptClass : undefined;

@@ -1,13 +1,13 @@
 import { HINT } from '../../classes/description.js';
 import { UserError } from '../../errors.js';
 import { sameVariant, variant } from '../../formats/variant.js';
-import { makeButton, makeField } from '../field.js';
+import { makeButton, makeDisplay, makeField, rangeHint } from '../field.js';
 import { itemTypesOf, optionsOf } from '../hints.js';
 import { itemOf, itemsOf, sizeOf, withItems, zeroOf } from '../values/convert.js';
 import { freeName } from '../values/words.js';
+import { pageOfItems } from './paging.js';
 import { pictureOf } from './pictures.js';
 
-const PAGE_SIZE = 20;
 const NEW_POINT_STEP = 32;
 const WHOLE_RANGES = { PackedByteArray: '0,255,1', PackedInt32Array: '-2147483648,2147483647,1' };
 
@@ -60,21 +60,14 @@ export function containerPage(parent, owner, start) {
   const wholes = parent.valuesOf(owner);
   const [whole] = wholes;
   const count = Math.min(...wholes.map(sizeOf));
-  const lastStart = Math.max(0, Math.ceil(count / PAGE_SIZE) - 1) * PAGE_SIZE;
-  const from = Math.min(start, lastStart);
   const types = itemTypesOf(owner, whole);
-  const limits = WHOLE_RANGES[whole.type] &&
-    !types[0].hint && { hint: HINT.range, hintString: WHOLE_RANGES[whole.type] };
+  const limits = WHOLE_RANGES[whole.type] && !types[0].hint && rangeHint(WHOLE_RANGES[whole.type]);
   const holdsPoints = whole.type === 'PackedVector2Array';
   const top = { groups: [], list: 'items' };
 
-  const fields = [];
-  const extra = (editor, more) =>
-    fields.push(makeField(`<${editor}>`, 'Nil', { ...top, editor, isVirtual: true, ...more }));
-  if (holdsPoints) extra('picture', { label: 'Preview' });
-  if (count > PAGE_SIZE)
-    extra('pager', { label: 'Pages', pager: { from, count, size: PAGE_SIZE } });
-  for (let index = from; index < Math.min(count, from + PAGE_SIZE); index++) {
+  const { indexes, pagers } = pageOfItems(count, start, top);
+  const fields = [...(holdsPoints ? [makeDisplay('picture', 'Preview', top)] : []), ...pagers];
+  for (const index of indexes) {
     const item = { list: 'items', index, count, canMove: true };
     const labels = isDictionary(whole) ? ['Key', 'Value'] : [holdsPoints ? 'Point' : 'Item'];
     labels.forEach((label, side) => {

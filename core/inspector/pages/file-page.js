@@ -67,7 +67,7 @@ function sharingOf(subject, id, from) {
 }
 
 /** The page of project.godot, a media file's options, a .tres file or a built-in resource. */
-export function filePage(workspace, target, from) {
+export function filePage(workspace, target, start, from) {
   const [path, id] = splitBuiltIn(target);
   if (!id && isMedia(ownerOf(path))) return importPage(workspace, ownerOf(path));
   if (path !== PROJECT_FILE && !isTextResource(path)) {
@@ -90,6 +90,6 @@ export function filePage(workspace, target, from) {
     const notice = message
       ? { tone: 'info', icon: 'link-variant', message, canMakeUnique: true }
       : undefined;
-    return { ...objectPage([subject], id ? subject.className : fileName(path)), notice };
+    return { ...objectPage([subject], id ? subject.className : fileName(path), start), notice };
   });
 }

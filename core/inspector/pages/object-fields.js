@@ -5,21 +5,16 @@ import { makeButton, makeField, resourceField } from '../field.js';
 import { SHADER_PREFIX } from '../shader-uniforms.js';
 import { itemAt, listsOf } from '../stored-as/lists.js';
 import { ruleFor } from '../stored-as/rules.js';
-import { SURFACE } from '../subject.js';
 import { labelOf } from '../values/words.js';
 import { listFields } from './list-fields.js';
 import { withObjectHints } from './object-hints.js';
+import { withPlacementFirst } from './placement.js';
+import { surfaceFields } from './surface-fields.js';
 
 export const METADATA = 'metadata/';
 const THEME = 'theme_override_';
 const MANY_OTHERS = 200;
-const OPEN_GROUPS = new Set([
-  'Transform',
-  'Layout',
-  'Albedo',
-  'Shader Parameters',
-  'Process Material',
-]);
+const OPEN_GROUPS = new Set(['Albedo', 'Shader Parameters', 'Process Material']);
 
 // Godot sets these through panels and lists of its own.
 const ALSO_SHOWN = new Set(['autoplay', '_spawnable_scenes']);
@@ -66,21 +61,6 @@ function withConditions(subject, field) {
   return !field.shownWhen || field.shownWhen.some(holds) ? field : { ...field, isHidden: true };
 }
 
-/** A mesh in a binary or imported file does not tell its surfaces, so one more is always offered. */
-function surfaceFields(subject) {
-  const mesh = subject.resourceIn('mesh');
-  const used = subject.keys().filter((key) => key.startsWith(SURFACE));
-  const known = Math.max(0, ...used.map((key) => Number(key.slice(SURFACE.length)) + 1));
-  const unread = subject.value('mesh').type === 'Nil' && !subject.node.base ? 0 : known + 1;
-  const length = Math.max(known, mesh ? (mesh.stored('_surfaces')?.value?.length ?? 1) : unread);
-  const more = { section: 'MeshInstance3D', groups: [groupNamed('Surface Material Override')] };
-  return Array.from({ length }, (_, i) => ({
-    ...subject.declared(SURFACE + i),
-    ...more,
-    label: `Surface ${i}`,
-  }));
-}
-
 const uniformField = (uniform) => ({
   ...uniform,
   label: labelOf(uniform.name.slice(SHADER_PREFIX.length)),
@@ -88,11 +68,11 @@ const uniformField = (uniform) => ({
   groups: ['Shader Parameters', ...uniform.shaderGroups.map(labelOf)].map(groupNamed),
 });
 
-function classFields(subject) {
+function classFields(subject, start) {
   const themed = subject.is('Window') ? 'Window' : 'Control';
   const fields = listsOf(subject)
     .filter((list) => !list.hasOwnKeys)
-    .flatMap((list) => listFields(subject, list, list.owner));
+    .flatMap((list) => listFields(subject, list, list.owner, start));
   for (const property of subject.workspace.classes.propertiesOf(subject.type)) {
     const list = property.item && listsOf(subject).find(({ name }) => name === property.name);
     if (list?.hasOwnKeys) fields.push(...listFields(subject, list, list.owner));
@@ -126,7 +106,7 @@ function otherFields(subject, fields) {
   return keys.map((key) => place(makeField(key, 'Nil', { owner: ownerOf(key), isExtra: true })));
 }
 
-export function objectFields(subject) {
+export function objectFields(subject, start) {
   if (subject.fields) {
     return [...subject.fields, ...subject.lists.flatMap((list) => listFields(subject, list))];
   }
@@ -134,7 +114,7 @@ export function objectFields(subject) {
     .filter(({ usage, hint }) => usage & USAGE.editor && hint !== HINT.toolButton)
     .filter((property) => subject.declared(property.name) === property)
     .map(place);
-  const fields = [...exports, ...classFields(subject)];
+  const fields = withPlacementFirst([...exports, ...classFields(subject, start)]);
   const last = { section: 'Script and Metadata', groups: [] };
   const metadata = subject
     .keys()

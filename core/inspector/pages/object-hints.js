@@ -3,20 +3,22 @@
 import { HINT } from '../../classes/description.js';
 import { getSetting, settingsOf } from '../../formats/settings.js';
 import { PROJECT_FILE } from '../../projects/res-paths.js';
-import { actionSuggestions } from '../config/input-map.js';
+import { actionNames } from '../../script/project-names.js';
 import { LAYER_KINDS } from '../editors.js';
+import { rangeHint } from '../field.js';
 import { CUSTOM_PRESET, LAYOUT } from '../stored-as/control-layout.js';
 import { itemsIn } from '../stored-as/lists.js';
 import { ANIMATIONS } from '../stored-as/packed-lists.js';
 import { isParticleRange } from '../stored-as/rules.js';
 import { resourceSubject } from '../subject.js';
+import { pairsOf } from '../values/dictionaries.js';
 
 const RENDER_LAYERS = 20;
 const OTHER_LAYERS = 32;
 const PHYSICAL_LIGHT = 'rendering/lights_and_shadows/use_physical_light_units';
 const BUS_LAYOUT = 'res://default_bus_layout.tres';
 
-const upTo = (count) => ({ hint: HINT.range, hintString: `0,${Math.max(0, count - 1)},1` });
+const upTo = (count) => rangeHint(`0,${Math.max(0, count - 1)},1`);
 
 function spriteAnimations(subject) {
   const frames = subject.resourceIn('sprite_frames');
@@ -30,15 +32,14 @@ function spriteChoices(subject, first = []) {
 
 /** Godot 4.6 stores each library under a key of its own, earlier versions in one Dictionary. */
 function playerAnimations(subject) {
-  const pairsIn = (value) => (value?.type === 'Dictionary' ? value.value : []);
   const keyed = subject.keys().filter((key) => key.startsWith('libraries/'));
   const libraries = [
-    ...pairsIn(subject.stored('libraries')).map(([name, value]) => [name.value, value]),
+    ...pairsOf(subject.stored('libraries')).map(([name, value]) => [name.value, value]),
     ...keyed.map((key) => [key.slice('libraries/'.length), subject.stored(key)]),
   ];
   return libraries.flatMap(([prefix, { type, value }]) => {
     const library = type === 'Resource' ? resourceSubject(subject.workspace, value) : undefined;
-    return pairsIn(library?.stored('_data')).map(([name]) => (prefix && `${prefix}/`) + name.value);
+    return pairsOf(library?.stored('_data')).map(([name]) => (prefix && `${prefix}/`) + name.value);
   });
 }
 
@@ -105,11 +106,7 @@ const BY_OWNER = new Map(
       ...all('grow_horizontal grow_vertical', ifCustom),
       ...all('position rotation scale', ifFree),
       ...all('size_flags_horizontal size_flags_vertical size_flags_stretch_ratio', ifContained),
-      size: (s) => ({
-        ...ifFree(s),
-        hint: HINT.range,
-        hintString: '0,4096,1,or_greater,suffix:px',
-      }),
+      size: (s) => ({ ...ifFree(s), ...rangeHint('0,4096,1,or_greater,suffix:px') }),
       anchors_preset: (s) => ({ ...ifFree(s), editor: 'anchors' }),
       layout_mode: (s) =>
         modeOf(s) > LAYOUT.anchors ? { isHidden: true } : { hintString: 'Position,Anchors' },
@@ -125,7 +122,8 @@ function layerNames({ documents }, kind) {
 
 /** A field with what the project's settings add to its hint: layer names, input actions. */
 export function withProjectHints(workspace, field) {
-  if (field.hint === HINT.inputName) return { ...field, ...actionSuggestions(workspace) };
+  if (field.hint === HINT.inputName)
+    return { ...field, hint: HINT.enumSuggestion, choices: actionNames(workspace) };
   const kind = LAYER_KINDS.get(field.hint);
   return kind ? { ...field, choices: layerNames(workspace, kind) } : field;
 }

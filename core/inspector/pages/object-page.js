@@ -13,14 +13,17 @@ import { pictureOf } from './pictures.js';
 import { objectFields } from './object-fields.js';
 
 /** The fields that all the subjects have. Objects of one class and script are not asked twice. */
-function sharedFields([first, ...rest]) {
+function sharedFields([first, ...rest], start) {
   const kindOf = (subject) => `${subject.type} ${subject.script?.path}`;
   const signature = ({ name, type, hint }) => `${name} ${type} ${hint}`;
   const others = new Map(rest.map((subject) => [kindOf(subject), subject]));
-  return [...others.values()].reduce((fields, subject) => {
-    const theirs = new Set(objectFields(subject).map(signature));
-    return fields.filter((field) => theirs.has(signature(field)));
-  }, objectFields(first));
+  return [...others.values()].reduce(
+    (fields, subject) => {
+      const theirs = new Set(objectFields(subject, start).map(signature));
+      return fields.filter((field) => theirs.has(signature(field)));
+    },
+    objectFields(first, start),
+  );
 }
 
 /** The value to show. One that is unset and has no default starts from the theme's, or from zero. */
@@ -45,7 +48,8 @@ function differs(subject, key) {
   return initial !== undefined && !sameValue(subject.value(key), initial);
 }
 
-export function objectPage(subjects, title) {
+/** `start` is the first item to show of a list that has pages. */
+export function objectPage(subjects, title, start = 0) {
   const [first] = subjects;
   const listNamed = (subject, name) => listsOf(subject).find((list) => list.name === name);
   const isOneClass = subjects.every(({ className }) => className === first.className);
@@ -56,7 +60,7 @@ export function objectPage(subjects, title) {
     type: isOneClass ? first.type : null,
     path: first.path,
     subjects,
-    fields: sharedFields(subjects),
+    fields: sharedFields(subjects, start),
     valuesOf: (field) => subjects.map((subject) => shownValue(subject, field)),
     isUnset: (field) => first.value(field.name) === undefined,
     isChanged: (field) => !field.isVirtual && subjects.some((s) => differs(s, field.name)),

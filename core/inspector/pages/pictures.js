@@ -1,5 +1,5 @@
 const MARGIN = 10;
-const POINTS_DRAWN = 400;
+const POINTS_DRAWN = 150;
 
 /** `{ kind, points: [{ at, in, out }] }` or `{ kind, stops }`, as plain numbers to draw. */
 export function pictureOf(kind, items) {
@@ -9,7 +9,8 @@ export function pictureOf(kind, items) {
   }
   // Space is seen from above.
   const flat = (vector) => (vector ? [vector.value[0], vector.value.at(-1)] : [0, 0]);
-  const drawn = items.slice(0, POINTS_DRAWN);
+  const stride = Math.ceil(items.length / POINTS_DRAWN);
+  const drawn = items.filter((_, i) => i % stride === 0 || i === items.length - 1);
   const places = drawn.map((item) => flat(item['/position']));
   function point(item, i) {
     if (kind !== 'curve') return { at: places[i], in: flat(item['/in']), out: flat(item['/out']) };

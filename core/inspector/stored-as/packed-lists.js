@@ -1,17 +1,16 @@
 // The lists of resources that keep all their items in one or two values. See lists.js.
-import { HINT } from '../../classes/description.js';
 import { UserError } from '../../errors.js';
 import { variant } from '../../formats/variant.js';
 import { tidy } from '../../view/matrices.js';
-import { makeField } from '../field.js';
+import { enumHint, makeField, rangeHint } from '../field.js';
 import { fitted, itemsOf, withItems, zeroOf } from '../values/convert.js';
 import { entryOf, withEntries } from '../values/dictionaries.js';
 import { freeName } from '../values/words.js';
+import { withLinearTangents } from './curve-tangents.js';
 
 const NEW_POINT_STEP = { Vector2: 64, Vector3: 1 };
-const TANGENT_MODES = { hint: HINT.enum, hintString: 'Free,Linear' };
+const TANGENT_MODES = enumHint('Free,Linear');
 
-const range = (hintString) => ({ hint: HINT.range, hintString });
 const zeroed = (name, type, more) => makeField(name, type, { initial: zeroOf(type), ...more });
 const defaultsOf = (fields) => Object.fromEntries(fields.map((f) => [f.name, f.initial]));
 const pack = (type, items, suffixes) =>
@@ -21,10 +20,15 @@ const pack = (type, items, suffixes) =>
   );
 
 /** Cuts a flat list of Variants into items, each with these suffixes in turn. */
-const unpack = (values, suffixes) =>
-  Array.from({ length: values.length / suffixes.length }, (_, index) =>
-    Object.fromEntries(suffixes.map((suffix, i) => [suffix, values[index * suffixes.length + i]])),
-  );
+function unpack(values, suffixes) {
+  const items = [];
+  for (let at = 0; at + suffixes.length <= values.length;) {
+    const item = {};
+    for (let i = 0; i < suffixes.length; i++) item[suffixes[i]] = values[at++];
+    items.push(item);
+  }
+  return items;
+}
 
 function between(a, b) {
   const mean = (x, y) => tidy((x + y) / 2);
@@ -55,8 +59,9 @@ function pathPoints(owner, vector) {
     read(get) {
       const listAt = (key) => fitted(entryOf(get('_data'), key), zeroOf('Array')).value;
       const tilts = listAt('tilts');
-      const withTilt = (item, i) => ({ ...item, '/tilt': tilts[i] ?? zeroOf('float') });
-      return unpack(listAt('points'), order).map(withTilt);
+      const points = unpack(listAt('points'), order);
+      if (hasTilt) points.forEach((point, i) => (point['/tilt'] = tilts[i]));
+      return points;
     },
     write: (items, get) => ({
       _data: withEntries(get('_data'), {
@@ -75,7 +80,7 @@ function pathPoints(owner, vector) {
 
 function curvePoints() {
   const fields = [
-    makeField('/position', 'Vector2', range('0,1,0.001,or_less,or_greater')),
+    makeField('/position', 'Vector2', rangeHint('0,1,0.001,or_less,or_greater')),
     zeroed('/left_tangent', 'float'),
     zeroed('/right_tangent', 'float'),
     zeroed('/left_mode', 'int', TANGENT_MODES),
@@ -90,11 +95,12 @@ function curvePoints() {
     picture: 'curve',
     placeOf: xOf,
     read: (get) => unpack(get('_data').value, order),
-    write(items) {
+    write(items, get) {
       if (items.some((item, i) => i > 0 && xOf(item) < xOf(items[i - 1]))) {
         throw new UserError('A point cannot pass its neighbours.');
       }
-      return { _data: pack('Array', items, order), point_count: variant('int', items.length) };
+      const aimed = withLinearTangents(items, unpack(get('_data').value, order));
+      return { _data: pack('Array', aimed, order), point_count: variant('int', items.length) };
     },
     create(items) {
       const [a, b] = items.length > 1 ? widestGap(items, xOf).map((item) => item['/position']) : [];
@@ -115,7 +121,7 @@ const GRADIENT_STOPS = {
   picture: 'gradient',
   fewest: 1,
   placeOf: offsetOf,
-  fields: [makeField('/offset', 'float', range('0,1,0.001')), makeField('/color', 'Color')],
+  fields: [makeField('/offset', 'float', rangeHint('0,1,0.001')), makeField('/color', 'Color')],
   read(get) {
     const colors = itemsOf(get('colors'));
     const stop = (offset, i) => ({ '/offset': offset, '/color': colors[i] ?? zeroOf('Color') });
@@ -158,7 +164,7 @@ export const ANIMATIONS = {
   fields: [
     makeField('/frames', 'Array', { editor: 'frames' }),
     makeField('/name', 'StringName'),
-    makeField('/speed', 'float', range('0,120,0.1,or_greater,suffix:FPS')),
+    makeField('/speed', 'float', rangeHint('0,120,0.1,or_greater,suffix:FPS')),
     makeField('/loop', 'bool'),
   ],
   titleOf: nameOf,

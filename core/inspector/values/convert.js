@@ -71,7 +71,8 @@ export function convert(value, type) {
       : undefined;
   }
   if (!isList(type) || !isList(value.type)) return undefined;
-  const items = itemsOf(value).map((item) => convert(item, PACKED_ITEMS.get(type) ?? 'Nil'));
+  if (type === 'Array') return variant(type, itemsOf(value));
+  const items = itemsOf(value).map((item) => convert(item, PACKED_ITEMS.get(type)));
   return items.includes(undefined) ? undefined : withItems({ type }, items);
 }
 

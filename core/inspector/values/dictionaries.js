@@ -1,6 +1,6 @@
 import { variant } from '../../formats/variant.js';
 
-const pairsOf = (dictionary) => (dictionary?.type === 'Dictionary' ? dictionary.value : []);
+export const pairsOf = (dictionary) => (dictionary?.type === 'Dictionary' ? dictionary.value : []);
 
 /** The value under a text key, if this is a Dictionary and has one. */
 export const entryOf = (dictionary, name) =>

@@ -4,6 +4,7 @@ import { shortestSingle } from '../../formats/print-variant.js';
 import { holdsIntegers, variant } from '../../formats/variant.js';
 import { rangeOf } from '../hints.js';
 import { partsOfTransform, withTransformPart } from '../stored-as/transform-parts.js';
+import { replaced } from './arrays.js';
 
 const DEGREES = 180 / Math.PI;
 const AXES = ['x', 'y', 'z', 'w'];
@@ -24,7 +25,6 @@ const HEADINGS = {
 const shown = (number, range) =>
   range.inDegrees ? Number((number * DEGREES).toPrecision(6)) : number;
 const stored = (number, range) => (range.inDegrees ? shortestSingle(number / DEGREES) : number);
-const replaced = (numbers, index, number) => numbers.map((old, i) => (i === index ? number : old));
 
 function transformParts(field, { type, value: numbers }) {
   const parts = partsOfTransform(numbers);

@@ -40,9 +40,13 @@ function calculate(node) {
   return finite(applyOperator(node.operator, isReal ? variant('float', Number(a.value)) : a, b));
 }
 
-export function formatNumber(number) {
+/** Rounded to `digits`, though never ahead of the decimal point. */
+export function formatNumber(number, digits = 6) {
   if (typeof number === 'bigint' || Number.isInteger(number)) return String(number);
-  if (Number.isFinite(number)) return String(Number(number.toPrecision(6)));
+  if (Number.isFinite(number)) {
+    const isLong = Math.abs(number) >= Math.pow(10, digits - 1);
+    return String(Number(isLong ? number.toFixed(1) : number.toPrecision(digits)));
+  }
   return Number.isNaN(number) ? 'nan' : `${number < 0 ? '-' : ''}inf`;
 }
 

@@ -1,4 +1,3 @@
-import { readDeclarations } from '../declarations.js';
 import { complete } from './complete.js';
 import { definitionAt } from './definition.js';
 import { engineGlobals } from './members.js';
@@ -17,24 +16,16 @@ const outlineOf = ({ functions, classes }, prefix = '') => [
 ];
 
 /** What a GDScript editor knows of the meaning of its text. */
-export function createAssistant(editor, project) {
+export function createAssistant(editor, project, declarations) {
   const { buffer, path } = editor;
-  let read = null;
-
-  function currentDeclarations() {
-    if (read?.text !== buffer.text)
-      read = { text: buffer.text, found: readDeclarations(buffer.text) };
-    return read.found;
-  }
-
   const recentDeclarations = () =>
-    read && buffer.lineCount() > SHORT_SCRIPT_LINES ? read.found : currentDeclarations();
+    buffer.lineCount() > SHORT_SCRIPT_LINES ? declarations.recent(path) : declarations.at(path);
   const script = { buffer, path, project, declarations: recentDeclarations };
 
   return {
     /** Does the slow reading ahead of need. For a pause in typing. */
-    prepare() {
-      currentDeclarations();
+    async prepare() {
+      await declarations.readAhead(path);
       engineGlobals(project.classes);
     },
 
@@ -46,11 +37,11 @@ export function createAssistant(editor, project) {
     },
 
     definition() {
-      currentDeclarations();
+      declarations.at(path);
       return project.whenRead(() => definitionAt(script, editor.selection.start));
     },
 
     /** The functions, as `[{ name, signature, line }]`. */
-    outline: () => outlineOf(currentDeclarations()).sort((a, b) => a.line - b.line),
+    outline: () => outlineOf(declarations.at(path)).sort((a, b) => a.line - b.line),
   };
 }

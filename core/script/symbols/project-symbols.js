@@ -1,12 +1,12 @@
 import { createStore } from 'zustand/vanilla';
 import { UserError } from '../../errors.js';
 import { isTextResource, kindOf } from '../../files/kinds.js';
-import { settingsOf } from '../../formats/settings.js';
 import { PROJECT_FILE, resolvePath } from '../../projects/res-paths.js';
 import { relativePath } from '../../scene/node-paths.js';
 import { descendants } from '../../scene/scene-tree.js';
 import { fileOf } from '../../workspace/document-text.js';
 import { readDeclarations } from '../declarations.js';
+import { actionNames, autoloadsOf } from '../project-names.js';
 import { symbol } from './members.js';
 
 /** The nodes that a script reaches with `$` and `%`, by path, if the scene has a node with it. */
@@ -28,7 +28,7 @@ function nodesAroundScript(tree, scriptPath) {
  * What completion knows of the project. Every answer is immediate: a file that has not been read
  * counts as empty and is fetched meanwhile, and `store` changes when it arrives.
  */
-export function createProjectSymbols(workspace) {
+export function createProjectSymbols(workspace, declarations) {
   const { catalog, classes, documents, scenes } = workspace;
   const store = createStore(() => ({ arrivals: 0 }));
   const memos = new Map();
@@ -64,9 +64,7 @@ export function createProjectSymbols(workspace) {
   const resolve = (from, target) => catalog.resolve({ path: resolvePath(fileOf(from), target) });
 
   function declarationsOf(path) {
-    const document = documents.get(path);
-    if (document)
-      return memo(`open ${path}`, [document], () => readDeclarations(documents.text(path) ?? ''));
+    if (documents.get(path)) return declarations.at(path);
     const read = async () => readDeclarations(await workspace.files.readText(path));
     return fetched(`saved ${path}`, [catalog.get(path)], read);
   }
@@ -98,23 +96,18 @@ export function createProjectSymbols(workspace) {
 
   const globals = () =>
     memo('globals', [settings(), entries()], () => [
-      ...settingsOf(settings(), 'autoload').map(([name, { value }]) => {
-        const path = resolve(PROJECT_FILE, String(value).replace(/^\*/, ''));
-        return symbol(name, 'variable', path && { isGlobal: true, path });
-      }),
+      ...autoloadsOf(workspace).map(({ name, path }) =>
+        symbol(name, 'variable', path && { isGlobal: true, path }),
+      ),
       ...catalog
         .scriptClasses()
         .map(({ name, path }) => symbol(name, 'type', { isGlobal: true, path })),
     ]);
 
   const actionSymbols = () =>
-    memo('actions', [settings()], () => {
-      const own = settingsOf(settings(), 'input').map(([name]) => name);
-      const builtIn = classes
-        .settings()
-        .flatMap(({ name }) => /^input\/(\w+)$/.exec(name)?.[1] ?? []);
-      return [...own, ...builtIn].map((name) => symbol(name, 'action'));
-    });
+    memo('actions', [settings()], () =>
+      actionNames(workspace).map((name) => symbol(name, 'action')),
+    );
 
   const fileSymbols = () =>
     memo('files', [entries()], () =>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useDialogs } from '../../../components/use-dialogs';
 import { refusalOf } from '../../../core/inspector/refusal';
+import { replaced } from '../../../core/inspector/values/arrays';
 import {
   colorOfPick,
   hexOf,
@@ -71,7 +72,9 @@ export default function ColorDialog({ title, first, hasAlpha, onChange, onClose 
       mono: true,
       validate,
     });
-    if (hex) show([...readHex(hex).slice(0, 3), hasAlpha ? readHex(hex)[3] : color[3]]);
+    // Hex holds neither all of a colour's digits nor its intensity.
+    if (!hex || hex === hexOf(color)) return;
+    show([...readHex(hex).slice(0, 3), hasAlpha ? readHex(hex)[3] : color[3]]);
   }
 
   async function ask(name, number, [low, high], apply) {
@@ -83,7 +86,7 @@ export default function ColorDialog({ title, first, hasAlpha, onChange, onClose 
   }
   const askChannel = (index) =>
     ask(CHANNELS[index], color[index], [0, index < 3 ? MOST_INTENSE : 1], (number) =>
-      show(color.map((old, i) => (i === index ? number : old))),
+      show(replaced(color, index, number)),
     );
   const askIntensity = () =>
     ask('Intensity', pick.intensity, [1, MOST_INTENSE], (intensity) => repick({ intensity }));

@@ -5,15 +5,17 @@ import { pickFromTree } from '../../../components/pick-from-tree';
 import TextField from '../../../components/TextField';
 import { useDialogRoom } from '../../../components/use-dialog-room';
 import { useDialogs } from '../../../components/use-dialogs';
-import { refusalOf } from '../../../core/inspector/refusal';
 import {
   checkConnection,
-  functionsOf,
   handlerName,
-  takesSignal,
-} from '../../../core/inspector/signals';
+  readBinds,
+  takesValues,
+} from '../../../core/inspector/connect';
+import { refusalOf } from '../../../core/inspector/refusal';
+import { functionsOf, methodOf } from '../../../core/inspector/signals';
 import { fileName } from '../../../core/projects/res-paths';
 import { nodeChoices } from '../../../core/scene/choices';
+import { straightQuotes } from '../../../core/script/editing/smart-punctuation';
 import { useWorkspace } from '../../../global/hooks';
 import { space } from '../../../global/theme';
 import CheckRow from '../parts/CheckRow';
@@ -31,6 +33,7 @@ export default function ConnectDialog({ node, signal, onClose }) {
   const { root } = node.tree;
   const [form, setForm] = useState({
     target: node.scriptPath && !root.scriptPath ? node : root,
+    bindsText: '',
     deferred: false,
     oneShot: false,
   });
@@ -38,10 +41,20 @@ export default function ConnectDialog({ node, signal, onClose }) {
   const { target, method = handlerName(node, target, signal) } = form;
   const request = { ...form, node, signal, method };
   const problem = refusalOf(() => checkConnection(workspace, request));
-  const fitting = functionsOf(workspace, target).filter((item) => takesSignal(item, signal));
-  const exists = [...fitting, ...workspace.classes.methodsOf(target.type)].some(
-    ({ name }) => name === method,
-  );
+  const fitting = functionsOf(workspace, target).filter((item) => takesValues(item, request));
+
+  async function askBinds() {
+    const bindsText = await dialogs.prompt({
+      title: 'Extra Values',
+      label: 'What the method gets after the signal’s own values',
+      placeholder: '1, "easy", Vector2(0, 1)',
+      value: form.bindsText,
+      mono: true,
+      correct: straightQuotes,
+      validate: (typed) => refusalOf(() => readBinds(typed)),
+    });
+    if (bindsText !== undefined) change({ bindsText, binds: readBinds(bindsText) });
+  }
 
   async function pickTarget() {
     const picked = await pickFromTree(dialogs, {
@@ -65,7 +78,6 @@ export default function ConnectDialog({ node, signal, onClose }) {
   return (
     <EditDialog
       title={`Connect ${signal.name}`}
-      width={520}
       confirmLabel="Connect"
       result={request}
       isReady={!problem}
@@ -78,7 +90,7 @@ export default function ConnectDialog({ node, signal, onClose }) {
         value={method}
         error={problem}
         hint={
-          exists
+          methodOf(workspace, target, method)
             ? 'This method is there already.'
             : `It will be added to ${fileName(target.scriptPath ?? '')}.`
         }
@@ -92,11 +104,13 @@ export default function ConnectDialog({ node, signal, onClose }) {
         />
       </TextField>
       <View style={styles.options}>
+        <FieldBox label="Receiver" text={target.name} style={styles.box} onPress={pickTarget} />
         <FieldBox
-          label="Receiver"
-          text={target.name}
-          style={styles.receiver}
-          onPress={pickTarget}
+          label="Extra Values"
+          text={form.bindsText || 'None'}
+          isFaint={!form.bindsText}
+          style={styles.box}
+          onPress={askBinds}
         />
         <CheckRow
           label="Deferred"
@@ -118,6 +132,6 @@ export default function ConnectDialog({ node, signal, onClose }) {
 const styles = StyleSheet.create({
   inField: { margin: -1 },
   options: { flexDirection: 'row', gap: space.sm },
-  receiver: { flex: 2 },
+  box: { flex: 1.6 },
   option: { flex: 1 },
 });

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 import Row from '../../../components/Row';
 import { variant } from '../../../core/formats/variant';
-import { without } from '../../../core/inspector/commands';
-import { EVENT_KINDS, eventChoices } from '../../../core/inspector/config/input-map';
+import { EVENT_KINDS, eventChoices, withModifier } from '../../../core/inspector/config/input-map';
+import { replaced, without } from '../../../core/inspector/values/arrays';
 import { colors, radius } from '../../../global/theme';
 
 /** The keys and buttons of one input action. They are chosen from lists: a phone has none to press. */
@@ -27,20 +27,26 @@ export default function EventsEditor({ row: { detail: events }, editing }) {
     dialogs.menu({ title: 'Add Input', items: kindItems((old, event) => [...old, event]) });
 
   function edit(index) {
-    const replace = kindItems((old, event) => old.map((other, i) => (i === index ? event : other)));
+    const put = (old, event) => replaced(old, index, event);
+    const modifiers = events[index].modifiers.map(({ key, label, isHeld }) => ({
+      label,
+      section: 'While holding',
+      checked: isHeld,
+      onPress: () => change((old) => put(old, withModifier(old[index], key, !isHeld))),
+    }));
+    const others = kindItems(put).map((item) => ({ ...item, section: 'Replace with' }));
     const remove = {
       label: 'Remove',
       destructive: true,
       onPress: () => change((old) => without(old, index)),
     };
-    const items = [remove, ...replace.map((item) => ({ ...item, section: 'Replace with' }))];
-    dialogs.menu({ title: events[index].title, items });
+    dialogs.menu({ title: events[index].title, items: [remove, ...modifiers, ...others] });
   }
 
   return (
     <>
-      {events.map((event, index) => (
-        <Row key={index} {...event} style={styles.row} onPress={() => edit(index)} />
+      {events.map(({ title, icon }, index) => (
+        <Row key={index} title={title} icon={icon} style={styles.row} onPress={() => edit(index)} />
       ))}
       <Row
         title="Add Input"

@@ -3,13 +3,13 @@ import Icon from '../../../components/Icon';
 import Label from '../../../components/Label';
 import { fileChoices, thumbnailUri } from '../../../core/files/choices';
 import { variant } from '../../../core/formats/variant';
-import { moved, without } from '../../../core/inspector/commands';
 import { fileFits } from '../../../core/inspector/file-types';
 import {
   framesFromFiles,
   framesFromSheet,
   withDuration,
 } from '../../../core/inspector/sprite-frames';
+import { moved, replaced, without } from '../../../core/inspector/values/arrays';
 import { fileName } from '../../../core/projects/res-paths';
 import FilePicker from '../../../components/FilePicker';
 import { space, type } from '../../../global/theme';
@@ -50,8 +50,7 @@ export default function FramesEditor({ row: { detail: frames }, editing }) {
   async function askDuration(index) {
     const part = { number: frames[index].duration, range: DURATIONS };
     const number = (await askNumber(dialogs, { title: 'Duration, in frames', part }))?.number;
-    if (number)
-      change((old) => old.map((frame, i) => (i === index ? withDuration(frame, number) : frame)));
+    if (number) change((old) => replaced(old, index, withDuration(old[index], number)));
   }
 
   const openAddMenu = () =>

@@ -11,24 +11,33 @@ import Line from '../parts/Line';
 import NumberBox from '../parts/NumberBox';
 import { useRowWidth } from '../use-inspector';
 
-const PART_WIDTH = 84;
+// The least that a number needs with its axis beside it, and with its axis above it.
+const PART_WIDTH = { inline: 84, tight: 56 };
 
 /** Vectors, rectangles, boxes and transforms: a box for each number, stacked where it is narrow. */
 export default function NumbersEditor({ row, editing }) {
   const { field } = row;
   const canLink = field.hint === HINT.link;
   const [isLinked, setLinked] = useState(canLink);
-  const fitting = Math.floor(useRowWidth() / PART_WIDTH);
+  const width = useRowWidth();
   const parts = numberPartsOf(field, row.value);
   const nameOf = ({ heading, label }) =>
     [field.title, ...[heading, label].filter(Boolean).map(labelOf)].join(' ');
 
-  const changeOf = (index, start) => (number) =>
-    isLinked ? inProportion(start, index, number) : (old) => parts[index].put(old, number);
+  /** Each object keeps the proportions that it had at first, even if a drag takes it through zero. */
+  function changeOf(index) {
+    const firsts = new Map();
+    return (number) =>
+      (old, { id }) => {
+        if (!isLinked) return parts[index].put(old, number);
+        if (!firsts.has(id)) firsts.set(id, old);
+        return inProportion(firsts.get(id), index, number);
+      };
+  }
 
   async function ask(index) {
     const value = editing.workspace.inspector.valueOf(field.name);
-    const changeTo = changeOf(index, value);
+    const changeTo = changeOf(index);
     const answer = await askNumber(editing.dialogs, {
       title: nameOf(parts[index]),
       part: numberPartsOf(field, value)[index],
@@ -41,23 +50,25 @@ export default function NumbersEditor({ row, editing }) {
 
   function renderPart(part, index) {
     const peers = parts.filter(({ heading }) => heading === part.heading).length;
-    const columns =
-      [peers, peers / 2, 1].find((count) => Number.isInteger(count) && count <= fitting) ?? 1;
+    const fits = (count) => Number.isInteger(count) && width / count >= PART_WIDTH.tight;
+    const columns = (part.axis && [peers, peers / 2].find(fits)) || 1;
+    const isTight = width / columns < PART_WIDTH.inline;
     return (
       <Fragment key={index}>
         {part.heading && part.heading !== parts[index - 1]?.heading && (
           <Label style={styles.heading}>{labelOf(part.heading)}</Label>
         )}
         <NumberBox
-          isInline
+          isInline={!isTight}
+          isTight={isTight}
           label={part.axis ? part.label : labelOf(part.label)}
           name={nameOf(part)}
           part={part}
           isFaint={row.isMixed || row.isUnset}
           labelStyle={part.axis && [styles.axis, { color: axisColors[part.axis] }]}
-          style={[styles.part, { width: `${90 / (part.axis ? columns : 1)}%` }]}
+          style={[styles.part, { width: `${90 / columns}%` }]}
           editing={editing}
-          changeTo={changeOf(index, row.value)}
+          changeTo={changeOf(index)}
           onPress={() => editing.dialogs.attempt(() => ask(index))}
           onLongPress={() => editing.openMenu()}
         />

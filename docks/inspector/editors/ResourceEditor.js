@@ -1,5 +1,5 @@
-import { fileFits } from '../../../core/inspector/file-types';
 import { link } from '../../../core/inspector/links';
+import { fieldTakes } from '../../../core/inspector/resources';
 import DropBox from '../parts/DropBox';
 import { boxOf } from '../parts/FieldBox';
 import Line from '../parts/Line';
@@ -30,7 +30,7 @@ export default function ResourceEditor({ row, editing }) {
         isFaint={!detail || row.isMixed}
         icon={detail ? undefined : 'plus'}
         leading={detail && hasRoom && <ResourcePicture look={detail} size={26} />}
-        accepts={(entry) => fileFits(workspace, entry, field.className)}
+        accepts={(entry) => fieldTakes(workspace, field, entry)}
         onDrop={(entry) => editing.set(link(entry.path))}
         onPress={open}
         onLongPress={openMenu}

@@ -20,6 +20,7 @@ export default function FieldBox({
   labelStyle,
   textStyle,
   isInline,
+  isTight,
   isMarked,
   isBesideButton,
   style,
@@ -36,12 +37,23 @@ export default function FieldBox({
       {...props}
     >
       {({ pressed }) => (
-        <View style={[styles.box, pressed && styles.pressed, isMarked && styles.marked]}>
+        <View
+          style={[
+            styles.box,
+            isTight && styles.tightBox,
+            pressed && styles.pressed,
+            isMarked && styles.marked,
+          ]}
+        >
           {!inline && leading}
           <View style={[styles.words, inline && styles.inline]}>
             <Label style={[styles.label, inline && styles.inlineLabel, labelStyle]}>{label}</Label>
             {inline && leading}
-            <Label style={[styles.text, isFaint && styles.faint, textStyle]}>{text}</Label>
+            <Label
+              style={[styles.text, isTight && styles.tightText, isFaint && styles.faint, textStyle]}
+            >
+              {text}
+            </Label>
           </View>
           {icon && width - (isBesideButton ? sizes.target : 0) >= ROOM_FOR_ICON && (
             <Icon name={icon} size={16} color={colors.caption} />
@@ -80,6 +92,8 @@ const styles = StyleSheet.create({
     borderColor: colors.divider,
     backgroundColor: colors.page,
   },
+  tightBox: { paddingLeft: space.xs, paddingRight: 0 },
+  tightText: { fontSize: 12 },
   pressed: { backgroundColor: colors.pressed },
   marked: { borderColor: colors.accent, backgroundColor: colors.accentSoft },
   words: { flex: 1 },

@@ -4,6 +4,7 @@ import { formatNumber, nudgeNumber, scrubNumber } from '../../../core/inspector/
 import FieldBox from './FieldBox';
 import { useScrub } from './use-scrub';
 
+const TIGHT_DIGITS = 4;
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /**
@@ -25,14 +26,14 @@ export default function NumberBox({
     move: (distance) => editing.preview(changeTo(scrubNumber(part, distance))),
   }));
   const { suffix } = part.range;
-  const unit = suffix === '°' || !suffix ? suffix : props.isInline ? '' : ` ${suffix}`;
+  const unit = suffix === '°' || !suffix ? suffix : part.label ? '' : ` ${suffix}`;
   const nudge = ({ nativeEvent }) =>
     editing.set(changeTo(nudgeNumber(part, nativeEvent.actionName === 'increment' ? 1 : -1)));
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View collapsable={false} style={style}>
         <FieldBox
-          text={text ?? formatNumber(part.number) + unit}
+          text={text ?? formatNumber(part.number, props.isTight ? TIGHT_DIGITS : undefined) + unit}
           isMarked={isActive}
           accessibilityActions={ACTIONS}
           onAccessibilityAction={nudge}

@@ -125,6 +125,7 @@ test('several nodes are edited at once, each keeping the parts that were not set
   const app = await openInspector(t, WORLD, HERO);
   const before = app.text();
   await app.select('Hero', 'Mark');
+  app.inspector.setOpen(app.rows()[0].id, true);
   assert.ok(app.row('position').isMixed && !app.row('scale').isMixed && !app.row('texture'));
   app.inspector.set('position', ({ value }) => variant('Vector2', [9, value[1]]));
   assert.deepEqual(app.text().match(/Vector2.*/g), ['Vector2(9, 0)', 'Vector2(9, 2)']);

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { groupsFor, setMembership } from '../../../core/inspector/groups.js';
-import { connect, disconnect, handlerName, signalsOf } from '../../../core/inspector/signals.js';
+import { connect, disconnect, handlerName, readBinds } from '../../../core/inspector/connect.js';
+import { signalsOf } from '../../../core/inspector/signals.js';
 import { MAIN, openInspector } from '../../support/inspector.js';
 
 const SCRIPT = 'res://main.gd';
@@ -43,12 +44,13 @@ async function open(t) {
   await app.select('.', 'Big Mob');
   const signal = (path, name) =>
     signalsOf(app.workspace, app.node(path)).find((s) => s.name === name);
-  function join(name, to, method) {
+  function join(name, to, method, more) {
     const [node, target, sent] = [app.node('Big Mob'), app.node(to), signal('Big Mob', name)];
     return connect(app.workspace, {
       node,
       signal: sent,
       target,
+      ...more,
       method: method ?? handlerName(node, target, sent),
     });
   }
@@ -109,4 +111,15 @@ test('groups of the scene are on offer, and several nodes join in one step', asy
   assert.equal(app.text().match(/groups=\["saved"\]/g).length, 3);
   app.documents.undo(MAIN);
   assert.equal(app.text(), before);
+});
+
+test('extra values are bound, and a new handler takes them', async (t) => {
+  const app = await open(t);
+  const binds = readBinds('3, "a]"');
+  await app.refuses(() => app.join('ready', '.', 'restart', { binds }), /does not take/);
+  await app.refuses(() => readBinds('Resource("res://mob.gd")'), /as text/);
+  app.join('ready', '.', 'begin', { binds });
+  assert.match(app.text(), /method="begin" binds= ?\[3, "a\]"\]\]\n/);
+  assert.match(app.text(SCRIPT), /func begin\(extra_1: int, extra_2: String\)/);
+  assert.deepEqual(app.signal('Big Mob', 'ready').connections[0].options, ['3, "a]"']);
 });

@@ -6,7 +6,8 @@ import { toDisplay } from '../../../core/script/editing/display.js';
 import { diffText } from '../../../core/script/editing/text-diff.js';
 import { spansOf } from '../../../core/script/highlight.js';
 import { GDSCRIPT, SHADER } from '../../../core/script/languages.js';
-import { lint } from '../../../core/script/lint.js';
+import { lintSteps } from '../../../core/script/lint.js';
+import { finishAtOnce } from '../../../core/slicer.js';
 import { tokenize } from '../../../core/script/tokenize.js';
 
 const TOKENS = {
@@ -156,7 +157,7 @@ test('GDScript and shaders are coloured by meaning', () => {
   ]);
 });
 
-const problemsIn = (text) => lint(createBuffer(text, GDSCRIPT.scan));
+const problemsIn = (text) => finishAtOnce(lintSteps(createBuffer(text, GDSCRIPT.scan)));
 
 const FAULTS = [
   ['var a = "b\nvar c = "d"\n', 1, /string is never closed/],
