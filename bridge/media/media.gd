@@ -40,9 +40,9 @@ const READERS := {
 	"wavefront_obj": ["model/obj.gd", "read_mesh", "ArrayMesh"],
 }
 
+const MODELS := ["scene", "animation_library", "wavefront_obj"]
+
 static var _compiled := {}
-# Godot gives mipmaps to an image that it first meets in a model.
-static var _first_params := {}
 static var _lock := Mutex.new()
 
 
@@ -65,21 +65,21 @@ static func type_of(importer: String) -> String:
 static func load_source(path: String, options: Dictionary, load_linked := Callable()) -> Resource:
 	var importer: String = options.get("importer", default_importer(path))
 	var linker := load_linked if load_linked.is_valid() else _load_plain_image
-	var params: Dictionary = options.get("params", {})
-	_lock.lock()
-	var source := Source.new(path, params if params else _first_params.get(path, {}), linker)
-	_lock.unlock()
+	var source := Source.new(path, options.get("params", {}), linker)
+	source.importer = importer
 	if not Source.exists(path):
 		return source.fail("This file is missing. Add it to the project again.")
 	if not READERS.has(importer):
 		return source.fail(_describe_unreadable(importer))
-	var reader: GDScript = load("res://.godot/bridge/media".path_join(READERS[importer][0]))
-	# The resource cache alone would let go of the script, and each file would compile it again.
-	_lock.lock()
-	_compiled[reader] = true
-	_lock.unlock()
-	var resource: Resource = reader.call(READERS[importer][1], source)
-	if not resource and not source.failed:
+	# In Recovery the engine loads no file by its path, not even one of ours.
+	var is_cached := importer in MODELS and GameEditorRuntime.project_mounted
+	var resource: Resource = _script("model_cache.gd").call("find", source) if is_cached else null
+	if resource:
+		return resource
+	resource = _script(READERS[importer][0]).call(READERS[importer][1], source)
+	if resource and is_cached:
+		_script("model_cache.gd").call("keep", source, resource)
+	elif not resource and not source.failed:
 		source.fail("This file is damaged, or is not what its name says. Add it again.")
 	return resource
 
@@ -88,12 +88,19 @@ static func load_source(path: String, options: Dictionary, load_linked := Callab
 static func load_texture_of(model: Source, relative_path: String) -> Texture2D:
 	var path := model.beside(relative_path)
 	if default_importer(path) == "texture" and Source.exists(path):
-		_lock.lock()
-		_first_params[path] = {"mipmaps/generate": true}
-		_lock.unlock()
+		model.use_image(path)
 		return model.linked(path) as Texture2D
 	model.warn('This model needs the image "%s". Add it to the project.' % relative_path)
 	return null
+
+
+static func _script(name: String) -> GDScript:
+	var script: GDScript = load("res://.godot/bridge/media".path_join(name))
+	# The resource cache alone would let go of the script, and each file would compile it again.
+	_lock.lock()
+	_compiled[script] = true
+	_lock.unlock()
+	return script
 
 
 static func _load_plain_image(path: String) -> Resource:

@@ -2,16 +2,29 @@ extends RefCounted
 ## One media file on its way to being a resource: its bytes, its import options, and the one way in
 ## which it may reach other files.
 
+# Godot gives mipmaps to an image that it first meets in a model.
+static var _first_params := {}
+static var _lock := Mutex.new()
+
 var path: String
+var importer: String
 var params: Dictionary
 var failed := false
+## For the model cache: the other files on disk that bear on the result, the images and resources
+## that it links to, and whether those tell all.
+var inputs := []
+var images := []
+var links := {}
+var is_repeatable := true
 
 var _load_linked: Callable
 
 
 func _init(res_path: String, import_params: Dictionary, load_linked: Callable) -> void:
 	path = res_path
-	params = import_params
+	_lock.lock()
+	params = import_params if import_params else _first_params.get(path, {})
+	_lock.unlock()
 	_load_linked = load_linked
 
 
@@ -37,6 +50,19 @@ func beside(relative_path: String) -> String:
 	return path.get_base_dir().path_join(relative_path.replace("\\", "/")).simplify_path()
 
 
+## Notes that the result depends on another project file, or on its absence, and gives the path back.
+func input(res_path: String) -> String:
+	inputs.append(file_of(res_path))
+	return res_path
+
+
+func use_image(res_path: String) -> void:
+	images.append(res_path)
+	_lock.lock()
+	_first_params[res_path] = {"mipmaps/generate": true}
+	_lock.unlock()
+
+
 ## An import option, in the type of its default.
 func option(key: String, default: Variant) -> Variant:
 	var value: Variant = params.get(key)
@@ -55,8 +81,12 @@ static func to_type(value: Variant, type: Variant.Type) -> Variant:
 ## The resource that an option or a file's content names, by path, by UID or as itself.
 func linked(reference: Variant) -> Resource:
 	if reference is Resource:
+		is_repeatable = false
 		return reference
-	return _load_linked.call(reference) if reference is String and reference else null
+	if reference is not String or not reference:
+		return null
+	links[reference] = _load_linked.call(reference)
+	return links[reference]
 
 
 ## A model's options for one of its "nodes", "meshes", "materials" or "animations".
@@ -79,9 +109,11 @@ func saved_as(options: Dictionary, feature: String) -> Resource:
 
 func fail(reason: String) -> Resource:
 	failed = true
+	is_repeatable = false
 	GameEditorRuntime.report(path, reason)
 	return null
 
 
 func warn(message: String) -> void:
+	is_repeatable = false
 	GameEditorRuntime.report(path, message, "warning")

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import fs from 'node:fs';
 import { after, before, describe, test } from 'node:test';
-import { userFolderOf } from '../../core/engine/engine-paths.js';
+import { engineCacheOf, userFolderOf } from '../../core/engine/engine-paths.js';
 import { extractedMaterials, MEDIA_EXTENSIONS } from '../../core/engine/import-options.js';
 import { playFrames } from '../../core/engine/play-frames.js';
-import { askGodot } from '../support/engine.js';
+import { askGodot, temporaryFolder } from '../support/engine.js';
 import { FONT, makeGltf, makePng, makeWav } from '../support/media.js';
 import { gameFiles, openGame } from '../support/play.js';
 import { fixture, openTestWorkspace } from '../support/workspace.js';
@@ -148,6 +148,14 @@ const mediaFiles = (media) =>
     ]),
   );
 
+async function describeMedia(workspace) {
+  const result = await playFrames(workspace, { frames: 1 });
+  const file = workspace.services.files.enginePath(
+    `${userFolderOf(workspace.project.id)}/media.json`,
+  );
+  return [result, JSON.parse(fs.readFileSync(file))];
+}
+
 describe("media match Godot's own import", () => {
   let workspace, result, ours, reference;
   before(async () => {
@@ -171,15 +179,31 @@ describe("media match Godot's own import", () => {
         }),
       }),
     );
-    result = await playFrames(workspace, { frames: 1 });
-    ours = JSON.parse(
-      fs.readFileSync(
-        workspace.services.files.enginePath(`${userFolderOf(workspace.project.id)}/media.json`),
-      ),
-    );
-    reference = (await askGodot(workspace.folder, DESCRIBE, { importFirst: true })).result;
+    [result, ours] = await describeMedia(workspace);
+    const copy = temporaryFolder();
+    fs.cpSync(workspace.folder, copy, { recursive: true });
+    reference = (await askGodot(copy, DESCRIBE, { importFirst: true })).result;
   });
   after(() => workspace.close());
+
+  test('a later run takes the models from the cache, until a file behind one changes', async () => {
+    const { files, project, services } = workspace;
+    const cache = `${engineCacheOf(project.id)}/media`;
+    const kept = async () =>
+      (await services.files.list(cache)).filter(({ name }) => name.endsWith('.res'));
+    const first = await kept();
+    assert.equal(first.length, 8);
+    assert.deepEqual(await describeMedia(workspace), [result, ours]);
+    assert.deepEqual(await kept(), first);
+
+    await files.write('res://box.mtl', 'newmtl Red\nKd 0 0 1\n');
+    await files.write('res://paint.png', makePng(32, 32));
+    await files.remove('res://Paint.tres');
+    const changed = await describeMedia(workspace);
+    await services.files.remove(cache);
+    assert.deepEqual(changed, await describeMedia(workspace));
+    assert.notDeepEqual(changed[1]['res://box.obj'], ours['res://box.obj']);
+  });
 
   test('only the bone map is remarked on', () => {
     assert.deepEqual(result.errors, []);

@@ -38,7 +38,7 @@ static func parse(source: Source, document: GLTFDocument, flags: int) -> GLTFSta
 
 ## An .import file without the key dates from the first rules; a file with none gets the newest.
 static func naming_version(source: Source) -> int:
-	var was_imported := Source.exists(source.path + ".import")
+	var was_imported := Source.exists(source.input(source.path + ".import"))
 	return source.option("gltf/naming_version", 0 if was_imported else NEWEST_NAMING)
 
 
@@ -62,7 +62,7 @@ static func _read_buffers(
 			buffers.append(_decode_data_uri(uri))
 		else:
 			uri = uri.uri_file_decode()
-			buffers.append(Source.read(source.beside(uri)))
+			buffers.append(Source.read(source.input(source.beside(uri))))
 			if buffers[-1].is_empty():
 				source.fail('This model needs "%s". Add that file to the project.' % uri)
 	return buffers
@@ -101,10 +101,15 @@ static func _read_embedded(source: Source, name: String, bytes: PackedByteArray)
 		return null
 	for extension: String in ["png", "jpg", "webp"]:
 		var extracted := "%s_%s.%s" % [source.path.get_basename(), name, extension]
-		if handling == EXTRACT_IMAGES and Source.exists(extracted + ".import") and Source.exists(extracted):
+		var is_there := [extracted + ".import", extracted].map(source.input).all(Source.exists)
+		if handling == EXTRACT_IMAGES and is_there:
 			return source.linked(extracted) as Texture2D
 	var image := Source.new(source.path, {"mipmaps/generate": true}, Callable())
-	return Textures.from_bytes(image, "%s::%s" % [source.path, name], bytes)
+	var key := "%s::%s" % [source.path, name]
+	var texture := Textures.from_bytes(image, key, bytes)
+	source.inputs.append(Textures.TextureCache.file_for(key))
+	source.is_repeatable = source.is_repeatable and texture != null
+	return texture
 
 
 ## Scenes override a model's nodes by path, so each must get the name that it had when the scene was

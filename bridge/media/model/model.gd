@@ -70,6 +70,7 @@ static func _generate(source: Source) -> Node:
 		var document: GLTFDocument = ClassDB.instantiate("FBXDocument")
 		var state: GLTFState = ClassDB.instantiate("FBXState")
 		var file := Source.file_of(source.path)
+		source.is_repeatable = false
 		state.set("allow_geometry_helper_nodes", source.option("fbx/allow_geometry_helper_nodes", false))
 		var error := document.append_from_file(file, state, flags, source.path.get_base_dir())
 		return _generate_from(source, document, state) if error == OK else null
@@ -100,6 +101,8 @@ static func _scale(source: Source, root: Node) -> void:
 static func _finish_root(source: Source, root: Node) -> Node:
 	var type: String = source.option("nodes/root_type", "")
 	var script := source.linked(source.params.get("nodes/root_script")) as Script
+	if type and not ClassDB.class_exists(type):
+		source.is_repeatable = false
 	for global_class in ProjectSettings.get_global_class_list():
 		if global_class.class == type and not script:
 			script = source.linked(global_class.path) as Script

@@ -23,7 +23,7 @@ static func lines_of(path: String) -> PackedStringArray:
 static func read(source: Source, relative_path: String) -> Dictionary:
 	var materials := {}
 	var material := StandardMaterial3D.new()
-	if not Source.exists(source.beside(relative_path)):
+	if not Source.exists(source.input(source.beside(relative_path))):
 		source.warn('This model\'s materials are in "%s". Add it to the project.' % relative_path)
 	for line in lines_of(source.beside(relative_path)):
 		var keyword := line.get_slice(" ", 0)
