@@ -186,25 +186,6 @@ describe("media match Godot's own import", () => {
   });
   after(() => workspace.close());
 
-  test('a later run takes the models from the cache, until a file behind one changes', async () => {
-    const { files, project, services } = workspace;
-    const cache = `${engineCacheOf(project.id)}/media`;
-    const kept = async () =>
-      (await services.files.list(cache)).filter(({ name }) => name.endsWith('.res'));
-    const first = await kept();
-    assert.equal(first.length, 8);
-    assert.deepEqual(await describeMedia(workspace), [result, ours]);
-    assert.deepEqual(await kept(), first);
-
-    await files.write('res://box.mtl', 'newmtl Red\nKd 0 0 1\n');
-    await files.write('res://paint.png', makePng(32, 32));
-    await files.remove('res://Paint.tres');
-    const changed = await describeMedia(workspace);
-    await services.files.remove(cache);
-    assert.deepEqual(changed, await describeMedia(workspace));
-    assert.notDeepEqual(changed[1]['res://box.obj'], ours['res://box.obj']);
-  });
-
   test('only the bone map is remarked on', () => {
     assert.deepEqual(result.errors, []);
     assert.deepEqual(
@@ -225,6 +206,25 @@ describe("media match Godot's own import", () => {
       assert.deepEqual(ours[path], reference[path]);
     });
   }
+
+  test('a later run takes the models from the cache, until a file behind one changes', async () => {
+    const { files, project, services } = workspace;
+    const cache = `${engineCacheOf(project.id)}/media`;
+    const kept = async () =>
+      (await services.files.list(cache)).filter(({ name }) => name.endsWith('.res'));
+    const first = await kept();
+    assert.equal(first.length, 8);
+    assert.deepEqual(await describeMedia(workspace), [result, ours]);
+    assert.deepEqual(await kept(), first);
+
+    await files.write('res://box.mtl', 'newmtl Red\nKd 0 0 1\n');
+    await files.write('res://paint.png', makePng(32, 32));
+    await files.remove('res://Paint.tres');
+    const changed = await describeMedia(workspace);
+    await services.files.remove(cache);
+    assert.deepEqual(changed, await describeMedia(workspace));
+    assert.notDeepEqual(changed[1]['res://box.obj'], ours['res://box.obj']);
+  });
 });
 
 test('what cannot be read is named with what to do, and the game plays on', async (t) => {
