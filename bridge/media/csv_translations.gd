@@ -3,6 +3,10 @@ extends Object
 
 const DELIMITERS := [",", ";", "\t"]
 const CONTEXT_COLUMN := "?context"
+const NO_COLUMN := (
+	'This table has no column "%s". Its first row must hold a heading for the keys and then the '
+	+ 'locales, with "%s" between them.'
+)
 
 
 static func table_of(translation_path: String) -> String:
@@ -16,9 +20,11 @@ static func read(translation_path: String, params: Dictionary) -> Translation:
 	var headings := Array(table.get_csv_line(delimiter))
 	var translation := Translation.new()
 	translation.locale = translation_path.get_basename().get_extension()
-	var column := headings.map(TranslationServer.standardize_locale).find(translation.locale, 1)
+	var column := headings.map(_locale_of).find(_locale_of(translation.locale), 1)
 	var context_column := headings.find(CONTEXT_COLUMN)
 	if column < 0:
+		var problem := NO_COLUMN % [translation.locale, delimiter.c_escape()]
+		GameEditorRuntime.report(table_of(translation_path), problem)
 		return null
 	while not table.eof_reached():
 		var row := table.get_csv_line(delimiter)
@@ -30,3 +36,7 @@ static func read(translation_path: String, params: Dictionary) -> Translation:
 			row[context_column] if context_column > 0 else ""
 		)
 	return translation
+
+
+static func _locale_of(heading: String) -> String:
+	return TranslationServer.standardize_locale(heading.strip_edges()).to_lower()
