@@ -59,6 +59,8 @@ function refuseCircle(subject, value, seen = new Set()) {
     if (part.value === subject.path || inner?.id === subject.id) {
       throw new UserError('A scene or resource cannot contain itself.');
     }
+    const cycle = subject.workspace.scenes.cycleProblem(subject.path, part.value);
+    if (cycle) throw new UserError(cycle);
     inner?.keys().forEach((key) => refuseCircle(subject, inner.stored(key), seen));
   });
 }

@@ -23,6 +23,8 @@ export const newEntry = (document, stamp) => ({
   conflict: null,
 });
 
+const inOneOnly = (a, b) => [...a, ...b].filter((item) => a.includes(item) !== b.includes(item));
+
 /** The part of the documents service that reads and writes the project's files. */
 export function createDocumentDisk(workspace, { entries, update }) {
   const { files } = workspace;
@@ -118,7 +120,8 @@ export function createDocumentDisk(workspace, { entries, update }) {
       update(path, (now) => ({
         saved: document,
         stamp,
-        shared: now.shared.filter((transaction) => !shared.includes(transaction)),
+        // What was done meanwhile is unsaved, and so is what was undone.
+        shared: inOneOnly(now.shared, shared),
       }));
     }
     await Promise.all(free.map((path) => workspace.catalog.noteWritten(path)));
@@ -181,13 +184,14 @@ export function createDocumentDisk(workspace, { entries, update }) {
       }),
 
     /** Goes back to what is saved, in the file and in those that share its edits. */
-    discard(anyPath) {
-      const transaction = { label: 'Discard changes', paths: unsavedWith(anyPath) };
-      for (const path of transaction.paths) {
-        const { saved } = entries().get(path);
-        if (saved) showSaved(path, saved, transaction);
-        else update(path, () => null);
-      }
-    },
+    discard: (anyPath) =>
+      inTurn(() => {
+        const transaction = { label: 'Discard changes', paths: unsavedWith(anyPath) };
+        for (const path of transaction.paths) {
+          const { saved } = entries().get(path);
+          if (saved) showSaved(path, saved, transaction);
+          else update(path, () => null);
+        }
+      }),
   };
 }

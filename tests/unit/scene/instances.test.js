@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { link } from '../../../core/inspector/links.js';
 import { statusOf } from '../../../core/scene/node-status.js';
 import { sceneRows } from '../../../core/scene/rows.js';
 import { sceneUsing } from '../../support/project-files.js';
@@ -102,10 +103,12 @@ test('a cycle is refused, and one on disk opens as a placeholder that names it',
   ]);
 });
 
-test('a scene that has this one as a value cannot be instanced in it either', async (t) => {
+test('a scene that has this one as a value can be neither an instance nor a value here', async (t) => {
   const files = { 'main.tscn': sceneUsing('res://mob.tscn'), 'mob.tscn': sceneUsing() };
-  const { ops, diff } = await editScene(t, files, 'mob.tscn');
+  const { ops, at, diff, workspace } = await editScene(t, files, 'mob.tscn');
   await assert.rejects(ops.addFile('res://main.tscn'), /mob.tscn → main.tscn → mob.tscn/);
+  const edit = { node: at('.'), key: 'metadata/home', value: link('res://main.tscn') };
+  assert.throws(() => workspace.properties.set([edit]), /cannot hold itself/);
   assert.deepEqual(diff(), []);
 });
 

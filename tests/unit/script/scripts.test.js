@@ -46,7 +46,7 @@ test('a built-in script is edited inside its scene', async () => {
   editor.select(caretAt(Infinity));
   createPhoneInput(editor).type('\nprint("a")');
   assert.equal(documents.text('res://level.tscn'), SCENE.replace('():"', '():\n\tprint(\\"a\\")"'));
-  documents.discard(path);
+  await documents.discard(path);
   assert.equal(editor.buffer.text, 'extends Node\nfunc _ready():');
   assert.equal(scripts.editorFor('res://level.tscn::Shader_b').language, SHADER);
   assert.equal(scripts.exists('res://level.tscn::gone'), false);

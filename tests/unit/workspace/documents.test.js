@@ -88,14 +88,14 @@ test('an edit across files is undone, saved and discarded as one', async (t) => 
   assert.deepEqual([A, B].map(onDisk), ['A', 'B']);
   documents.undo(B);
   assert.deepEqual(both(), ['a', 'b']);
-  documents.discard(A);
+  await documents.discard(A);
   assert.deepEqual([both(), documents.dirtyPaths()], [['A', 'B'], []]);
 });
 
 test('a discard across files is undone as one', async (t) => {
   const { documents, both } = await openTwo(t);
   editBoth(documents);
-  documents.discard(A);
+  await documents.discard(A);
   documents.undo(A);
   assert.deepEqual([both(), documents.unsavedWith(A)].flat(), ['A', 'B', A, B]);
 });
@@ -104,7 +104,7 @@ test('a file that joins an edit later is saved and discarded with the first', as
   const { documents, both } = await openTwo(t);
   documents.setText(A, 'A');
   documents.setText(B, 'B', { amends: A });
-  documents.discard(A);
+  await documents.discard(A);
   assert.deepEqual(both(), ['a', 'b']);
 });
 
@@ -114,7 +114,7 @@ test('files are apart again once their common edit is undone', async (t) => {
   editBoth(documents);
   documents.undo(A);
   documents.setText(A, 'not this');
-  documents.discard(A);
+  await documents.discard(A);
   assert.deepEqual(both(), ['a', 'keep this']);
 });
 
@@ -166,15 +166,40 @@ test('a save never overwrites an outside change, and neither version is lost', a
   assert.deepEqual([onDisk(A), documents.text(A)], ['mine', 'theirs']);
 });
 
-test('an edit made while its files are being written stays unsaved in all of them', async (t) => {
+for (const [action, texts, unsaved] of [
+  ['undo', ['a', 'b'], [A, B]],
+  ['discard', ['A', 'B'], []],
+]) {
+  test(`${action} in the middle of a save keeps the files of one edit together`, async (t) => {
+    let done;
+    const wrapFiles = (files) => ({
+      ...files,
+      write(path, data) {
+        if (path.endsWith('.txt')) done ??= Promise.resolve(documents[action](A));
+        return files.write(path, data);
+      },
+    });
+    const { documents, both, onDisk } = await openTwo(t, { wrapFiles });
+    editBoth(documents);
+    await documents.saveAll();
+    await done;
+    assert.deepEqual([A, B].map(onDisk), ['A', 'B']);
+    assert.deepEqual([both(), documents.unsavedWith(A)], [texts, unsaved]);
+  });
+}
+
+test('an edit made while its file is being written stays unsaved', async (t) => {
   const wrapFiles = (files) => ({
     ...files,
-    write: (path, data) => (path.endsWith('.txt') && editBoth(documents), files.write(path, data)),
+    write: (path, data) => (
+      path.endsWith('a.txt') && documents.setText(A, '2'),
+      files.write(path, data)
+    ),
   });
   const { documents, onDisk } = await openTwo(t, { wrapFiles });
-  [A, B].forEach((path) => documents.setText(path, '1'));
-  await documents.saveAll();
-  assert.deepEqual([onDisk(A), onDisk(B), documents.unsavedWith(A)], ['1', '1', [A, B]]);
+  documents.setText(A, '1');
+  await documents.save(A);
+  assert.deepEqual([onDisk(A), documents.isDirty(A)], ['1', true]);
 });
 
 test('text that is not UTF-8 is refused', async (t) => {

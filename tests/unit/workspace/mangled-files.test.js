@@ -108,7 +108,7 @@ for (const [path, scene] of TARGETS) {
     }
 
     async function survives(damage, edit) {
-      documents.dirtyPaths().forEach(documents.discard);
+      await Promise.all(documents.dirtyPaths().map(documents.discard));
       const text = damage.reduce(mangle, documents.text(path));
       documents.setText(path, text);
       const { error } = documents.get(path);
