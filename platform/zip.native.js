@@ -55,7 +55,8 @@ function entriesToAskFor(entries) {
 
 async function unzip(zipPath, toFolder, entries, signal) {
   // The library unpacks whatever an entry holds, however small the entry claims to be.
-  const floor = (await files.freeBytes()) - totalSize(entries) - SPACE_SLACK_BYTES;
+  const spare = (await files.freeBytes()) - totalSize(entries);
+  const floor = Math.max(spare - SPACE_SLACK_BYTES, spare / 2);
   refuseIfCancelled(signal);
   const watch = setInterval(
     async () => (await files.freeBytes()) < floor && Archive.cancel(),

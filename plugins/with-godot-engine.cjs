@@ -1,5 +1,6 @@
 const { withMainActivity, withPodfile, withProjectBuildGradle } = require('expo/config-plugins');
 const { prebuiltFiles } = require('@borndotcom/react-native-godot/package.json');
+const insert = require('./insert-lines.cjs');
 
 // The engine's C++ bindings are built with this NDK, and need its runtime library.
 const NDK_VERSION = '28.1.13356709';
@@ -30,16 +31,6 @@ allprojects {
 const ACTIVITY_LINES = `    System.loadLibrary("rtngodot")
     com.rtngodot.RTNLibGodot.getInstance().init(this)
 `;
-
-/** A mod that puts `lines` where `place` matches, once however often prebuild runs. */
-const insert = (lines, place) => (config) => {
-  const file = config.modResults;
-  if (!place.test(file.contents)) {
-    throw new Error(`The engine cannot be set up: nothing in ${file.path} matches ${place}.`);
-  }
-  if (!file.contents.includes(lines)) file.contents = file.contents.replace(place, () => lines);
-  return config;
-};
 
 /** What the embedded Godot needs of the native projects. */
 module.exports = function withGodotEngine(config) {

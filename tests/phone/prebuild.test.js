@@ -129,6 +129,12 @@ test("a native build fetches the engine's binaries before it looks for them", ()
   assert.match(read('android/build.gradle'), /download-prebuilt\.js[^]*libgodot-android/);
 });
 
+test('the ZIP library is patched on both platforms', () => {
+  assert.match(read('ios/Podfile'), /post_install do \|installer\|\n.*SSZipArchive\.m/);
+  const java = 'android/src/main/java/com/rnziparchive/RNZipArchiveModule.java';
+  assert.match(read(`node_modules/react-native-zip-archive/${java}`), /setCancelAllTasks/);
+});
+
 test('prebuild leaves package.json alone', () => {
   assert.equal(read('package.json'), read(path.join(REPOSITORY, 'package.json')));
 });

@@ -4,6 +4,7 @@ import { buffer } from 'node:stream/consumers';
 import { after, beforeEach, describe, test } from 'node:test';
 import yazl from 'yazl';
 import { entriesToZip } from '../../../core/adapters/zip-rules.js';
+import { MIB } from '../../../core/limits.js';
 import { openPhoneTwin, TWINS } from '../../support/twins/twins.js';
 
 const [ZIP, OUT] = ['Cache/my game 100%.zip', 'Private/un packed'];
@@ -121,10 +122,16 @@ test('a phone stops a ZIP that takes far more space than it declares', async (t)
   const { files, zip, disk } = openPhoneTwin('ios', { hasEngine: false });
   await files.write(ZIP, sample('two-projects'));
   t.mock.timers.enable({ apis: ['setInterval'] });
-  function onProgress() {
-    disk.freeBytes -= 2 ** 30;
-    t.mock.timers.tick(1000);
+  for (const [before, after] of [
+    [9000, 8000],
+    [300, 100],
+  ]) {
+    disk.freeBytes = before * MIB;
+    function onProgress() {
+      disk.freeBytes = after * MIB;
+      t.mock.timers.tick(1000);
+    }
+    await assert.rejects(zip.extract(ZIP, OUT, { onProgress }), /damaged/);
+    assert.equal(await files.stat(OUT), null);
   }
-  await assert.rejects(zip.extract(ZIP, OUT, { onProgress }), /damaged/);
-  assert.equal(await files.stat(OUT), null);
 });
