@@ -35,7 +35,7 @@ export default function Row({
         <Pressable
           role="button"
           aria-label={title}
-          accessibilityHint={subtitle}
+          accessibilityHint={subtitle || undefined}
           aria-selected={selected}
           disabled={disabled}
           style={({ pressed }) => [styles.main, pressed && styles.pressed]}

@@ -9,6 +9,13 @@ export function finishAtOnce(steps) {
   }
 }
 
+// A phone's timers wait for the next frame, and Android's stand still in the background. Its idle
+// callbacks run as soon as nothing else is waiting.
+export const nextTurn = () =>
+  new Promise((resolve) =>
+    globalThis.HermesInternal ? requestIdleCallback(resolve) : setTimeout(resolve, 0),
+  );
+
 /** Cuts long work into slices, so that touches and frames get their turn in between. */
 export function createSlicer() {
   let sliceEnd = Date.now() + SLICE_MS;
@@ -19,7 +26,7 @@ export function createSlicer() {
   /** Await it between steps: it resolves at once while the slice has time left. */
   async function pause() {
     while (isDue()) {
-      rest ??= new Promise((resolve) => setTimeout(resolve, 0)).then(() => {
+      rest ??= nextTurn().then(() => {
         rest = null;
         sliceEnd = Date.now() + SLICE_MS;
       });

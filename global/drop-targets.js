@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { createStore, useStore } from 'zustand';
+import { measureInApp } from './measure-in-app';
 
 const targets = new Set();
 // The targets that take the held file, each with its rectangle in the window, smallest first.
@@ -21,7 +22,7 @@ export function startFileDrag(file) {
   const places = (offered = []);
   for (const target of targets) {
     if (!target.options.accepts(file)) continue;
-    target.ref.current?.measureInWindow((left, top, width, height) => {
+    measureInApp(target.ref.current, ({ x: left, y: top, width, height }) => {
       places.push({ target, left, top, width, height });
       places.sort((a, b) => areaOf(a) - areaOf(b));
     });

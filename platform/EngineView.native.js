@@ -19,10 +19,14 @@ export default function EngineView({ rect, style }) {
       style={[styles.view, style, frame ?? StyleSheet.absoluteFill]}
     >
       {GodotView && <GodotView style={StyleSheet.absoluteFill} />}
+      <View collapsable={false} style={styles.pane} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   view: { position: 'absolute', overflow: 'hidden', pointerEvents: 'none' },
+  // Android may clip what later appears over a bare surface. With a radius this view counts as
+  // drawing on all of it.
+  pane: { ...StyleSheet.absoluteFillObject, borderRadius: 1 },
 });

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { measureInApp } from '../global/measure-in-app';
 
 /** A transparent view that the engine's picture fills, from behind, while its screen is focused. */
 export default function EngineHole({ engineSession, style, children }) {
@@ -11,10 +12,10 @@ export default function EngineHole({ engineSession, style, children }) {
   const window = useWindowDimensions();
 
   const report = useCallback(() => {
-    view.current?.measureInWindow((x, y, width, height) => {
-      if (!claim.current || !(width > 0 && height > 0)) return;
-      claim.current.rect = { x, y, width, height };
-      engineSession.setRect(claim.current.rect);
+    measureInApp(view.current, (rect) => {
+      if (!claim.current || !(rect.width > 0 && rect.height > 0)) return;
+      claim.current.rect = rect;
+      engineSession.setRect(rect);
     });
   }, [engineSession]);
 

@@ -1,6 +1,7 @@
 import { refuseIfCancelled, totalSize } from '../adapters/zip-rules.js';
 import { UserError } from '../errors.js';
 import { MAX_DEPTH } from '../limits.js';
+import { nextTurn } from '../slicer.js';
 import { PROJECT_FILE_NAME } from './project-summary.js';
 import { fileName, stemOf } from './res-paths.js';
 import { isLeftOut, leftOutPart, requireSpace, requireWithinLimits } from './transfer-rules.js';
@@ -60,7 +61,7 @@ export async function readZipSource({ files, zip }, picked, draft, signal) {
 export async function readFolderSource({ files }, picked, draft, signal) {
   async function childrenOf(folder) {
     // A phone lists synchronously, and Cancel needs a turn to be heard.
-    await new Promise((resolve) => setTimeout(resolve));
+    await nextTurn();
     refuseIfCancelled(signal);
     return (await folder.list()).filter(({ name }) => !isLeftOut(name));
   }

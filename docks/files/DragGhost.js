@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import Label from '../../components/Label';
 import { fileDrag } from '../../global/drop-targets';
+import { measureInApp } from '../../global/measure-in-app';
 import { colors, radius, shadow, space, type } from '../../global/theme';
 import { shortName } from './describe-item';
 import { ghostWords } from './file-drag';
@@ -16,12 +17,11 @@ export default function DragGhost() {
   const { file, x, y, over } = useStore(fileDrag);
   const { title, folder } = useStore(ghostWords);
   const layer = useRef(null);
-  const [frame, setFrame] = useState({ left: 0, top: 0, width: Infinity });
-  const measure = () =>
-    layer.current?.measureInWindow((left, top, width) => setFrame({ left, top, width }));
+  const [frame, setFrame] = useState({ x: 0, y: 0, width: Infinity });
+  const measure = () => measureInApp(layer.current, setFrame);
   const transform = [
-    { translateX: Math.max(0, Math.min(x - frame.left - LEAD, frame.width - MAX_WIDTH)) },
-    { translateY: Math.max(0, y - frame.top - RISE) },
+    { translateX: Math.max(0, Math.min(x - frame.x - LEAD, frame.width - MAX_WIDTH)) },
+    { translateY: Math.max(0, y - frame.y - RISE) },
   ];
 
   return (

@@ -90,6 +90,8 @@ export default function CodeView({ editor, matches, field, onTap, onHold, inputP
           </Text>
           <CodeGround {...{ buffer, metrics, onTap, onHold }} />
           <View
+            // Flattened away once it is touchable, it would move the input and so end its focus.
+            collapsable={false}
             style={[
               styles.layer,
               {

@@ -54,7 +54,7 @@ export default function FindBar({ editor, find, onClose, fieldProps }) {
   );
 
   return (
-    <View role="search" style={styles.bar}>
+    <View style={styles.bar}>
       <View style={styles.group}>
         <TextField
           {...fieldProps}

@@ -35,6 +35,9 @@ test('acceptance 12: typed text reverts with the toolbar’s Undo and comes back
     disableFullscreenUI: true,
   });
   expect(screen.queryByLabelText('Run')).toBeNull();
+  const holders = screen.getByTestId('code-view').findAllByType('View');
+  const holder = holders.findLast((view) => within(view).queryByLabelText('Code'));
+  expect(holder.props.collapsable).toBe(false);
 
   fireEvent.changeText(code(), 'func a():\n    passe');
   fireEvent.changeText(code(), 'func a():\n    passed');
