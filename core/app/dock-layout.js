@@ -12,12 +12,15 @@ export const DOCK_WIDTHS = { left: widthPref('leftDockWidth'), right: widthPref(
 
 export const isTablet = (window) => Math.min(window.width, window.height) >= TABLET_HEIGHT;
 
+/** `[least, most]` of a dock's width, in points. */
+export const dockBounds = (screenWidth) => [
+  Math.ceil(MIN_SHARE * screenWidth),
+  Math.floor(MAX_SHARE * screenWidth),
+];
+
 /** A dock's width on this screen. `wanted` is in points, or null for the usual width. */
 export function dockWidth(side, wanted, screenWidth) {
-  const { share, most } = USUAL[side];
-  const width = Math.round(wanted ?? Math.min(share * screenWidth, most));
-  return Math.max(
-    Math.ceil(MIN_SHARE * screenWidth),
-    Math.min(width, Math.floor(MAX_SHARE * screenWidth)),
-  );
+  const usual = Math.min(USUAL[side].share * screenWidth, USUAL[side].most);
+  const [least, most] = dockBounds(screenWidth);
+  return Math.max(least, Math.min(Math.round(wanted ?? usual), most));
 }

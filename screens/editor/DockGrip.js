@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { runOnJS } from 'react-native-reanimated';
 import Icon from '../../components/Icon';
 import { colors, radius, sizes } from '../../global/theme';
 
@@ -15,24 +16,24 @@ const ACTIONS = [
 /** The handle on a dock's inner edge: a drag resizes the dock, and a tap collapses or restores it. */
 export default function DockGrip({ side, name, shown, atTop, sizing, onShow }) {
   const [held, setHeld] = useState(false);
-  const growth = ({ translationX }) => (side === 'left' ? translationX : -translationX);
+  const { drag, drop } = sizing;
+  const outward = side === 'left' ? 1 : -1;
 
   const pan = Gesture.Pan()
     .withTestId(`${side}-grip`)
-    .runOnJS(true)
     .minDistance(DRAG_SLOP)
-    .onBegin(() => setHeld(true))
-    .onStart(() => onShow(true))
-    .onUpdate((event) => sizing.drag(growth(event)))
-    .onEnd((event, lifted) => sizing.drop(lifted ? growth(event) : 0))
-    .onFinalize(() => setHeld(false));
+    .onBegin(() => runOnJS(setHeld)(true))
+    .onStart(() => runOnJS(onShow)(true))
+    .onUpdate((event) => drag(outward * event.translationX))
+    .onEnd((event, lifted) => runOnJS(drop)(lifted ? outward * event.translationX : 0))
+    .onFinalize(() => runOnJS(setHeld)(false));
   const tap = Gesture.Tap()
     .runOnJS(true)
     .onEnd((_, lifted) => lifted && onShow(!shown));
 
   function act({ nativeEvent: { actionName } }) {
     if (actionName === 'activate') onShow(!shown);
-    else sizing.drop(actionName === 'widen' ? STEP : -STEP);
+    else drop(actionName === 'widen' ? STEP : -STEP);
   }
 
   return (

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import FaultBoundary from '../../components/FaultBoundary';
@@ -15,7 +16,7 @@ import OutputDock from '../../docks/output/OutputDock';
 import SceneTabs from '../../docks/scene-tree/SceneTabs';
 import ScriptDock from '../../docks/script/ScriptDock';
 import { useWorkspace } from '../../global/hooks';
-import { colors } from '../../global/theme';
+import { colors, sizes, space } from '../../global/theme';
 import TopBar from '../../navigation/TopBar';
 import Viewport from '../../viewport/Viewport';
 import DockGrip from './DockGrip';
@@ -26,7 +27,7 @@ import { usePanels } from './use-panels';
 
 const guarded = (panel) => <FaultBoundary>{panel}</FaultBoundary>;
 
-// Made once, so that React skips them while a dock is dragged wider.
+// Made once, so that React skips them when the layout around them changes.
 const SCENE_VIEW = (
   <>
     <SceneTabs />
@@ -71,8 +72,10 @@ export default function EditorLayout({ runner }) {
     borderRightWidth: insets.right,
     borderBottomWidth: Math.max(insets.bottom, keyboard),
   };
-  const dock = (side, { width }) =>
-    shown[side] && !codeAlone ? [styles.dock, styles[side], { width }] : styles.away;
+  const dock = (side, { style }) => [
+    shown[side] && !codeAlone ? [styles.dock, styles[side]] : styles.away,
+    style,
+  ];
 
   return (
     <View style={styles.fill}>
@@ -99,11 +102,11 @@ export default function EditorLayout({ runner }) {
           )}
         </View>
         <View style={styles.body}>
-          <View testID="left-dock" style={dock('left', left)}>
+          <Animated.View testID="left-dock" style={dock('left', left)}>
             <LeftDock stacked={tablet} />
-          </View>
+          </Animated.View>
           <View style={styles.fill}>
-            <View style={styles.fill}>
+            <View style={[styles.fill, keyboard === 0 && styles.roomy]}>
               <View style={styles.clipped}>{inScript ? SCRIPT_VIEW : SCENE_VIEW}</View>
               {!codeAlone && (
                 <>
@@ -129,9 +132,9 @@ export default function EditorLayout({ runner }) {
               <View style={typing ? styles.away : [styles.dock, styles.output]}>{OUTPUT}</View>
             )}
           </View>
-          <View testID="right-dock" style={dock('right', right)}>
+          <Animated.View testID="right-dock" style={dock('right', right)}>
             {INSPECTOR}
-          </View>
+          </Animated.View>
         </View>
       </View>
       {FILE_LAYER}
@@ -141,6 +144,8 @@ export default function EditorLayout({ runner }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1, minWidth: 0 },
+  // The tabs, then the grips between the viewport's two rows of tools.
+  roomy: { minHeight: 4 * sizes.target + 2 * space.xs },
   clipped: { flex: 1, overflow: 'hidden' },
   away: { display: 'none' },
   frame: { flex: 1, borderColor: colors.surface },
@@ -149,5 +154,5 @@ const styles = StyleSheet.create({
   dock: { overflow: 'hidden', borderColor: colors.divider, backgroundColor: colors.surface },
   left: { borderRightWidth: 1 },
   right: { borderLeftWidth: 1 },
-  output: { height: '44%', maxHeight: 240, borderTopWidth: 1 },
+  output: { height: '44%', maxHeight: 240, flexShrink: 1, borderTopWidth: 1 },
 });

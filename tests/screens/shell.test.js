@@ -90,17 +90,19 @@ test('acceptance 3: the editor is landscape, and its docks re-fit when the scree
   expect(lockAsync).toHaveBeenCalledWith(OrientationLock.LANDSCAPE);
   await edit(workspace);
 
+  const hasWidth = (dock, width) =>
+    waitFor(() => expect(screen.getByTestId(dock)).toHaveAnimatedStyle({ width }));
   const drag = [
     { state: State.BEGAN },
     { state: State.ACTIVE },
     { state: State.END, translationX: 900 },
   ];
   await act(async () => fireGestureHandler(getByGestureTestId('left-grip'), drag));
-  expect(screen.getByTestId('left-dock')).toHaveStyle({ width: Math.floor(844 * 0.45) });
+  await hasWidth('left-dock', Math.floor(844 * 0.45));
   setWindow('small');
-  expect(screen.getByTestId('left-dock')).toHaveStyle({ width: 640 * 0.45 });
+  await hasWidth('left-dock', 640 * 0.45);
   setWindow({ width: 2000, height: 900 });
-  expect(screen.getByTestId('right-dock')).toHaveStyle({ width: 2000 * 0.2 });
+  await hasWidth('right-dock', 2000 * 0.2);
 
   for (const [left, right] of [
     [47, 0],
