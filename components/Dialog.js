@@ -30,6 +30,8 @@ export default function Dialog({
 }) {
   const { cramped, height, padding } = useDialogRoom();
   const titleIcon = icon ?? tones[tone]?.icon;
+  // A title may end in its verb, after a long name.
+  const titleLines = header ? 1 : 3;
   const shown = actions.filter(Boolean);
   const buttons = shown.map((action, index) => (
     <Button
@@ -62,7 +64,7 @@ export default function Dialog({
       >
         <View style={styles.header}>
           {titleIcon && <Icon name={titleIcon} color={tones[tone]?.color ?? colors.accent} />}
-          <Label role="heading" numberOfLines={cramped ? 1 : 2} style={styles.title}>
+          <Label role="heading" numberOfLines={cramped ? 1 : titleLines} style={styles.title}>
             {title}
           </Label>
           {header && <View style={styles.beside}>{header}</View>}
@@ -112,7 +114,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     paddingHorizontal: space.lg,
   },
-  title: { ...type.heading, flexGrow: 1, flexShrink: 1 },
+  title: { ...type.heading, flexGrow: 1, flexShrink: 1, marginVertical: space.sm },
   beside: { flexGrow: 20, flexBasis: 180, marginLeft: space.xs },
   close: { marginLeft: -space.xs, marginRight: -space.md },
   scroller: { flexGrow: 0 },

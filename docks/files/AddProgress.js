@@ -12,7 +12,7 @@ export default function AddProgress({ progress, onClose }) {
       actions={[{ label: 'Cancel', kind: 'quiet', onPress: () => onClose() }]}
       onClose={onClose}
     >
-      <ProgressBar value={fraction} />
+      <ProgressBar label="Adding files" value={fraction} />
       <Label>{name || 'Getting ready…'}</Label>
     </Dialog>
   );

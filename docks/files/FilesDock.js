@@ -34,7 +34,7 @@ export default function FilesDock() {
 
   function renderBody() {
     if (listing.error) {
-      const retry = { label: 'Try again', onPress: catalog.start };
+      const retry = { label: 'Try Again', onPress: catalog.start };
       return <EmptyState compact tone="error" message={listing.error} actions={[retry]} />;
     }
     if (items.length === 0 && !listing.ready) return <Skeleton rows={5} />;

@@ -5,6 +5,7 @@ import { ActivityIndicator, Pressable, StyleSheet, Text, View } from 'react-nati
 import Badge from '../../components/Badge';
 import Disc from '../../components/Disc';
 import IconButton from '../../components/IconButton';
+import Label from '../../components/Label';
 import { rendererName } from '../../core/projects/project-summary';
 import { useServices } from '../../global/hooks';
 import { card, colors, sizes, space, type } from '../../global/theme';
@@ -32,7 +33,7 @@ function ProjectIcon({ problem, iconPath }) {
   );
 }
 
-export default function ProjectCard({ project, busy, onOpen, onMenu }) {
+export default function ProjectCard({ project, hasNamesake, busy, onOpen, onMenu }) {
   const { name, problem, renderer, trusted, lastOpenedAt } = project;
   const opened = describeOpened(lastOpenedAt);
   return (
@@ -51,6 +52,7 @@ export default function ProjectCard({ project, busy, onOpen, onMenu }) {
           <Text numberOfLines={1} style={type.subheading}>
             {name}
           </Text>
+          {hasNamesake && <Label style={type.caption}>{project.folderPath}</Label>}
           {problem ? (
             <Text numberOfLines={3} style={styles.problem}>
               {problem}

@@ -70,6 +70,7 @@ export default function ProjectList({ actions }) {
           renderItem={({ item }) => (
             <ProjectCard
               project={item}
+              hasNamesake={projects.some((other) => other !== item && other.name === item.name)}
               busy={actions.openingId === item.id}
               onOpen={() => actions.open(item)}
               onMenu={() => actions.showMenu(item)}
