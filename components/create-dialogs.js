@@ -76,6 +76,11 @@ export function createDialogs() {
     });
   }
 
+  function closeAll() {
+    hideToast();
+    store.getState().stack.forEach(({ close }) => close());
+  }
+
   return {
     store,
     show,
@@ -86,6 +91,7 @@ export function createDialogs() {
     menu,
     toast,
     hideToast,
+    closeAll,
     prompt: (props) => show((close) => <PromptDialog {...props} onClose={close} />),
     pick: (props) => show((close) => <PickerDialog {...props} onClose={close} />),
   };

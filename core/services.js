@@ -42,7 +42,8 @@ export function createServices(adapters) {
 
     async resume() {
       pauseStage(false);
-      if (!services.editor.store.getState().workspace) await projects.refresh();
+      const { workspace } = services.editor.store.getState();
+      await (workspace ? services.editor.checkOutside() : projects.refresh());
     },
   };
   services.editor = createEditor(services);

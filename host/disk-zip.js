@@ -18,6 +18,9 @@ import {
 } from '../core/adapters/zip-rules.js';
 import { UserError } from '../core/errors.js';
 
+const [STORED, DEFLATED] = [0, 8];
+const UNICODE_NAME_FIELD = 0x7075;
+
 // macOS writes UTF-8 names without setting the flag that says so.
 const nameOf = ({ generalPurposeBitFlag, fileNameRaw, extraFields }) =>
   isUtf8(fileNameRaw)
@@ -31,7 +34,19 @@ export const readRecords = (archive) =>
     archive.on('end', () => resolve(records)).on('error', reject);
   });
 
-const entryOf = (record) => zipEntry(nameOf(record), record.uncompressedSize, record.isEncrypted());
+function entryOf(record) {
+  const { fileNameRaw, extraFields, compressionMethod } = record;
+  const entry = zipEntry(nameOf(record), record.uncompressedSize, {
+    isEncrypted: record.isEncrypted(),
+    isGuessed: !isUtf8(fileNameRaw) && !extraFields.some(({ id }) => id === UNICODE_NAME_FIELD),
+  });
+  if (![STORED, DEFLATED].includes(compressionMethod)) {
+    throw new UserError(
+      'The ZIP has an unusual compression. Unpack it first, then import the folder.',
+    );
+  }
+  return entry;
+}
 
 export const isLink = ({ externalFileAttributes }) => externalFileAttributes >>> 28 === 0o12;
 

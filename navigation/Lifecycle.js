@@ -7,7 +7,7 @@ import { useServices } from '../global/hooks';
 /** Launches the services, and tells them when the app leaves the screen and comes back. */
 export default function Lifecycle() {
   const services = useServices();
-  const { attempt, alert } = useDialogs();
+  const { attempt, alert, closeAll } = useDialogs();
 
   useEffect(() => {
     attempt(services.launch);
@@ -22,6 +22,12 @@ export default function Lifecycle() {
     });
     return () => listener.remove();
   }, [services, attempt, alert]);
+
+  // Dialogs and toasts belong to the project that raised them.
+  useEffect(
+    () => services.editor.store.subscribe((_, before) => before.workspace && closeAll()),
+    [services, closeAll],
+  );
 
   return null;
 }

@@ -18,6 +18,8 @@ const STAGING = 'Cache/zip-staging';
 const SPACE_CHECK_MS = 250;
 // What other apps may write meanwhile, before the loss of space is put down to the ZIP.
 const SPACE_SLACK_BYTES = 512 * MIB;
+// In a name that is not UTF-8, Android replaces what it cannot read, and iOS reads it as Latin-1.
+const MISREAD = /[\uFFFD\x80-\xa0]/;
 
 // The library has one progress event and one cancel flag for all jobs.
 const inTurn = createInTurn();
@@ -29,7 +31,7 @@ async function readEntries(zipPath) {
     throw damagedZipError(cause);
   });
   return records.map(({ path, size, isEncrypted }) => ({
-    ...zipEntry(path, size, isEncrypted),
+    ...zipEntry(path, size, { isEncrypted, isGuessed: MISREAD.test(path) }),
     storedName: path,
   }));
 }

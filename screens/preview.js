@@ -28,8 +28,12 @@ function useSwitch(byDefault) {
   return { isOn, toggle: () => setChoice(!isOn) };
 }
 
-export default function PreviewScreen({ navigation }) {
+export default function Preview({ navigation }) {
   const workspace = useWorkspace();
+  return workspace && <Game workspace={workspace} navigation={navigation} />;
+}
+
+function Game({ workspace, navigation }) {
   const dialogs = useDialogs();
   const { run, services, project } = workspace;
   const session = useStore(run.store, (state) => state.session);

@@ -2,8 +2,11 @@ import { UserError } from '../errors.js';
 import { MAX_IMPORT_BYTES, MIB } from '../limits.js';
 import { fileError } from './file-errors.js';
 
-/** An entry as `{ path, size, isFolder }`, with forward slashes and none at either end. */
-export function zipEntry(storedName, size, isEncrypted) {
+/**
+ * An entry as `{ path, size, isFolder }`, with forward slashes and none at either end. It also has
+ * `isGuessed` if its name is in an old code page, which a ZIP does not name.
+ */
+export function zipEntry(storedName, size, { isEncrypted, isGuessed }) {
   if (isEncrypted)
     throw new UserError('The ZIP has a password. Unpack it first, then import the folder.');
   const name = storedName.replaceAll('\\', '/');
@@ -11,7 +14,12 @@ export function zipEntry(storedName, size, isEncrypted) {
   if (parts.includes('..') || /^(\/.|[a-z]:\/)|\0/i.test(name)) {
     throw new UserError(`The ZIP is unsafe: ${storedName} leads outside its folder.`);
   }
-  return { path: parts.join('/'), size, isFolder: name.endsWith('/') };
+  return {
+    path: parts.join('/'),
+    size,
+    isFolder: name.endsWith('/'),
+    ...(isGuessed && { isGuessed }),
+  };
 }
 
 export const totalSize = (entries) => entries.reduce((sum, entry) => sum + entry.size, 0);

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { UserError } from '../errors.js';
 import { createInTurn } from '../in-turn.js';
+import { isInPlace } from '../projects/project-identity.js';
 import { PROJECT_FILE } from '../projects/res-paths.js';
 import { openWorkspace } from '../workspace/open-workspace.js';
 import { LAST_PROJECT_ID } from './prefs.js';
@@ -22,21 +23,30 @@ export function createEditor(services) {
   const store = createStore(() => ({ workspace: null, openCount: 0 }));
   const inTurn = createInTurn();
 
-  /** An engine that hung or crashed leaves the mark, so that the next open offers Recovery. */
-  async function clearOpeningMark({ stage, project }) {
+  /** An engine that hung or crashed leaves `opening` set, so that the next open offers Recovery. */
+  async function endOpening({ stage, project }) {
     const { isSilent, status } = stage.store.getState();
     if (!isSilent && status !== 'failed') await projects.note(project.id, { opening: false });
   }
 
   async function release(workspace) {
-    await clearOpeningMark(workspace);
+    await endOpening(workspace);
     await projects.note(workspace.project.id, sizeOf(workspace));
     await workspace.close();
   }
 
-  async function clearMarkOnceDrawn(workspace) {
+  async function endOpeningOnceDrawn(workspace) {
     await workspace.stage.whenSettled();
-    if (store.getState().workspace === workspace) await clearOpeningMark(workspace);
+    if (store.getState().workspace === workspace) await endOpening(workspace);
+  }
+
+  /** A folder that was put into Projects is left as it is until there is an edit to lose. */
+  function markAtFirstEdit({ documents, project, notify }) {
+    const unsubscribe = documents.store.subscribe(() => {
+      if (documents.dirtyPaths().length === 0) return;
+      unsubscribe();
+      projects.mark(project.id).catch((error) => notify(error.message));
+    });
   }
 
   async function open(id, recovery) {
@@ -53,7 +63,8 @@ export function createEditor(services) {
       const workspace = await openWorkspace({ services, project, recovery: !opening });
       store.setState({ workspace, openCount: openCount + 1 });
       prefs.set(LAST_PROJECT_ID, id);
-      clearMarkOnceDrawn(workspace);
+      endOpeningOnceDrawn(workspace);
+      if (project.markedAt === null) markAtFirstEdit(workspace);
       if (project.problem) showDamage(workspace);
       return workspace;
     } catch (error) {
@@ -63,8 +74,29 @@ export function createEditor(services) {
     }
   }
 
+  const close = () =>
+    inTurn(async () => {
+      const { workspace } = store.getState();
+      store.setState({ workspace: null });
+      if (workspace) await release(workspace);
+    });
+
+  /** Closes a trusted project whose folder is no longer the one that was trusted, and says so. */
+  async function requireSameFolder() {
+    const { project, trusted } = store.getState().workspace;
+    if (!trusted || (await isInPlace(services.files, project))) return;
+    await close();
+    throw new UserError(
+      `${project.name} was closed: its folder was moved or replaced outside the app.`,
+    );
+  }
+
   return {
     store,
+    requireSameFolder,
+
+    /** Unsaved edits stay in the journal: save or discard them first. */
+    close,
 
     /** A project that is not trusted opens in Recovery, whatever is asked. */
     open: (id, { recovery = false } = {}) => inTurn(() => open(id, recovery)),
@@ -75,16 +107,14 @@ export function createEditor(services) {
     /** Autosave. The system may end the app in the background, and that is not the project's fault. */
     async suspend() {
       const { workspace } = store.getState();
-      if (workspace)
-        await Promise.all([workspace.documents.saveAll(), clearOpeningMark(workspace)]);
+      if (workspace) await Promise.all([workspace.documents.saveAll(), endOpening(workspace)]);
     },
 
-    /** Unsaved edits stay in the journal: save or discard them first. */
-    close: () =>
-      inTurn(async () => {
-        const { workspace } = store.getState();
-        store.setState({ workspace: null });
-        if (workspace) await release(workspace);
-      }),
+    /** Catches up with what was done to the open project outside the app. */
+    async checkOutside() {
+      const { fileOps } = store.getState().workspace;
+      await requireSameFolder();
+      await fileOps.checkOutside();
+    },
   };
 }

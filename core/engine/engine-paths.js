@@ -1,3 +1,5 @@
+import { cacheFolderOf, privateFolderOf } from '../projects/project-data.js';
+
 export const BRIDGE_ROOT = 'res://.godot/bridge';
 
 /** While this file exists, the `while` loops of packed scripts end. */
@@ -7,7 +9,7 @@ export const STOP_FILE = 'Cache/engine/stop';
 export const ERROR_TRAIL_FILE = 'Private/engine/errors.jsonl';
 
 /** Where `user://` leads for one project. */
-export const userFolderOf = (projectId) => `Private/projects/${projectId}/user`;
+export const userFolderOf = (projectId) => `${privateFolderOf(projectId)}/user`;
 
 /** One project's packs and converted media. */
-export const engineCacheOf = (projectId) => `Cache/projects/${projectId}/engine`;
+export const engineCacheOf = (projectId) => `${cacheFolderOf(projectId)}/engine`;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { isRespelling, parentOf } from '../adapters/app-paths.js';
+import { privateFolderOf } from '../projects/project-data.js';
 import { fileName, ROOT } from '../projects/res-paths.js';
 import { journalPath } from '../workspace/journal.js';
 import { joinBytes, looseText, sameBytes, toBytes } from './bytes.js';
@@ -20,7 +21,7 @@ const PLAN = z.object({
  */
 export function createDiskChange({ services, project, files: projectFiles }) {
   const { files } = services;
-  const folder = `Private/projects/${project.id}/change`;
+  const folder = `${privateFolderOf(project.id)}/change`;
   const planPath = `${folder}/plan.json`;
   const edits = { path: journalPath(project.id), backup: `${folder}/journal.json` };
   const backupOf = (index) => `${folder}/old/${index}`;

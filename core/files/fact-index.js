@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { cacheFolderOf } from '../projects/project-data.js';
 import { looseText } from './bytes.js';
 import { FACTS, hasIdentity, readIdentity, readReferences } from './file-facts.js';
 import { canRefer } from './references.js';
@@ -23,7 +24,7 @@ const identityOf = ({ uid, resourceType, scriptClass, script = {} } = {}) =>
  * again. It is stored as short JSON lines, which can be parsed a slice at a time.
  */
 export function createFactIndex({ services, project, files }, slicer) {
-  const cachePath = `Cache/projects/${project.id}/files.jsonl`;
+  const cachePath = `${cacheFolderOf(project.id)}/files.jsonl`;
   const records = new Map();
   let isUnsaved = false;
 

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import { UserError } from '../errors.js';
+import { isPastKeeping } from '../limits.js';
+import { namesIn, privateFolderOf } from '../projects/project-data.js';
 import { fileName, folderOf, isWithin, ROOT } from '../projects/res-paths.js';
 import { looseText } from './bytes.js';
 import { filesOf, withSidecars } from './groups.js';
@@ -7,8 +9,6 @@ import { strayMoves } from './move.js';
 import { clashOf } from './names.js';
 
 const VERSION = 1;
-export const KEPT_DAYS = 30;
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 // `paths` is what the user deleted. `parts` adds the sidecars, and part n lies under the name n.
 const NOTE = z.object({
@@ -23,7 +23,7 @@ const NOTE = z.object({
 export function createTrash(workspace, change) {
   const { catalog, documents, tabs, project } = workspace;
   const { files } = workspace.services;
-  const folder = `Private/projects/${project.id}/trash`;
+  const folder = `${privateFolderOf(project.id)}/trash`;
   // By deletion: what brings back the documents and tabs that this session had open.
   const reopeners = new Map();
 
@@ -57,8 +57,7 @@ export function createTrash(workspace, change) {
 
   /** `[{ id, paths, deletedAt, sizeBytes }]`, the newest first. */
   async function list() {
-    const items = (await files.stat(folder)) ? await files.list(folder) : [];
-    const notes = await Promise.all(items.map(({ name }) => read(name)));
+    const notes = await Promise.all((await namesIn(files, folder)).map(read));
     return notes.flat().sort((a, b) => b.deletedAt - a.deletedAt);
   }
 
@@ -79,9 +78,9 @@ export function createTrash(workspace, change) {
     plan,
     empty: () => files.remove(folder),
 
-    async dropOld(now = Date.now()) {
+    async dropOld() {
       for (const { id, deletedAt } of await list()) {
-        if (now - deletedAt > KEPT_DAYS * DAY_MS) await files.remove(`${folder}/${id}`);
+        if (isPastKeeping(deletedAt)) await files.remove(`${folder}/${id}`);
       }
     },
 

@@ -4,8 +4,13 @@ import { UserError } from '../errors.js';
 import { depthOf, readFolderSource, readZipSource } from './import-sources.js';
 import { folderNameFor } from './names.js';
 import { PROJECT_FILE_NAME, readProjectSettings } from './project-summary.js';
-import { withDraftFolder } from './transfer-rules.js';
-import { switchRenderer, warningsAboutFiles, warningsAboutSettings } from './unsupported.js';
+import { listSource, withDraftFolder } from './transfer-rules.js';
+import {
+  switchRenderer,
+  warningsAboutFiles,
+  warningsAboutLinks,
+  warningsAboutSettings,
+} from './unsupported.js';
 
 /** The projects that may be imported: the one at the top, or else those one level down. */
 function importableRoots(roots) {
@@ -57,7 +62,7 @@ export function startImport(adapters, index, picked) {
 
     const { entries, copy } = await source.open(root);
     const totalBytes = totalSize(entries);
-    const aboutFiles = warningsAboutFiles(entries.map(({ path }) => path));
+    const aboutFiles = warningsAboutFiles(entries);
     store.setState({
       state: 'copying',
       fileCount: entries.length,
@@ -70,12 +75,18 @@ export function startImport(adapters, index, picked) {
 
     const settings = await readProjectSettings(adapters.files, folder);
     if (!settings.canOpen) throw new UserError(settings.problem);
+    const arrived = await listSource(adapters.files, folder);
+    const bytes = totalSize(arrived);
     await switchRenderer(settings);
     refuseIfCancelled(signal);
     const folderName = folderNameFor(settings.name || root.slice(0, -1) || source.name);
-    const project = await index.adopt(folder, folderName, { sizeBytes: totalBytes });
-    const warnings = [...warningsAboutSettings(settings), ...aboutFiles];
-    return { state: 'done', project, warnings, bytes: totalBytes };
+    const project = await index.adopt(folder, folderName, { sizeBytes: bytes });
+    const warnings = [
+      ...warningsAboutSettings(settings),
+      ...aboutFiles,
+      ...warningsAboutLinks(entries, arrived),
+    ];
+    return { state: 'done', project, warnings, bytes, fileCount: arrived.length };
   }
 
   const finished = withDraftFolder(adapters, copyInto)

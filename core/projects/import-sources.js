@@ -29,6 +29,12 @@ export async function readZipSource({ files, zip }, picked, draft, signal) {
   const bytes = totalSize(stored);
   requireWithinLimits(Math.max(stored.length, listed.length - stored.length), bytes);
   const kept = stored.filter(({ path }) => !isLeftOut(path));
+  const guessed = kept.filter(({ isGuessed }) => isGuessed).map(({ path }) => path);
+  if (new Set(guessed).size < guessed.length) {
+    throw new UserError(
+      'Some names in the ZIP are not UTF-8, and cannot be told apart. Unpack it first, then import the folder.',
+    );
+  }
 
   async function copy(root, onProgress) {
     await requireSpace(files, 'Import', picked.size + bytes, picked.size);
@@ -51,7 +57,7 @@ export async function readZipSource({ files, zip }, picked, draft, signal) {
     open: async (root) => ({
       entries: kept
         .filter(({ path }) => path.startsWith(root))
-        .map(({ path, size }) => ({ path: path.slice(root.length), size })),
+        .map((entry) => ({ ...entry, path: entry.path.slice(root.length) })),
       copy: (onProgress) => copy(root, onProgress),
     }),
   };

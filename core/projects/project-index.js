@@ -4,15 +4,11 @@ import { createStored } from '../app/stored.js';
 import { UserError } from '../errors.js';
 import { createInTurn } from '../in-turn.js';
 import { freeFolderName } from './names.js';
-import { decodeText } from './project-files.js';
+import { namesIn } from './project-data.js';
+import { isInPlace, matchRecords, newRecord, readMarker, writeMarker } from './project-identity.js';
 import { summarize } from './project-summary.js';
 
 export const PROJECTS = 'Projects';
-
-// It tells this folder from another of the same name, and says nothing about trust. It lies in
-// `.godot/`, which import, export and version control all leave out.
-const ID_FILE = '.godot/game_editor_id';
-const ID_LENGTH = 36;
 
 const recordSchema = z.object({
   id: z.uuid(),
@@ -25,44 +21,13 @@ const recordSchema = z.object({
   lastOpenedAt: z.iso.datetime().nullable(),
   sizeBytes: z.int().nonnegative(),
   mainScenePath: z.string().nullable(),
-  hasIdFile: z.boolean(),
+  // The time of the folder's marker, or null while it has none of its own.
+  markedAt: z.number().nullable(),
   // Set while a project opens. If it is still set at the next open, the app died meanwhile.
   opening: z.boolean(),
 });
 
-const newRecord = (id) => ({
-  id,
-  origin: 'import',
-  sourceExampleId: null,
-  trusted: false,
-  createdAt: new Date().toISOString(),
-  lastOpenedAt: null,
-  sizeBytes: 0,
-  opening: false,
-});
-
 const lastTouched = (project) => Date.parse(project.lastOpenedAt ?? project.createdAt);
-
-/** Gives each folder, `{ folderPath, idOnDisk }`, its record from `known` or a new untrusted one. */
-function matchRecords(folders, known, newId) {
-  const byPath = new Map(known.map((record) => [record.folderPath, record]));
-  const claimed = new Set();
-  const claim = (record) => (claimed.has(record.id) ? null : claimed.add(record.id) && record);
-
-  const inPlace = folders.map(({ folderPath, idOnDisk }) => {
-    const record = byPath.get(folderPath);
-    const expectedId = record?.hasIdFile || record?.trusted ? record.id : null;
-    return record && (!expectedId || idOnDisk === expectedId) ? claim(record) : null;
-  });
-
-  // A folder renamed from outside keeps its record; after a lost index it keeps just its id, and
-  // with that its unsaved edits and saved games.
-  return folders.map(({ idOnDisk }, index) => {
-    if (inPlace[index]) return inPlace[index];
-    const moved = idOnDisk && claim(known.find(({ id }) => id === idOnDisk) ?? newRecord(idOnDisk));
-    return moved ? { ...moved, hasIdFile: true } : { ...newRecord(newId()), hasIdFile: false };
-  });
-}
 
 /**
  * The list of projects. The Projects folder is the truth; the stored index adds only what the
@@ -76,11 +41,12 @@ export function createProjectIndex({ files, storage, newId }) {
   let loaded = false;
 
   const all = () => store.getState().projects;
+  const allBut = (id) => all().filter((other) => other.id !== id);
+  const find = (id) => all().find((other) => other.id === id);
 
   function get(id) {
-    const project = all().find((other) => other.id === id);
-    if (!project) throw new UserError('That project was removed or replaced outside the app.');
-    return project;
+    if (!find(id)) throw new UserError('That project was removed or replaced outside the app.');
+    return find(id);
   }
 
   async function publish(projects) {
@@ -89,27 +55,19 @@ export function createProjectIndex({ files, storage, newId }) {
     await stored.keep(projects);
   }
 
-  async function readId(folderPath) {
-    const path = `${folderPath}/${ID_FILE}`;
-    try {
-      const text = decodeText(await files.readBytes(path, { offset: 0, length: ID_LENGTH }), path);
-      return z.uuid().safeParse(text).data ?? null;
-    } catch (error) {
-      // Absent or unreadable, it proves nothing, and the folder is treated as a stranger.
-      if (error instanceof UserError) return null;
-      throw error;
-    }
+  async function put(record) {
+    const summary = await summarize(files, record.folderPath);
+    await publish([{ ...record, ...summary }, ...allBut(record.id)]);
+    return get(record.id);
   }
-
-  const writeId = (folderPath, id) => files.write(`${folderPath}/${ID_FILE}`, id);
 
   async function readFolder({ name }) {
     const folderPath = `${PROJECTS}/${name}`;
-    const [idOnDisk, summary] = await Promise.all([
-      readId(folderPath),
+    const [marker, summary] = await Promise.all([
+      readMarker(files, folderPath),
       summarize(files, folderPath),
     ]);
-    return { folderPath, idOnDisk, summary };
+    return { folderPath, marker, summary };
   }
 
   async function scan() {
@@ -133,7 +91,11 @@ export function createProjectIndex({ files, storage, newId }) {
 
   return {
     store,
+    find,
     get,
+
+    /** Whether the folder has been read, once the scans under way have ended. */
+    isLoaded: () => inTurn(() => loaded),
 
     refresh: () =>
       inTurn(scan).catch((error) => store.setState({ status: 'failed', error: error.message })),
@@ -145,16 +107,12 @@ export function createProjectIndex({ files, storage, newId }) {
     /** Moves a finished folder into Projects in one step, under a free name. */
     adopt: (draftFolder, folderName, facts) =>
       change(async () => {
-        const record = { ...newRecord(newId()), ...facts, hasIdFile: true };
-        const taken = (await files.list(PROJECTS)).map(({ name }) => name);
-        const folderPath = `${PROJECTS}/${freeFolderName(folderName, taken)}`;
-        await writeId(draftFolder, record.id);
+        const record = { ...newRecord(newId()), ...facts };
+        const name = freeFolderName(folderName, await namesIn(files, PROJECTS));
+        const folderPath = `${PROJECTS}/${name}`;
+        await writeMarker(files, draftFolder, record.id);
         await files.move(draftFolder, folderPath);
-        await publish([
-          { ...record, folderPath, ...(await summarize(files, folderPath)) },
-          ...all(),
-        ]);
-        return get(record.id);
+        return put({ ...record, folderPath, ...(await readMarker(files, folderPath)) });
       }),
 
     /**
@@ -163,24 +121,9 @@ export function createProjectIndex({ files, storage, newId }) {
      */
     update: (id, edit) =>
       change(async () => {
-        const { folderPath, hasIdFile } = get(id);
-        const isThere = hasIdFile
-          ? (await readId(folderPath)) === id
-          : await files.stat(folderPath);
-        if (!isThere) await scan();
-        const others = all().filter((other) => other.id !== id);
+        if (!(await isInPlace(files, get(id)))) await scan();
         const fields = await edit(get(id));
-        if (!fields) return publish(others);
-        const project = { ...get(id), ...fields };
-        try {
-          if (!project.hasIdFile) await writeId(project.folderPath, id);
-          project.hasIdFile = true;
-        } catch (error) {
-          // Trust needs the id. Unsaved edits need it only once the folder or the index changes.
-          if (project.trusted) throw error;
-        }
-        await publish([{ ...project, ...(await summarize(files, project.folderPath)) }, ...others]);
-        return get(id);
+        return fields ? put({ ...get(id), ...fields }) : publish(allBut(id));
       }),
   };
 }

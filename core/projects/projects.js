@@ -3,6 +3,8 @@ import { EXAMPLES } from './examples.js';
 import { EXPORTS, startExport } from './export-project.js';
 import { startImport } from './import-project.js';
 import { clashProblem, folderNameFor, folderNameProblem, projectNameProblem } from './names.js';
+import { namesIn, removeProjectData, sweepProjectData } from './project-data.js';
+import { readMarker, writeMarker } from './project-identity.js';
 import { createProjectIndex, PROJECTS } from './project-index.js';
 import { NAME_KEY, readProjectSettings } from './project-summary.js';
 import { fileName } from './res-paths.js';
@@ -56,10 +58,14 @@ export function createProjects(adapters) {
     return { folderPath };
   }
 
+  async function mark({ id, folderPath, markedAt }) {
+    if (markedAt === null) await writeMarker(files, folderPath, id);
+    return { ...(await readMarker(files, folderPath)) };
+  }
+
   async function remove({ id, folderPath }) {
-    for (const path of [folderPath, `Private/projects/${id}`, `Cache/projects/${id}`]) {
-      await files.remove(path);
-    }
+    await files.remove(folderPath);
+    await removeProjectData(files, id);
     return null;
   }
 
@@ -71,11 +77,12 @@ export function createProjects(adapters) {
     newProblems,
     renameProblem,
 
-    /** Clears away what a killed import or export left, and none that has started since. */
+    /** Clears away what killed imports and exports left, and the data of projects long gone. */
     async sweep() {
-      const drafts = (await files.stat(DRAFTS)) ? await files.list(DRAFTS) : [];
+      const drafts = await namesIn(files, DRAFTS);
       await files.remove(EXPORTS);
-      for (const { name } of drafts) await files.remove(`${DRAFTS}/${name}`);
+      for (const name of drafts) await files.remove(`${DRAFTS}/${name}`);
+      if (await index.isLoaded()) await sweepProjectData(files, index.find);
     },
 
     /** `template` is '2d' or '3d'. */
@@ -96,6 +103,9 @@ export function createProjects(adapters) {
     recheck: (id) => index.update(id, () => ({})),
     rename: (id, name) => index.update(id, (project) => rename(project, name)),
     remove: (id) => index.update(id, remove),
-    trust: (id) => index.update(id, () => ({ trusted: true })),
+    /** Lets the project's data find its folder again after a rename outside or a lost index. */
+    mark: (id) => index.update(id, mark),
+    trust: (id) =>
+      index.update(id, async (project) => ({ ...(await mark(project)), trusted: true })),
   };
 }

@@ -19,8 +19,11 @@ export function leftOutPart(path) {
 
 export const isLeftOut = (path) => leftOutPart(path) !== null;
 
-export const measureSource = async (files, folder) =>
-  totalSize(await entriesToZip(files, folder, isLeftOut));
+/** `[{ path, size }]` of a project's own files. */
+export const listSource = async (files, folder) =>
+  (await entriesToZip(files, folder, isLeftOut)).filter(({ isFolder }) => !isFolder);
+
+export const measureSource = async (files, folder) => totalSize(await listSource(files, folder));
 
 /** `alreadyUsed` is the part of `bytes` that the job has written so far. */
 export async function requireSpace(files, job, bytes, alreadyUsed = 0) {

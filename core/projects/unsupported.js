@@ -1,3 +1,4 @@
+import { folded } from '../adapters/app-paths.js';
 import { nameSome } from '../amounts.js';
 import { COMPATIBILITY, RENDERER_KEY, rendererName } from './project-summary.js';
 
@@ -10,6 +11,8 @@ const FILE_RULES = [
   { pattern: /^addons\/.+\/plugin\.cfg$/i, says: 'Editor plugins are kept, but never run here' },
   { pattern: /\.(blend|dae)$/i, says: 'These models will not show until exported as glTF' },
 ];
+const GUESSED_NAMES =
+  'These names are not UTF-8 in the ZIP. If misspelt, scenes will not find them';
 
 function isNewerThanEngine(version) {
   const [major, minor] = version.split('.').map(Number);
@@ -17,11 +20,28 @@ function isNewerThanEngine(version) {
   return major === ourMajor ? minor > ourMinor : major > ourMajor;
 }
 
-export const warningsAboutFiles = (paths) =>
-  FILE_RULES.flatMap(({ pattern, says }) => {
-    const matches = paths.filter((path) => pattern.test(path));
-    return matches.length > 0 ? `${says}: ${nameSome(matches)}` : [];
-  });
+const warning = (says, entries) =>
+  entries.length > 0 ? [`${says}: ${nameSome(entries.map(({ path }) => path))}`] : [];
+
+export const warningsAboutFiles = (entries) => [
+  ...FILE_RULES.flatMap(({ pattern, says }) =>
+    warning(
+      says,
+      entries.filter(({ path }) => pattern.test(path)),
+    ),
+  ),
+  ...warning(
+    GUESSED_NAMES,
+    entries.filter(({ isGuessed }) => isGuessed),
+  ),
+];
+
+/** A phone cannot tell which of a ZIP's `entries` are links, but only those have not `arrived`. */
+export function warningsAboutLinks(entries, arrived) {
+  const paths = new Set(arrived.map(({ path }) => folded(path)));
+  const links = entries.filter(({ path }) => !paths.has(folded(path)));
+  return warning('Symbolic links were left out', links);
+}
 
 export function warningsAboutSettings({ problem, renderer, features }) {
   if (problem) return [problem];

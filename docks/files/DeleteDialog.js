@@ -5,7 +5,7 @@ import Skeleton from '../../components/Skeleton';
 import { countOf } from '../../core/amounts';
 import { findDependants } from '../../core/files/dependants';
 import { filesOf, outermost } from '../../core/files/groups';
-import { KEPT_DAYS } from '../../core/files/trash';
+import { KEPT_DAYS } from '../../core/limits';
 import { useWorkspace } from '../../global/hooks';
 import { nameAll } from './describe-item';
 import FileLinks from './FileLinks';

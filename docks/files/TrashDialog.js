@@ -6,7 +6,7 @@ import EmptyState from '../../components/EmptyState';
 import Row from '../../components/Row';
 import Skeleton from '../../components/Skeleton';
 import { formatBytes } from '../../core/amounts';
-import { KEPT_DAYS } from '../../core/files/trash';
+import { KEPT_DAYS } from '../../core/limits';
 import { fileName } from '../../core/projects/res-paths';
 import { useWorkspace } from '../../global/hooks';
 import { space } from '../../global/theme';

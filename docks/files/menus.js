@@ -145,7 +145,7 @@ export function createMenus({ workspace, dialogs, actions }) {
           browser.startSelecting([]),
         ),
         entry('Recently deleted', 'delete-restore', showTrash),
-        entry('Refresh', 'refresh', fileOps.checkOutside),
+        entry('Refresh', 'refresh', services.editor.checkOutside),
       ],
     });
   }

@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { useDialogs } from '../../components/use-dialogs';
 import { firstConflict } from '../../core/files/outside';
 import { fileName, PROJECT_FILE } from '../../core/projects/res-paths';
@@ -23,17 +22,10 @@ const QUESTIONS = {
   },
 };
 
-/** Looks at the disk on each return to the app, and asks about files that changed on both sides. */
+/** Asks about each file that has changed both here and outside the app. */
 export function useOutsideChanges() {
   const { documents, fileOps } = useWorkspace();
   const dialogs = useDialogs();
-
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') dialogs.attempt(fileOps.checkOutside);
-    });
-    return () => subscription.remove();
-  }, [dialogs, fileOps]);
 
   useEffect(() => {
     let isAsking = false;

@@ -19,9 +19,7 @@ export function useCloseGuard() {
     await finishTyping();
     const unsaved = documents.dirtyPaths();
     const names = nameSome(unsaved.map(fileName));
-    if (!(await settleUnsaved(dialogs, documents, unsaved, names))) return;
-    dialogs.hideToast();
-    await editor.close();
+    if (await settleUnsaved(dialogs, documents, unsaved, names)) await editor.close();
   }
 
   usePreventRemove(Boolean(workspace), alone(close));

@@ -20,9 +20,8 @@ export function useRun() {
     const { project } = current();
     if ((await warnOfUntrustedCode(dialogs, project)) !== 'normal') return;
     await projects.trust(project.id);
-    await (
-      await editor.reopen({ recovery: false })
-    ).opened;
+    const { opened } = await editor.reopen({ recovery: false });
+    await opened;
   }
 
   const visitPaywall = () =>
@@ -49,6 +48,7 @@ export function useRun() {
 
   async function run(scenePath) {
     await finishTyping();
+    await editor.requireSameFolder();
     if (!current().trusted) await leaveRecovery();
     const workspace = current();
     if (!workspace.trusted) return;

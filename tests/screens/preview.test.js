@@ -44,3 +44,16 @@ test('a crash shows its last error, which leads to its line', async () => {
     textPath: 'res://main.gd',
   });
 });
+
+test('a project whose folder is taken away during a run closes, with its dialogs', async () => {
+  const { workspace, services } = await run('pass');
+  await reaches(workspace, 'running');
+  await tap('Preview options');
+  await setAppState('background');
+  await services.files.move(workspace.project.folderPath, 'Projects/Moved');
+  await setAppState('active');
+  await find(/was closed: its folder was moved/);
+  await tap('OK');
+  await find('Untrusted');
+  expect(sessionOf(workspace).state).toBe('ended');
+});

@@ -44,6 +44,12 @@ export async function launchProjects(replace) {
   return relaunch(replace);
 }
 
+/** `launchProjects` with one new project, `game`. */
+export async function launchWithGame(replace) {
+  const app = await launchProjects(replace);
+  return { ...app, game: await app.projects.create({ name: 'Game', template: '2d' }) };
+}
+
 /** A game whose tool script writes where it runs, 'editor' or 'game', into the file `mark`. */
 export const projectWithToolScript = (mark) => ({
   'project.godot': 'config_version=5\n\n[application]\n\nrun/main_scene="res://main.tscn"\n',

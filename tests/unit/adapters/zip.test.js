@@ -1,28 +1,16 @@
 import assert from 'node:assert/strict';
 import fs from 'node:fs';
-import { buffer } from 'node:stream/consumers';
 import { after, beforeEach, describe, test } from 'node:test';
-import yazl from 'yazl';
 import { entriesToZip } from '../../../core/adapters/zip-rules.js';
 import { MIB } from '../../../core/limits.js';
 import { openPhoneTwin, TWINS } from '../../support/twins/twins.js';
+import { zipOf } from '../../support/zips.js';
 
 const [ZIP, OUT] = ['Cache/my game 100%.zip', 'Private/un packed'];
 const CENTRAL_RECORD = 'PK\x01\x02';
 
 const sample = (name) =>
   fs.readFileSync(new URL(`../../fixtures/cases/zips/${name}.zip`, import.meta.url));
-
-/** An uncompressed ZIP of `[name, text, options]` entries; one without text is a folder. */
-function zipOf(entries) {
-  const archive = new yazl.ZipFile();
-  for (const [name, text, options] of entries) {
-    if (text === undefined) archive.addEmptyDirectory(name);
-    else archive.addBuffer(Buffer.from(text), name, { compress: false, ...options });
-  }
-  archive.end();
-  return buffer(archive.outputStream);
-}
 
 const pathsOf = (entries) =>
   entries.map(({ path, isFolder }) => path + (isFolder ? '/' : '')).sort();

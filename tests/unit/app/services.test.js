@@ -154,7 +154,18 @@ test('unsaved edits find their folder after it is renamed outside and the index 
   await next.editor.close();
 });
 
-test('a project with a damaged project file opens on the faulty line', async () => {
+test('a trusted project is closed when another folder takes its place while it is open', async () => {
+  const { launch, files } = createDevice();
+  const { projects, editor, resume } = await launch();
+  await editor.open((await projects.create({ name: 'Game', template: '2d' })).id);
+  await resume();
+  await files.remove('Projects/Game');
+  await files.write('Projects/Game/project.godot', 'config_version=5\n');
+  await assert.rejects(resume(), /Game was closed: its folder was moved or replaced/);
+  assert.equal(editor.store.getState().workspace, null);
+});
+
+test('a project with a damaged project file opens on the faulty line, and is left as it is', async () => {
   const { launch, files } = createDevice();
   await files.write('Projects/Cut/project.godot', '[application]\nconfig/name="Cu');
   const { projects, editor } = await launch();
@@ -165,6 +176,7 @@ test('a project with a damaged project file opens on the faulty line', async () 
     ['res://project.godot', { line: 2 }],
   );
   await editor.close();
+  assert.equal(await files.stat('Projects/Cut/.godot'), null);
 });
 
 test('a dock is 20 to 45% of any screen', () => {
