@@ -37,6 +37,11 @@ const SAVED_AS = [
 export const classOfFile = ({ catalog }, path) =>
   catalog.get(path)?.resourceType || (BY_EXTENSION.get(extensionOf(path)) ?? BY_KIND[kindOf(path)]);
 
+/** The `class_name` of a saved resource's script, or else the file's engine class. */
+export const classNameOfFile = (workspace, path) =>
+  (kindOf(path) === 'resource' && workspace.catalog.get(path)?.scriptClass) ||
+  classOfFile(workspace, path);
+
 /** The `{ type, path, uid }` that `addExternal` takes. */
 export function externalFor(workspace, path) {
   const exact = classOfFile(workspace, path) ?? 'Resource';
@@ -53,7 +58,6 @@ export function classFits(workspace, name, hint) {
 }
 
 export function fileFits(workspace, entry, hint) {
-  const name =
-    (entry.kind === 'resource' && entry.scriptClass) || classOfFile(workspace, entry.path);
+  const name = classNameOfFile(workspace, entry.path);
   return Boolean(name) && classFits(workspace, name, hint);
 }

@@ -19,16 +19,10 @@ export function groupsFor({ documents }, nodes) {
 }
 
 export function setMembership({ documents, sceneOps }, nodes, name, isMember) {
-  const gesture = documents.startGesture(isMember ? 'Add to group' : 'Remove from group');
-  try {
+  documents.inOneStep(isMember ? 'Add to group' : 'Remove from group', () => {
     for (const node of nodes.filter(({ groups }) => groups.includes(name) !== isMember)) {
-      sceneOps.setGroups(
-        node,
-        isMember ? [...node.groups, name] : node.groups.filter((other) => other !== name),
-      );
+      const others = node.groups.filter((other) => other !== name);
+      sceneOps.setGroups(node, isMember ? [...others, name] : others);
     }
-    gesture.finish();
-  } finally {
-    gesture.cancel();
-  }
+  });
 }

@@ -56,6 +56,6 @@ export function callGlobal(name, args, returns) {
   if (name === 'Color8') return colorOfBytes(numbers);
   const apply = FUNCTIONS.get(name) ?? FUNCTIONS.get(name.replace(/[fi]$/, ''));
   const ofArguments = args.every((arg) => arg.type === 'int') ? 'int' : 'float';
-  const type = returns === 'Variant' ? ofArguments : returns;
+  const type = returns === 'Nil' ? ofArguments : returns;
   return apply && convert(variant('float', apply(...numbers)), type);
 }

@@ -1,6 +1,7 @@
 // What can be known of an expression without running the script. A result is
 //   { type, value }  a constant          { type }  only its type is known
 //   { names: type }  the name of a type  {}        nothing is known
+//   { returns: type }  a function
 // and a type is `{ name }` with a Variant type's name, plus `items` for a typed container,
 // `enumValues` for an enum, or `native` and maybe `scope` (a script's class) for an Object.
 import { UserError } from '../../errors.js';
@@ -49,19 +50,15 @@ function call({ callee, args }, scope) {
     const loaded = values?.[0]?.type === 'String' ? scope.preload(values[0].value) : UNKNOWN;
     return callee.text === 'load' ? { type: scope.typeNamed('Resource') } : loaded;
   }
-  const { names } = run(callee, scope);
+  const { names, returns, isEngineFunction } = run(callee, scope);
   if (names) {
     const namedColor = (name) => scope.memberOf(names, name).value;
     return { type: names, value: values ? construct(names.name, values, namedColor) : undefined };
   }
-  const object = callee.kind === 'member' ? run(callee.object, scope) : null;
-  if (object?.names && callee.name === 'new') return { type: object.names };
-  if (object) return { type: scope.returnTypeOf(object.names ?? object.type, callee.name) };
-  const type = scope.returnTypeOf(scope.type, callee.text);
-  const global = !type && scope.globalFunction(callee.text);
-  if (!global) return { type };
-  const value = values && callGlobal(global.name, values, global.returns);
-  return value ? constant(value) : { type: scope.typeNamed(global.returns) };
+  if (callee.name === 'new') return { type: run(callee.object, scope).names };
+  const isKnown = values && isEngineFunction && callee.kind === 'name';
+  const value = isKnown && callGlobal(callee.text, values, returns?.name);
+  return value ? constant(value) : { type: returns };
 }
 
 const RULES = {

@@ -84,7 +84,7 @@ function hintOf(classes, name, args, type = ANY) {
 
 /** How a file names the type of a container's items; a script class goes by its script. */
 function itemTypeOf(type) {
-  if (type?.scope && !type.scope.isInner) return variant('Resource', type.scope.path);
+  if (type?.scope && !type.scope.owner.outer) return variant('Resource', type.scope.path);
   return !type || type.name === 'Nil' ? undefined : (type.native ?? type.name);
 }
 

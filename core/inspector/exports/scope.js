@@ -1,15 +1,26 @@
+// The script editor's resolver finds what a name stands for. This gives that in evaluate.js's terms.
+import { TYPE_NAMES } from '../../classes/description.js';
+import { parseVariant } from '../../formats/parse-variant.js';
 import { variant } from '../../formats/variant.js';
-import { resolvePath } from '../../projects/res-paths.js';
-import { engineGlobal, engineMember, engineType } from './engine-names.js';
-import { asType, evaluate, UNKNOWN } from './evaluate.js';
+import { createResolver } from '../../script/symbols/resolver.js';
+import { asType, constant, evaluate, UNKNOWN } from './evaluate.js';
+
+function engineType(classes, name) {
+  if (classes.has(name)) return { name: 'Object', native: name };
+  if (name === 'Variant') return { name: 'Nil' };
+  return TYPE_NAMES.includes(name) ? { name } : undefined;
+}
+
+const resolverType = ({ scope, values, native, name }) =>
+  scope?.owner ?? (values ? { values, isClass: true } : { engine: native ?? name });
 
 /**
- * The names that one GDScript class can see. `members` is its `readDeclarations`, and `outer` the
- * scope around an inner class. `project` gives `classes`, `scopeAt(path)`, `scopeNamed(name)` for
- * global classes and autoloads, and `resourceAt(path)` -> `{ path, native, scriptClass }`.
+ * Gives `scopeOf(owner)`: where the expressions of one of the resolver's script classes are
+ * evaluated. `project` is the resolver's, with `resourceAt(from, path)` -> `{ path, className }`.
  */
-export function createScope(project, path, members, outer = null) {
+export function createScopes(project) {
   const { classes } = project;
+  const resolver = () => createResolver(project);
   const known = new Map();
 
   /** An answer is worked out once. A definition that leads back to itself finds nothing. */
@@ -18,26 +29,21 @@ export function createScope(project, path, members, outer = null) {
     return known.get(key);
   }
 
-  const resourceAt = (target) => project.resourceAt(resolvePath(path, target));
+  function typeFrom(found) {
+    if (found?.values) return enumType(found.values);
+    return found?.declared ? scopeOf(found).type : engineType(classes, found?.engine);
+  }
 
-  const baseType = () =>
-    once('extends', () => {
-      const base = members.extendsPath
-        ? project.scopeAt(resourceAt(members.extends).path)?.type
-        : evaluate(members.extends ?? 'RefCounted', outer ?? scope).names;
-      // Asking for the far end finds out a circle of `extends`.
-      return base?.native ? base : undefined;
-    });
-
-  function enumType(declaration) {
-    if (known.has(declaration)) return known.get(declaration);
+  function enumType(values) {
+    if (known.has(values)) return known.get(values);
     // Known before it is filled, since a value may be written in terms of those before it.
-    const type = { name: 'int', enumValues: [] };
-    known.set(declaration, type);
+    const type = { name: 'int', values, enumValues: [] };
+    known.set(values, type);
     let next = 0;
-    for (const { name, initializer } of declaration.values) {
+    for (const { name, value, initializer, owner } of values) {
+      const scope = initializer && scopeOf(owner);
       const find = (other) => enumMember(type, other) ?? scope.find(other);
-      next = Number(evaluate(initializer, { ...scope, find }).value?.value ?? next);
+      next = Number(value ?? evaluate(initializer, { ...scope, find }).value?.value ?? next);
       type.enumValues.push([name, next++]);
     }
     return type;
@@ -48,74 +54,53 @@ export function createScope(project, path, members, outer = null) {
     return entry && { type, value: variant('int', entry[1]) };
   }
 
-  function declared(name) {
-    const named = (list) => list.find((member) => member.name === name);
-    const [constant, variable] = [named(members.constants), named(members.variables)];
-    if (constant) return scope.read(constant);
-    if (variable) return { type: scope.read(variable).type };
-    if (named(members.enums)) return { names: enumType(named(members.enums)) };
-    const inner = named(members.classes);
-    if (inner) return { names: createScope(project, path, inner, scope).type };
-    const unnamed = members.enums.find((item) => !item.name && named(item.values));
-    return unnamed && enumMember(enumType(unnamed), name);
+  function describe(symbol) {
+    const { kind, name, typeName, initializer, owner, value, siblings } = symbol;
+    if (kind === 'type' || symbol.isGlobal) return { names: typeFrom(resolver().typeOf(symbol)) };
+    if (siblings) return enumMember(enumType(siblings), name);
+    if (value !== undefined) return constant(parseVariant(String(value)));
+    const result = owner
+      ? scopeOf(owner).read({ type: typeName, initializer })
+      : { type: engineType(classes, typeName) };
+    if (kind === 'function') return { returns: result.type, isEngineFunction: !owner };
+    return kind === 'constant' ? result : { type: result.type };
   }
+
+  const resultOf = (symbol) => (symbol && once(symbol, () => describe(symbol))) ?? UNKNOWN;
 
   function memberOf(type, name) {
-    if (type.enumValues) return enumMember(type, name);
-    if (type.name === 'Nil') return engineGlobal(classes, `Variant.${name}`);
-    return type.scope
-      ? type.scope.member(name)
-      : engineMember(classes, type.native ?? type.name, name);
+    if (type.name === 'Nil') return resultOf(resolver().find({}, `Variant.${name}`));
+    return resultOf(resolver().memberOf(resolverType(type), name));
   }
 
-  function global(name) {
-    const type = project.scopeNamed(name)?.type;
-    return type ? { names: type } : engineGlobal(classes, name);
+  function createScope(owner) {
+    const bases = [...resolver().lineageOf(owner)].slice(1);
+    const native = bases.at(-1)?.engine;
+    const scope = {
+      owner,
+      path: owner.path,
+      members: owner.declared,
+      // Scripts that extend each other in a circle never reach an engine class.
+      parent: () => (native && bases[0].declared ? scopeOf(bases[0]) : undefined),
+      memberOf,
+      typeNamed: (text) => engineType(classes, text) ?? evaluate(text, scope).names,
+      /** A constant's or variable's type and first value. */
+      read: ({ type, initializer }) => asType(evaluate(initializer, scope), scope.typeNamed(type)),
+
+      find(name) {
+        const type = engineType(classes, name);
+        return type ? { names: type } : resultOf(resolver().find({ owner }, name));
+      },
+
+      preload(target) {
+        const { path, className } = project.resourceAt(owner.path, target);
+        const names = typeFrom(resolver().scriptType(path));
+        return { names, type: scope.typeNamed(className), value: variant('Resource', path) };
+      },
+    };
+    return Object.assign(scope, { type: { name: 'Object', native, scope } });
   }
 
-  const scope = {
-    path,
-    members,
-    isInner: outer !== null,
-    type: {
-      name: 'Object',
-      get native() {
-        return baseType()?.native;
-      },
-      get scope() {
-        return scope;
-      },
-    },
-    parent: () => baseType()?.scope,
-    member: (name) =>
-      once(`.${name}`, () => declared(name)) ?? (baseType() && memberOf(baseType(), name)),
-    memberOf: (type, name) => memberOf(type, name) ?? UNKNOWN,
-    typeNamed: (text) => engineType(classes, text) ?? evaluate(text, scope).names,
-    /** A constant's or variable's type and first value. */
-    read: ({ type, initializer }) => asType(evaluate(initializer, scope), scope.typeNamed(type)),
-    globalFunction: (name) => classes.globalFunctions().find((item) => item.name === name),
-
-    find(name) {
-      const type = engineType(classes, name);
-      if (type) return { names: type };
-      return scope.member(name) ?? (outer ? outer.find(name) : global(name)) ?? UNKNOWN;
-    },
-
-    preload(target) {
-      const file = resourceAt(target);
-      const names = file.native === 'GDScript' ? project.scopeAt(file.path)?.type : undefined;
-      const type = project.scopeNamed(file.scriptClass)?.type ?? engineType(classes, file.native);
-      return { names, type, value: variant('Resource', file.path) };
-    },
-
-    returnTypeOf(type, name) {
-      for (let owner = type?.scope; owner; owner = owner.parent()) {
-        const found = owner.members.functions.find((item) => item.name === name);
-        if (found) return owner.typeNamed(found.returnType);
-      }
-      const methods = classes.methodsOf(type?.native ?? type?.name);
-      return scope.typeNamed(methods.find((item) => item.name === name)?.returns);
-    },
-  };
-  return scope;
+  const scopeOf = (owner) => once(owner.declared, () => createScope(owner));
+  return scopeOf;
 }

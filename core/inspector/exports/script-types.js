@@ -1,16 +1,16 @@
 import { kindOf } from '../../files/kinds.js';
-import { PROJECT_FILE } from '../../projects/res-paths.js';
-import { autoloadsOf } from '../../script/project-names.js';
-import { classOfFile } from '../file-types.js';
+import { PROJECT_FILE, resolvePath } from '../../projects/res-paths.js';
+import { fileOf } from '../../workspace/document-text.js';
+import { classNameOfFile } from '../file-types.js';
 import { exportsOf } from './exports.js';
-import { createScope } from './scope.js';
+import { createScopes } from './scope.js';
 
 /** What the project's scripts declare, read from their text as it is now and never by running it. */
 export function createScriptTypes(workspace, sources) {
   const { catalog, classes, documents } = workspace;
   // One script's answer may rest on many others, so all answers go when any text that was read does.
   let texts = new Map();
-  let scopes = new Map();
+  let scopeOf = null;
   let scripts = new Map();
   let seen = {};
 
@@ -21,40 +21,37 @@ export function createScriptTypes(workspace, sources) {
     const settings = documents.get(PROJECT_FILE);
     const isEdited = ([path, text]) => documents.text(path) !== text;
     if (files !== seen.files || settings !== seen.settings || [...texts].some(isEdited)) {
-      [texts, scopes, scripts] = [new Map(), new Map(), new Map()];
+      [texts, scripts] = [new Map(), new Map()];
+      // An autoloaded scene is no constant, so no scene needs reading.
+      scopeOf = createScopes({
+        ...workspace.scripts.symbols,
+        declarationsOf,
+        resourceAt,
+        treeOf: () => null,
+      });
     }
     seen = { revision, files, settings };
   }
 
-  function scopeAt(path) {
-    if (!path || (kindOf(path) !== 'script' && !path.includes('::'))) return undefined;
-    if (!texts.has(path)) {
-      const text = sources.documentAt(path) && documents.text(path);
-      texts.set(path, text);
-      if (text === undefined) return undefined;
-      scopes.set(path, createScope(project, path, workspace.scripts.declarations.at(path)));
-    }
-    return scopes.get(path);
+  function declarationsOf(path) {
+    if (kindOf(path) !== 'script' && fileOf(path) === path) return undefined;
+    const text = sources.documentAt(path) && documents.text(path);
+    texts.set(path, text);
+    return text === undefined ? undefined : workspace.scripts.declarations.at(path);
   }
 
-  const project = {
-    classes,
-    scopeAt,
-    scopeNamed(name) {
-      const globals = [...catalog.scriptClasses(), ...autoloadsOf(workspace)];
-      return scopeAt(globals.find((item) => item.name === name)?.path);
-    },
-    resourceAt(target) {
-      const path = catalog.resolve({ path: target }) ?? target;
-      const scriptClass = kindOf(path) === 'resource' ? catalog.get(path)?.scriptClass : undefined;
-      return { path, scriptClass, native: classOfFile(workspace, path) ?? 'Resource' };
-    },
-  };
+  function resourceAt(from, target) {
+    const written = resolvePath(fileOf(from), target);
+    const path = catalog.resolve({ path: written }) ?? written;
+    return { path, className: classNameOfFile(workspace, path) ?? 'Resource' };
+  }
 
   function describe(path) {
+    const declared = declarationsOf(path);
+    if (!declared) return null;
     const lineage = [];
-    for (let scope = scopeAt(path); scope; scope = scope.parent()) lineage.push(scope);
-    if (lineage.length === 0) return null;
+    for (let scope = scopeOf({ declared, path }); scope; scope = scope.parent())
+      lineage.push(scope);
     const exports = lineage.flatMap((scope) => exportsOf(classes, scope));
     return { path, lineage, properties: new Map(exports.map((item) => [item.name, item])) };
   }

@@ -24,7 +24,12 @@ const HEADINGS = {
 // An angle was a 32-bit float in radians, so only its first digits mean anything in degrees.
 const shown = (number, range) =>
   range.inDegrees ? Number((number * DEGREES).toPrecision(6)) : number;
-const stored = (number, range) => (range.inDegrees ? shortestSingle(number / DEGREES) : number);
+
+/** An angle that is entered as it was shown keeps the digits of `old`. */
+function stored(number, range, old) {
+  if (!range.inDegrees) return number;
+  return number === shown(old, range) ? old : shortestSingle(number / DEGREES);
+}
 
 function transformParts(field, { type, value: numbers }) {
   const parts = partsOfTransform(numbers);
@@ -37,8 +42,10 @@ function transformParts(field, { type, value: numbers }) {
       range,
       number: shown(number, range),
       put({ value }, entered) {
-        const next = stored(entered, range);
-        const part = isList ? replaced(partsOfTransform(value)[heading], index, next) : next;
+        const olds = [partsOfTransform(value)[heading]].flat();
+        const next = stored(entered, range, olds[index]);
+        if (next === olds[index]) return variant(type, value);
+        const part = isList ? replaced(olds, index, next) : next;
         return variant(type, withTransformPart(value, heading, part));
       },
     }));
@@ -49,7 +56,7 @@ export function numberPartsOf(field, value) {
   const { type } = value;
   const range = rangeOf(field);
   if (type === 'int' || type === 'float') {
-    const put = (_, number) => variant(type, stored(number, range));
+    const put = (_, number) => variant(type, stored(number, range, value.value));
     return [{ range, isWhole: type === 'int', number: shown(value.value, range), put }];
   }
   if (TRANSFORM_PARTS[type]) return transformParts(field, value);
@@ -64,7 +71,8 @@ export function numberPartsOf(field, value) {
     range: isWhole ? { ...range, ...limits } : range,
     isWhole,
     number: shown(number, range),
-    put: (old, entered) => variant(type, replaced(old.value, index, stored(entered, range))),
+    put: (old, entered) =>
+      variant(type, replaced(old.value, index, stored(entered, range, old.value[index]))),
   }));
 }
 

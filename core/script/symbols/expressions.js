@@ -64,7 +64,7 @@ function readFirst(source, index) {
   const { resolver, scope, statement } = source;
   const [{ kind }, word] = [statement.tokens[index], statement.words[index]];
   if (kind === 'name' || word === 'preload') {
-    return { symbol: resolver.findIn(resolver.visibleIn(scope), word) };
+    return { symbol: resolver.find(scope, word) };
   }
   if (kind === 'node') return { type: sceneNodeType(source, nodePathOf(word)) };
   if (word === 'self') return { type: scope.owner };
@@ -91,8 +91,7 @@ export function readChain(source, from, to) {
     const type = valueOf(step);
     if (words[index] === '.' && index + 1 < to) {
       const name = words[++index];
-      step =
-        name === 'new' ? { type } : { symbol: resolver.findIn(resolver.membersOf(type), name) };
+      step = name === 'new' ? { type } : { symbol: resolver.memberOf(type, name) };
     } else if (words[index] === '(') {
       const isFunction = step.symbol?.kind === 'function';
       const made = isFunction ? resolver.typeOf(step.symbol) : type && { ...type, isClass: false };

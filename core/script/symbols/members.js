@@ -2,6 +2,7 @@
 // `{ values }`. With `isClass` it is the class itself, as in `Vector2.ZERO`, and not one of its objects.
 // A symbol is `{ name, lower, kind }` with its `type`, or with the `typeName` or `initializer` to
 // work that out from inside `owner`. Functions have `params`; the project's own have `path` and `line`.
+// The engine's constants have their `value`, and those of an enum have all of its as `siblings`.
 
 export const symbol = (name, kind, details) => ({
   name,
@@ -22,7 +23,11 @@ const engineFunction = ({ name, args, returns, isStatic, isVirtual, isVararg }) 
   symbol(name, 'function', { params: args, typeName: returns, isStatic, isVirtual, isVararg });
 
 const engineConstant = ({ name, value, owner }) =>
-  symbol(name, 'constant', { typeName: typeof value === 'number' ? 'int' : owner, isStatic: true });
+  symbol(name, 'constant', {
+    typeName: typeof value === 'number' ? 'int' : owner,
+    value,
+    isStatic: true,
+  });
 
 const enumSymbol = (name, values, place) =>
   symbol(name, 'type', { type: { values, isClass: true }, isStatic: true, ...place });
@@ -31,9 +36,10 @@ function engineConstants(constants) {
   const symbols = constants.map(engineConstant);
   const enums = new Map();
   constants.forEach(({ enumName }, index) => {
-    if (!enumName || enumName.includes('.')) return;
+    if (!enumName) return;
     if (!enums.has(enumName)) enums.set(enumName, enumSymbol(enumName, []));
-    enums.get(enumName).type.values.push(symbols[index]);
+    symbols[index].siblings = enums.get(enumName).type.values;
+    symbols[index].siblings.push(symbols[index]);
   });
   return [...symbols, ...enums.values()];
 }
@@ -75,10 +81,13 @@ export function declaredMembers({ declared, path, outer }) {
     const member = ({ name, line, isStatic, type, initializer }, kind, details) =>
       symbol(name, kind, { typeName: type, initializer, isStatic, owner, path, line, ...details });
     const enumMembers = ({ name, values, line }) => {
-      const constants = values.map((value) =>
-        member({ name: value.name, line, isStatic: true, type: 'int' }, 'constant'),
-      );
-      return name ? enumSymbol(name, constants, { path, line }) : constants;
+      const siblings = [];
+      for (const value of values) {
+        siblings.push(
+          member({ ...value, line, isStatic: true, type: 'int' }, 'constant', { siblings }),
+        );
+      }
+      return name ? enumSymbol(name, siblings, { path, line }) : siblings;
     };
     const innerClass = (inner) => ({ declared: inner, path, outer: owner, isClass: true });
     return [

@@ -92,7 +92,7 @@ function isTypePlace(statement, index) {
 
 function memberOffer(source, dot) {
   const { type } = readChain(source, chainStart(source.statement, dot), dot);
-  const lists = source.resolver.membersOf(type);
+  const lists = [...source.resolver.membersOf(type)];
   if (!type?.isClass) return { lists, accept: (member) => !member.isVirtual };
   const canCreate = type.declared || source.resolver.project.classes.canCreate(type.engine);
   const constants = lists.flat().filter((member) => member.kind === 'constant');

@@ -8,6 +8,14 @@ const MAX_STEPS = 400;
 
 const objectOf = (type) => type && { ...type, isClass: false };
 
+function findIn(lists, name) {
+  for (const list of lists) {
+    const found = list.find((candidate) => candidate.name === name);
+    if (found) return found;
+  }
+  return null;
+}
+
 /**
  * Works out names and types for one question about a script. A scope is `{ owner, locals? }`, where
  * `owner` is the class that the code is in. What is unknown, or not read yet, is null.
@@ -30,30 +38,32 @@ export function createResolver(project) {
     return typeNamed(declared.extends ?? 'RefCounted', { owner: outer });
   }
 
-  /** The members of a type, as one list for each class that it inherits, nearest first. */
-  function membersOf(type) {
-    if (!type) return [];
-    if (type.values) return type.isClass ? [type.values] : [];
-    if (type.engine) return [engineMembers(classes, type.engine)];
-    return [declaredMembers(type), ...membersOf(baseOf(type))];
+  /** A type, then the script classes that it extends, down to the first of the engine's. */
+  function* lineageOf(type) {
+    for (let next = type; next; next = next.declared && baseOf(next)) yield next;
+  }
+
+  /** The members of a type, as one list for each class. A list is made only once it is reached. */
+  function* membersOf(type) {
+    for (const next of lineageOf(type)) {
+      if (next.values) yield next.isClass ? next.values : [];
+      else yield next.engine ? engineMembers(classes, next.engine) : declaredMembers(next);
+    }
   }
 
   /** Every name that code in `scope` can use, as lists, nearest first. */
-  function visibleIn({ owner, locals = [] }) {
-    const lists = [locals, ...membersOf(owner)];
+  function* visibleIn({ owner, locals = [] }) {
+    yield locals;
+    yield* membersOf(owner);
     for (let outer = owner?.outer; outer; outer = outer.outer) {
-      lists.push(declaredMembers(outer).filter((member) => member.isStatic));
+      for (const list of membersOf(outer)) yield list.filter((member) => member.isStatic);
     }
-    return [...lists, project.globals(), engineGlobals(classes)];
+    yield project.globals();
+    yield engineGlobals(classes);
   }
 
-  function findIn(lists, name) {
-    for (const list of lists) {
-      const found = list.find((candidate) => candidate.name === name);
-      if (found) return found;
-    }
-    return null;
-  }
+  const find = (scope, name) => findIn(visibleIn(scope), name);
+  const memberOf = (type, name) => findIn(membersOf(type), name);
 
   /** The objects of a type as it is written: `Node2D`, `Enemy.State`, `Array[Item]`. */
   function typeNamed(text, scope) {
@@ -61,8 +71,8 @@ export function createResolver(project) {
     if (element) return { engine: dotted, element: typeNamed(element, scope) };
     if (classes.has(dotted) || classes.builtInTypes().includes(dotted)) return { engine: dotted };
     const [first, ...rest] = dotted.split('.');
-    const outermost = typeOf(findIn(visibleIn(scope), first), scope);
-    return objectOf(rest.reduce((type, name) => typeOf(findIn(membersOf(type), name)), outermost));
+    const outermost = typeOf(find(scope, first), scope);
+    return objectOf(rest.reduce((type, name) => typeOf(memberOf(type, name)), outermost));
   }
 
   /** The type of a variable or a class name, or the type that a function returns. */
@@ -87,9 +97,11 @@ export function createResolver(project) {
     scriptType,
     nodeType,
     baseOf,
+    lineageOf,
     membersOf,
     visibleIn,
-    findIn,
+    find,
+    memberOf,
     typeNamed,
     typeOf,
   };
