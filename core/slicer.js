@@ -20,6 +20,7 @@ export const nextTurn = () =>
 export function createSlicer() {
   let sliceEnd = Date.now() + SLICE_MS;
   let rest = null;
+  let failure = null;
 
   const isDue = () => rest !== null || Date.now() >= sliceEnd;
 
@@ -36,6 +37,8 @@ export function createSlicer() {
 
   return {
     pause,
+    /** Has every `eachAsync` reject with `error` before its next step. */
+    abandon: (error) => void (failure = error),
     async each(items, step) {
       for (const item of items) {
         if (isDue()) await pause();
@@ -57,6 +60,7 @@ export function createSlicer() {
         while (next < items.length) {
           const item = items[next++];
           if (isDue()) await pause();
+          if (failure) throw failure;
           await step(item);
         }
       }

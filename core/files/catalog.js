@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { UserError } from '../errors.js';
 import { createInTurn } from '../in-turn.js';
 import { folderOf, ROOT } from '../projects/res-paths.js';
 import { createSlicer } from '../slicer.js';
@@ -120,6 +121,10 @@ export function createCatalog(workspace) {
     start() {
       store.setState({ error: null });
       whenReady().catch((error) => store.setState({ error: error.message }));
+    },
+    /** Gives up a first scan that is still going. What it has read is kept for the next time. */
+    abandon() {
+      if (!store.getState().ready) slicer.abandon(new UserError('The project is closed.'));
     },
     /** Resolves once nothing more is being read or written. */
     dispose: () => inTurn(index.save),

@@ -60,6 +60,7 @@ export async function openWorkspace({ services, project, recovery = false, parts
 
     /** Unsaved edits stay in the journal: save or discard them first. */
     async close() {
+      workspace.catalog.abandon();
       await workspace.opened;
       while (parts.length > 0) await parts.pop().dispose?.();
     },

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { fileError } from '../../../core/adapters/file-errors.js';
 import { findDependants } from '../../../core/files/dependants.js';
+import { openWorkspace } from '../../../core/workspace/open-workspace.js';
 import { openFor, sceneUsing } from '../../support/project-files.js';
 import { fixture, openTestWorkspace } from '../../support/workspace.js';
 
@@ -159,4 +160,27 @@ test('reopening reads only what changed, and a damaged index is rebuilt', async 
   );
   assert.equal((await scriptsReadOnOpening()).length, 2);
   assert.equal(warn.mock.callCount(), 1);
+});
+
+test('closing a project does not wait for its first scan, and the next one goes on from there', async (t) => {
+  const scripts = Array.from({ length: 200 }, (_, n) => [`${n}.gd`, `class_name Kind${n}\n`]);
+  const first = await openFor(t, Object.fromEntries(scripts));
+  const { files } = first.services;
+  let [reads, closing, workspace] = [0, null, null];
+  function readBytes(path, range) {
+    if (path.endsWith('.gd') && ++reads === 50) closing = workspace.close();
+    return files.readBytes(path, range);
+  }
+  const services = { ...first.services, files: { ...files, readBytes } };
+  const open = () =>
+    openWorkspace({ services, project: { ...first.project, id: 'new' }, parts: { stage: null } });
+
+  workspace = await open();
+  await assert.rejects(workspace.catalog.whenReady(), /closed/);
+  await closing;
+  assert.ok(reads < 60, `${reads} files were read`);
+  workspace = await open();
+  await workspace.catalog.whenReady();
+  assert.deepEqual([workspace.catalog.scriptClasses().length, reads < 210], [200, true]);
+  await workspace.close();
 });
