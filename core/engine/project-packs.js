@@ -3,6 +3,7 @@
 import { z } from 'zod';
 import { createStoredFile } from '../app/stored-file.js';
 import { versionDefaults } from '../classes/version-defaults.js';
+import { composed } from '../files/composed.js';
 import { createInTurn } from '../in-turn.js';
 import { PROJECT_FILE } from '../projects/res-paths.js';
 import { createSlicer } from '../slicer.js';
@@ -21,9 +22,6 @@ const indexSchema = z.object({
   baseCount: z.int().positive(),
   files: z.array(z.tuple([z.string(), z.string(), gameFactsSchema.nullable()])),
 });
-
-/** A Mac stores accents decomposed, while scenes name them composed. */
-const composed = (path) => (/[^ -~]/.test(path) ? path.normalize() : path);
 
 const keyOf = ({ userFolder, defaults }) => JSON.stringify([userFolder, ...defaults]);
 
@@ -53,6 +51,7 @@ function createProjectPacks(workspace) {
   let baseCount = 0;
   let madeFor = null;
   let written = null;
+  let names = null;
   let lastInUse = [];
   let generation = Date.now();
 
@@ -138,23 +137,27 @@ function createProjectPacks(workspace) {
     lastInUse = inUse;
   }
 
-  function describeContent(entries, large) {
-    const content = {
-      packs: [...basePaths(), written.path].map((path) => files.enginePath(path)),
-      largeFiles: large.map(({ path, pack }) => ({
-        path: composed(path),
-        file: workspace.files.enginePath(path),
-        pack: files.enginePath(pack),
-      })),
-      uids: {},
-      spellings: {},
-    };
+  /** The catalog keeps its resolver for as long as no file comes, goes or gets another UID. */
+  function namesOf(entries) {
+    if (names?.resolver === catalog.resolver()) return names;
+    names = { resolver: catalog.resolver(), uids: {}, spellings: {} };
     for (const { path, uid } of entries) {
-      if (uid) content.uids[uid] = catalog.resolve({ uid });
-      if (composed(path) !== path) content.spellings[composed(path)] = path;
+      if (uid) names.uids[uid] = catalog.resolve({ uid });
+      if (composed(path) !== path) names.spellings[composed(path)] = path;
     }
-    return content;
+    return names;
   }
+
+  const describeContent = ({ uids, spellings }, large) => ({
+    packs: [...basePaths(), written.path].map((path) => files.enginePath(path)),
+    largeFiles: large.map(({ path, pack }) => ({
+      path: composed(path),
+      file: workspace.files.enginePath(path),
+      pack: files.enginePath(pack),
+    })),
+    uids,
+    spellings,
+  });
 
   async function update() {
     const [folders] = await Promise.all([prepareEngineFolders(workspace), catalog.whenReady()]);
@@ -162,6 +165,7 @@ function createProjectPacks(workspace) {
     const entries = [...catalog.store.getState().entries.values()].filter(
       ({ path, ignored }) => !ignored && path !== PROJECT_FILE,
     );
+    const named = namesOf(entries);
     try {
       await prepareBase(entries, options);
       await prepareChanges(entries, options);
@@ -178,7 +182,7 @@ function createProjectPacks(workspace) {
       pack: `${folder}/large-${hashOf(entry.path)}-${versionOf(entry)}.pck`,
     }));
     await removeOldPacks([...basePaths(), written.path, ...large.map(({ pack }) => pack)]);
-    return { content: describeContent(entries, large), gameFacts };
+    return { content: describeContent(named, large), gameFacts };
   }
 
   const inTurn = createInTurn();

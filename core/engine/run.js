@@ -15,6 +15,8 @@ import { NO_CONTROLS, planControls } from './touch-plan.js';
 const DEBUG_ARGS = { collisions: '--debug-collisions', navigation: '--debug-navigation' };
 const QUIET_PATIENCE_MS = 300;
 const STOP_PATIENCE_MS = 8000;
+// With more files than this, the game starts while we look for changes made outside the app.
+const QUICK_SCAN_FILES = 500;
 
 export const isLive = (session) => ['starting', 'running', 'stopping'].includes(session?.state);
 
@@ -25,7 +27,7 @@ export const needsRestart = (flag) => flag in DEBUG_ARGS;
  * scenePath }`; a failed one also has a `reason` and its `lastError`.
  */
 export function createRun(workspace) {
-  const { services, project, output } = workspace;
+  const { catalog, services, project, output } = workspace;
   const { engineSession, files } = services;
   const store = createStore(() => ({
     session: null,
@@ -116,18 +118,29 @@ export function createRun(workspace) {
     return () => stops.forEach((stop) => stop());
   }
 
-  async function preparePack() {
+  async function preparePack(scansFirst) {
     await workspace.documents.checkDisk();
     await workspace.documents.saveAll();
-    await workspace.catalog.refresh();
+    if (scansFirst) await catalog.refresh();
     const scenePath = session().scenePath ?? (await findMainScene(workspace));
     if (!scenePath) throw new UserError('This project has no main scene. Choose one to run it.');
     return writePlayPack(workspace, scenePath);
   }
 
+  async function restartIfStale(own) {
+    const { entries } = catalog.store.getState();
+    await catalog.refresh();
+    if (launch === own && catalog.store.getState().entries !== entries) await restart();
+  }
+
   async function boot(own) {
+    const { entries, ready } = catalog.store.getState();
+    const isLarge = entries.size > QUICK_SCAN_FILES;
     // The engine that is there leaves while the pack is made, and none of its messages reach us.
-    const [{ packPath, gameFacts }] = await Promise.all([preparePack(), engineSession.stop()]);
+    const [{ packPath, gameFacts }] = await Promise.all([
+      preparePack(ready && !isLarge),
+      engineSession.stop(),
+    ]);
     await inTurn(
       () =>
         launch === own &&
@@ -137,6 +150,7 @@ export function createRun(workspace) {
     own.stopListening = listen(gameFacts);
     const args = [...session().debugFlags.flatMap((flag) => DEBUG_ARGS[flag] ?? []), ...own.args];
     await engineSession.start({ mode: 'play', packPath, args });
+    if (ready && isLarge) await restartIfStale(own);
   }
 
   function begin(args) {

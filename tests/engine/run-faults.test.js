@@ -5,7 +5,7 @@ import { userFolderOf } from '../../core/engine/engine-paths.js';
 import { MAX_LINES } from '../../core/engine/output.js';
 import { playFrames } from '../../core/engine/play-frames.js';
 import { waitFor } from '../support/engine.js';
-import { printed, sessionOf } from '../support/play.js';
+import { gameFiles, openGame, printed, sessionOf } from '../support/play.js';
 import { fixture, openTestWorkspace } from '../support/workspace.js';
 
 describe('cases/run-faults', () => {
@@ -108,4 +108,15 @@ describe('cases/run-faults', () => {
     });
     assert.deepEqual(lines, [`${folder}/`, folder]);
   });
+});
+
+test('a large project that was changed outside the app starts again with the change', async (t) => {
+  const saying = (word) => `extends Node2D\nfunc _ready() -> void:\n\tprint("${word}")\n`;
+  const notes = Array.from({ length: 500 }, (_, n) => [`notes/${n}.txt`, '']);
+  const game = await openGame(t, gameFiles(saying('old'), Object.fromEntries(notes)));
+  await playFrames(game, { frames: 1 });
+  await game.files.write('res://main.gd', saying('newer'));
+  await game.run.start();
+  await waitFor(() => sessionOf(game).state === 'running' && printed(game).includes('newer'));
+  assert.deepEqual(printed(game), ['newer']);
 });
