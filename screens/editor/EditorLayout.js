@@ -106,7 +106,7 @@ export default function EditorLayout({ runner }) {
             <LeftDock stacked={tablet} />
           </Animated.View>
           <View style={styles.fill}>
-            <View style={[styles.fill, keyboard === 0 && styles.roomy]}>
+            <View style={[styles.fill, keyboard === 0 && !inScript && styles.roomy]}>
               <View style={styles.clipped}>{inScript ? SCRIPT_VIEW : SCENE_VIEW}</View>
               {!codeAlone && (
                 <>
