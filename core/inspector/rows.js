@@ -1,6 +1,6 @@
 // A page's fields as the flat list that the dock draws. A row is
 //   { id, kind: 'section', label }
-//   { id, kind: 'group', label, depth, isOpen, hasChanges, item }
+//   { id, kind: 'group', label, note, depth, isOpen, hasChanges, item }
 //   { id, kind: 'field', field, editor, value, isChanged, isMixed, isUnset, detail, depth }
 import { shallow } from 'zustand/vanilla/shallow';
 import { NIL, sameVariant } from '../formats/variant.js';
@@ -82,10 +82,20 @@ export function rowsOf(workspace, page, { query, changedOnly, folds }) {
         continue;
       }
       const id = `${parentId}>${key}`;
-      const { name: label, startsOpen = false, item } = group;
+      const { name: label, startsOpen = false, item, note } = group;
       const isOpen = isFiltered || (folds.get(id) ?? startsOpen);
       const hasChanges = !isOpen && fields.some(page.isChanged);
-      rows.push({ id, kind: 'group', label, depth, isOpen, hasChanges, item, isFixed: isFiltered });
+      rows.push({
+        id,
+        kind: 'group',
+        label,
+        note,
+        depth,
+        isOpen,
+        hasChanges,
+        item,
+        isFixed: isFiltered,
+      });
       if (isOpen) addRows(fields, id, depth + 1);
     }
   }

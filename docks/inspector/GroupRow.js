@@ -14,7 +14,7 @@ const ROOM_TO_OPEN = 3 * sizes.row;
 export const RevealContext = createContext(null);
 
 /** A heading that folds. A dot says that something under it has been changed. */
-export default function GroupRow({ row: { id, label, isOpen, isFixed, hasChanges, item } }) {
+export default function GroupRow({ row: { id, label, note, isOpen, isFixed, hasChanges, item } }) {
   const { inspector } = useWorkspace();
   const dialogs = useDialogs();
   const reveal = useContext(RevealContext);
@@ -37,9 +37,12 @@ export default function GroupRow({ row: { id, label, isOpen, isFixed, hasChanges
         onPress={toggle}
       >
         <Icon name={isOpen ? 'chevron-down' : 'chevron-right'} size={sizes.smallIcon} />
-        <Label numberOfLines={label.includes(' ') ? 2 : 1} style={styles.label}>
-          {label}
-        </Label>
+        <View style={styles.words}>
+          <Label numberOfLines={label.includes(' ') ? 2 : 1} style={styles.label}>
+            {label}
+          </Label>
+          {note && !isOpen ? <Label style={type.caption}>{note}</Label> : null}
+        </View>
         {hasChanges && <View style={styles.dot} />}
       </Pressable>
       {item && (
@@ -67,7 +70,8 @@ const styles = StyleSheet.create({
     userSelect: 'none',
   },
   pressed: { backgroundColor: colors.pressed },
-  label: { ...type.strong, flexShrink: 1, fontSize: 13 },
+  words: { flexShrink: 1 },
+  label: { ...type.strong, fontSize: 13 },
   dot: {
     width: 6,
     height: 6,

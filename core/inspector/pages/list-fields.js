@@ -1,5 +1,6 @@
 import { makeButton, makeDisplay } from '../field.js';
 import { itemsIn } from '../stored-as/lists.js';
+import { formatNumber } from '../values/numbers.js';
 import { labelOf } from '../values/words.js';
 import { pageOfItems } from './paging.js';
 
@@ -23,7 +24,12 @@ export function listFields(subject, list, section, start) {
       ? undefined
       : { list: list.name, index, count: items.length, canMove: !list.placeOf };
     const startsOpen = items.length <= FEW_ITEMS;
-    const groups = [...outer, { name: title, key: list.prefix + index, item: place, startsOpen }];
+    const note =
+      list.picture && items[index]['/position']?.value.map((part) => formatNumber(part)).join(', ');
+    const groups = [
+      ...outer,
+      { name: title, key: list.prefix + index, item: place, startsOpen, note },
+    ];
     return list.fields.map((field) => ({
       ...field,
       name: list.prefix + index + field.name,
