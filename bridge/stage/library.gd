@@ -16,7 +16,12 @@ var _parts: Dictionary[String, Dictionary] = {}
 var wire := Wire.new(_files, _parts)
 
 
+## A mesh file comes as a node that holds it.
 func instantiate(file: String) -> Node:
+	if _files.get(file) is Mesh:
+		var holder := MeshInstance3D.new()
+		holder.mesh = _files[file]
+		return holder
 	var scene := _files.get(file) as PackedScene
 	return scene.instantiate() if scene else null
 

@@ -24,4 +24,8 @@ static func _properties(node: Node) -> Array[Array]:
 		var usual: Variant = ClassDB.class_get_property_default_value(node.get_class(), property.name)
 		if typeof(value) == property.type and not is_same(value, usual):
 			properties.append([property.name, var_to_str(value)])
+	# Empty slots tell the inspector how many surfaces the mesh has.
+	if node is MeshInstance3D:
+		for surface: int in node.get_surface_override_material_count():
+			properties.append(["surface_material_override/%d" % surface, "null"])
 	return properties

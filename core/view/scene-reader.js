@@ -20,7 +20,12 @@ export function createSceneReader({ classes, documents }) {
     isInMode: (node, mode) => classes.inherits(node.type, MODE_BASES[mode]),
     isLocked: (node) => Boolean(node.stored(LOCK_KEY)?.value.value),
     isGrouped: (node) => Boolean(node.stored(GROUP_KEY)?.value.value),
-    valueOf: (node, key) => orDefault(node.stored(key)?.value, defaultOf(node.type, key)),
+
+    /** Only the class's own properties count: a file may hold others, left from another type. */
+    valueOf(node, key) {
+      const usual = defaultOf(node.type, key);
+      return usual && orDefault(node.stored(key)?.value, usual);
+    },
   };
 }
 

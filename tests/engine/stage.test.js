@@ -191,6 +191,12 @@ test('a model added while the stage runs shows its nodes in the tree', async () 
   assert.equal((await onStage('Robot/Arm/Hand')).type, 'Node3D');
 });
 
+test('a mesh file tells how many surfaces it has', async () => {
+  await addFile('sail.obj', 'v 0 0 0\nv 1 0 0\nv 0 1 0\nf 1 2 3\n');
+  const [{ properties }] = await workspace.stage.describeScene('res://sail.obj');
+  assert.deepEqual(Object.keys(properties), ['surface_material_override/0']);
+});
+
 test('new and edited tool scripts, and the classes that they name, reach the stage', async () => {
   const says = (text) => workspace.output.store.getState().lines.some((line) => line.text === text);
   const tool = (word) => `@tool\nextends Node2D\nfunc _ready():\n\tprint(Words.HELLO, "${word}")\n`;

@@ -2,6 +2,8 @@ import { resolvePath } from '../../projects/res-paths.js';
 
 const INCLUDE = /#include\s+"([^"\n]+)"/g;
 const COMMENT = /"[^"\n]*"|\/\/.*|\/\*[\s\S]*?(?:\*\/|$)/g;
+// The engine pairs quotes across lines, so a stray one would change where an include's path ends.
+const INCLUDE_OR_STRING = /#include "[^"\n]+"|"[^"\n#]*"/g;
 const HARMLESS_DIRECTIVE = /#(define|undef|if|ifdef|ifndef|elif|else|endif|pragma|error)\b/g;
 const PLAIN_INCLUDE_PATH = /^res:\/\/[^"\\#*:]+\.gdshaderinc$/;
 
@@ -21,6 +23,6 @@ export function confineShader(code, file, exists) {
       isConfined &&= PLAIN_INCLUDE_PATH.test(path) && exists(path);
       return `#include "${path}"`;
     });
-  const rest = plain.replace(INCLUDE, '').replace(HARMLESS_DIRECTIVE, '');
-  return isConfined && !rest.includes('#') ? plain : '';
+  const rest = plain.replace(INCLUDE_OR_STRING, ' ').replace(HARMLESS_DIRECTIVE, '');
+  return isConfined && !/["#]/.test(rest) ? plain : '';
 }

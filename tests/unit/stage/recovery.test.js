@@ -53,6 +53,10 @@ test('no spelling of an include names anything else', () => {
   const property = fc.property(fc.array(piece), (pieces) => {
     const rest = confine(pieces.join('')).replaceAll(KNOWN, '').replaceAll('#if', '');
     assert.doesNotMatch(rest, /#/);
+    // With an odd number of quotes before it, the engine takes the // of a path for a comment.
+    for (const text of confine(pieces.join('')).split(KNOWN)) {
+      assert.equal(text.split('"').length % 2, 1);
+    }
   });
   fc.assert(property, { seed: 8, numRuns: 5000 });
 });

@@ -26,6 +26,8 @@ shape = SubResource("endless")
 shape = SubResource("solid")
 [node name="Unlisted" type="CollisionShape2D" parent="."]
 shape = ExtResource("9")
+[node name="Retyped" type="Node2D" parent="."]
+anchor_left = 1.0
 [node name="Thin" type="Node3D" parent="."]
 transform = Transform3D(0, 0, 0, 0, 1, 0, 0, 0, 0, 0, 0, 0)
 `;
