@@ -4,7 +4,7 @@ extends Object
 
 const LONGEST_TEXT := 200
 const TEXT_FILES: Array[String] = ["tscn", "tres", "gdshader"]
-const SKIPPED: Array[String] = ["script", "metadata/_custom_type_script"]
+const SKIPPED: Array[String] = ["script", "_import_path", "metadata/_custom_type_script"]
 
 
 ## `[{ path, type, groups, properties }]`, in tree order.

@@ -22,7 +22,7 @@ static func _properties(node: Node) -> Array[Array]:
 			continue
 		var value: Variant = node.get(property.name)
 		var usual: Variant = ClassDB.class_get_property_default_value(node.get_class(), property.name)
-		if typeof(value) == property.type and not is_same(value, usual):
+		if typeof(value) == typeof(usual) and not is_same(value, usual):
 			properties.append([property.name, var_to_str(value)])
 	# Empty slots tell the inspector how many surfaces the mesh has.
 	if node is MeshInstance3D:

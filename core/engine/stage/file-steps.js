@@ -1,10 +1,10 @@
 // The steps that give the stage one whole file.
 import { UserError } from '../../errors.js';
-import { documentFromText, sectionsOf } from '../../formats/document.js';
+import { documentFromText, printDocument, sectionsOf } from '../../formats/document.js';
 import { PROJECT_FILE } from '../../projects/res-paths.js';
 import { declares } from '../../scene/scene-index.js';
-import { downgradeDocument } from '../downgrade.js';
 import { extractedMaterials, importOptions } from '../import-options.js';
+import { describeLoss, findNewerProperties } from '../newer-properties.js';
 import { isStageScript, routeOf } from './file-routes.js';
 import { encodeTable } from './scene-table.js';
 import { MAIN, createSectionEncoder } from './section-encoder.js';
@@ -17,18 +17,18 @@ const loneResource = (file, type, props) => ({
 });
 
 async function readDocument(context, path, uses) {
-  const { documents, scenes } = context.workspace;
+  const { classes, documents, scenes } = context.workspace;
   await scenes.load(path);
   const document = documents.get(path);
   if (document.error) return { document, problem: document.error.message };
-  const older = downgradeDocument(document);
-  const encoder = createSectionEncoder(context, path, older, uses);
-  const nodes = sectionsOf(older, 'node');
-  const steps = [{ do: 'resources', file: path, resources: encoder.resources(older.sections) }];
+  const encoder = createSectionEncoder(context, path, document, uses);
+  const nodes = sectionsOf(document, 'node');
+  const steps = [{ do: 'resources', file: path, resources: encoder.resources(document.sections) }];
   if (nodes.length > 0 && declares(nodes[0])) {
     steps.push({ do: 'scene', file: path, table: encodeTable(nodes.map(encoder.record)) });
   }
-  return { document, steps };
+  const newer = findNewerProperties(printDocument(document));
+  return { document, steps, problem: describeLoss(classes.version(), newer) };
 }
 
 async function readShader(context, path, uses) {

@@ -1,8 +1,10 @@
 import { splitBuiltIn } from '../../workspace/document-text.js';
+import { versionDefaults } from '../../classes/version-defaults.js';
 import { externalOf, externalTarget, subResourceOf } from '../../formats/resources.js';
 import { getProp, propValue } from '../../formats/section.js';
 import { resolvePath } from '../../projects/res-paths.js';
 import { sectionPath } from '../../scene/node-paths.js';
+import { downgradeSection } from '../downgrade.js';
 import { rewriteScript } from '../rewrite-script.js';
 import { isAllowedClass, isAllowedKey } from './allow-list.js';
 import { isStageScript, routeOf } from './file-routes.js';
@@ -33,6 +35,7 @@ function standInType(classes, node) {
  */
 export function createSectionEncoder({ workspace, userFolder }, path, document, uses) {
   const { catalog, classes, trusted } = workspace;
+  const defaults = versionDefaults(workspace);
   const nodeOf = (section) => workspace.scenes.tree(path)?.nodeAt(sectionPath(section));
   const typeOf = (section) => section.attrs.type ?? document.sections[0].attrs.type;
 
@@ -111,7 +114,7 @@ export function createSectionEncoder({ workspace, userFolder }, path, document, 
     !classes.propertyOf(type ?? nodeOf(section)?.type, key);
 
   const propsOf = (section, type, nodeKeys = []) =>
-    section.props.flatMap((prop) =>
+    downgradeSection(section, document, defaults).props.flatMap((prop) =>
       (prop.raw.includes('ExtResource') || nodeKeys.includes(prop.key)) &&
       isGameVariable(section, type, prop.key)
         ? []

@@ -1,3 +1,4 @@
+import { versionSettings } from '../../classes/version-defaults.js';
 import { getSetting, settingsOf } from '../../formats/settings.js';
 import { PROJECT_FILE } from '../../projects/res-paths.js';
 import { prepareEngineFolders, writeBridgePack } from '../bridge-pack.js';
@@ -25,7 +26,7 @@ export function bootSettings({ documents, trusted }) {
   const looks = Object.keys(LOOKS)
     .map((key) => [key, getSetting(project, key)?.value])
     .filter(([key, value]) => LOOKS[key].includes(value));
-  return Object.fromEntries([...looks, ...standIns]);
+  return { ...Object.fromEntries([...looks, ...standIns]), ...versionSettings({ documents }) };
 }
 
 /**
