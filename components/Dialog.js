@@ -114,7 +114,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     paddingHorizontal: space.lg,
   },
-  title: { ...type.heading, flexGrow: 1, flexShrink: 1, marginVertical: space.sm },
+  title: { ...type.heading, flexGrow: 1, flexShrink: 1, minWidth: 0, marginVertical: space.sm },
   beside: { flexGrow: 20, flexBasis: 180, marginLeft: space.xs },
   close: { marginLeft: -space.xs, marginRight: -space.md },
   scroller: { flexGrow: 0 },

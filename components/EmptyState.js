@@ -3,7 +3,10 @@ import { space, type } from '../global/theme';
 import Button from './Button';
 import Disc from './Disc';
 
-/** `actions` are Button props; the first is the main one. `compact` fits a narrow dock. */
+/**
+ * `actions` are Button props; the first is the main one. `compact` fits a narrow dock, and a null
+ * `icon` a low one.
+ */
 export default function EmptyState({
   icon,
   title,
@@ -19,7 +22,7 @@ export default function EmptyState({
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, compact && styles.compact]}
     >
-      <Disc icon={icon} tone={tone} size={compact ? 44 : 72} />
+      {icon !== null && <Disc icon={icon} tone={tone} size={compact ? 44 : 72} />}
       {title ? (
         <Text style={[compact ? type.strong : type.heading, styles.words]}>{title}</Text>
       ) : null}

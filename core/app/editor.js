@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { UserError } from '../errors.js';
+import { sizeOfAll } from '../files/groups.js';
 import { createInTurn } from '../in-turn.js';
 import { isInPlace } from '../projects/project-identity.js';
 import { PROJECT_FILE } from '../projects/res-paths.js';
@@ -8,8 +9,7 @@ import { LAST_PROJECT_ID } from './prefs.js';
 
 function sizeOf({ catalog }) {
   const { entries, ready } = catalog.store.getState();
-  const sizeBytes = [...entries.values()].reduce((sum, entry) => sum + entry.sizeBytes, 0);
-  return ready ? { sizeBytes } : {};
+  return ready ? { sizeBytes: sizeOfAll([...entries.values()]) } : {};
 }
 
 const showDamage = (workspace) =>

@@ -46,29 +46,8 @@ async function sideFilesOf(files, { name, staged }, path) {
   return [...new Set([...findReferences(path, bytes)].flatMap((found) => found?.path ?? []))];
 }
 
-/**
- * Brings picked files, `[{ name, size, copyTo }]`, into `folder`: all of them or none.
- *   onClash(path)  gives 'replace', 'keep' (both) or 'skip'; anything else cancels
- *   onProgress({ name, fraction }), signal
- *   wanted         paths that were missing before, for picked files of the same names
- * Gives `{ added: [path], missing: [{ path, user }], notes: [{ name, advice, kept }] }`, or null
- * if cancelled.
- */
-export async function addFiles({ catalog, services }, { change, trash }, folder, picked, options) {
-  const { onClash, onProgress, signal, wanted = [] } = options;
-  const { files } = services;
-  const totalBytes = picked.reduce((sum, { size }) => sum + (size ?? 0), 0);
-  if (totalBytes > (await files.freeBytes())) {
-    throw new UserError(`There is not enough free space: they need ${formatBytes(totalBytes)}.`);
-  }
-
-  const received = [];
-  for (const [index, file] of picked.entries()) {
-    onProgress?.({ name: file.name, fraction: index / picked.length });
-    received.push(await receive(files, change, file));
-    if (signal?.aborted) return null;
-  }
-
+/** The files worth keeping, each with its `path`, `choice` and `needs`; null if cancelled. */
+async function placeAll({ catalog, services }, folder, received, { onClash, wanted = [] }) {
   // A file goes where a model names it, so those that name others are placed first.
   const rank = ({ name }) => WITH_SIDE_FILES.indexOf(extensionOf(name)) + 1 || Infinity;
   const arrivals = received
@@ -76,7 +55,6 @@ export async function addFiles({ catalog, services }, { change, trash }, folder,
     .sort((a, b) => rank(a) - rank(b) || 0);
   const places = new Map(wanted.map((path) => [nameKey(path), path]));
   const taken = new Set();
-  const moves = [];
 
   for (const arrival of arrivals) {
     const place = places.get(arrival.key);
@@ -91,14 +69,41 @@ export async function addFiles({ catalog, services }, { change, trash }, folder,
     const name = freeName(arrival.name, (other) => isTaken(other) || clashOf(catalog, home, other));
     arrival.path = arrival.choice === 'keep' ? joinPath(home, name) : clash;
     taken.add(folded(arrival.path));
-    if (arrival.choice === 'replace') moves.push(...(await trash.plan([clash])).moves);
-    if (arrival.choice !== 'skip') moves.push([arrival.staged, arrival.path]);
 
-    arrival.needs = await sideFilesOf(files, arrival, arrival.path);
+    arrival.needs = await sideFilesOf(services.files, arrival, arrival.path);
     for (const path of arrival.needs.filter((needed) => isWithin(needed, home))) {
       if (!places.has(nameKey(path))) places.set(nameKey(path), path);
     }
   }
+  return arrivals;
+}
+
+/**
+ * Brings picked files, `[{ name, size, copyTo }]`, into `folder`: all of them or none.
+ *   onClash(path)  gives 'replace', 'keep' (both) or 'skip'; anything else cancels
+ *   onProgress({ name, fraction }), signal
+ *   wanted         paths that were missing before, for picked files of the same names
+ * Gives `{ added: [path], missing: [{ path, user }], notes: [{ name, advice, kept }] }`, or null
+ * if cancelled.
+ */
+export async function addFiles(workspace, { change, trash }, folder, picked, options) {
+  const { onProgress, signal } = options;
+  const { catalog } = workspace;
+  const { files } = workspace.services;
+  const totalBytes = picked.reduce((sum, { size }) => sum + (size ?? 0), 0);
+  if (totalBytes > (await files.freeBytes())) {
+    throw new UserError(`There is not enough free space: they need ${formatBytes(totalBytes)}.`);
+  }
+
+  const received = [];
+  for (const [index, file] of picked.entries()) {
+    onProgress?.({ name: file.name, fraction: index / picked.length });
+    received.push(await receive(files, change, file));
+    if (signal?.aborted) return null;
+  }
+
+  const arrivals = await placeAll(workspace, folder, received, options);
+  if (!arrivals) return null;
 
   const pathsByName = new Map(arrivals.map(({ key, path }) => [key, path]));
   const locate = (path) => pathsByName.get(nameKey(path)) ?? path;
@@ -109,6 +114,11 @@ export async function addFiles({ catalog, services }, { change, trash }, folder,
     await files.write(staged, rewriteReferences(path, await files.readBytes(staged), redirect));
   }
 
+  const moves = [];
+  for (const { path, staged, choice } of added) {
+    if (choice === 'replace') moves.push(...(await trash.plan([path])).moves);
+    moves.push([staged, path]);
+  }
   await change.apply({ moves });
   await catalog.refresh(added.map(({ path }) => path));
   return {

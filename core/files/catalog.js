@@ -10,8 +10,9 @@ import { createUsage } from './usage.js';
 
 /**
  * Every file of the project. In the store, `entries` maps a path to `{ path, kind, sizeBytes,
- * modifiedAt, ignored, uid, scriptClass, resourceType, isTool }`, sidecars included, and `folders`
- * to `{ path, kind, ignored, children }`. Both fill as the first scan goes; UIDs come with `ready`.
+ * modifiedAt, ignored, uid, scriptClass, resourceType, rootNodeType, isTool }`, sidecars included,
+ * and `folders` to `{ path, kind, ignored, children }`. Both fill as the first scan goes; UIDs come
+ * with `ready`.
  */
 export function createCatalog(workspace) {
   const { files } = workspace;

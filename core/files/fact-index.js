@@ -4,7 +4,7 @@ import { looseText } from './bytes.js';
 import { FACTS, hasIdentity, readIdentity, readReferences } from './file-facts.js';
 import { canRefer } from './references.js';
 
-const VERSION = 1;
+const VERSION = 2;
 const RECORDS_PER_LINE = 20;
 const WRITE_LENGTH = 128 * 1024;
 const LINE_FEED = 10;

@@ -19,6 +19,7 @@ const maybeText = z.string().nullish();
 export const FACTS = z.object({
   uid: maybeText,
   resourceType: maybeText,
+  rootNodeType: maybeText,
   scriptClass: maybeText,
   problem: maybeText,
   script: z
@@ -41,6 +42,7 @@ function resourceIdentity(text) {
   return {
     uid: /\suid\s*=\s*"(uid:\/\/\w+)"/.exec(header[0])?.[1],
     resourceType: header[1] === 'scene' ? 'PackedScene' : /\stype="([^"]*)"/.exec(header[0])?.[1],
+    rootNodeType: /\stype="(\w+)"/.exec(/^\[node .*/m.exec(text)?.[0] ?? '')?.[1],
     scriptClass: /\sscript_class="([^"]*)"/.exec(header[0])?.[1],
   };
 }

@@ -23,6 +23,14 @@ export function filesOf(catalog, path) {
   return item?.children?.flatMap((child) => filesOf(catalog, child)) ?? (item ? [item] : []);
 }
 
+/** Like `filesOf`, for several paths, and only the files that the dock shows. */
+export const shownFilesOf = (catalog, paths) =>
+  outermost(paths)
+    .flatMap((path) => filesOf(catalog, path))
+    .filter(({ kind }) => kind !== 'sidecar');
+
+export const sizeOfAll = (entries) => entries.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
+
 /** `[from, to]` pairs, with a pair added for each sidecar that a file has or may yet get. */
 export const withSidecars = (catalog, pairs) =>
   pairs.flatMap(([from, to]) =>

@@ -20,6 +20,7 @@ export function withIdentity(entry, index) {
     uid: own?.uid ?? sidecar?.uid ?? null,
     scriptClass: own?.scriptClass ?? null,
     resourceType: own?.resourceType ?? sidecar?.resourceType,
+    rootNodeType: own?.rootNodeType,
     isTool: own?.script?.isTool,
   };
   for (const key in identity) if (identity[key] !== entry[key]) return { ...entry, ...identity };

@@ -13,7 +13,7 @@ const isControl = (character) => character < ' ';
 /** Why this cannot be the name of a file or folder, if it cannot. */
 export function nameProblem(name) {
   if (name.trim() === '') return 'Type a name.';
-  if (FORBIDDEN.test(name)) return `A name cannot contain ${FORBIDDEN.exec(name)[0]}`;
+  if (FORBIDDEN.test(name)) return `A name cannot contain “${FORBIDDEN.exec(name)[0]}”.`;
   if ([...name].some(isControl)) return 'A name cannot contain line breaks or tabs.';
   if (name.startsWith('.')) return 'Godot does not see names that start with a dot.';
   if (/^ |[. ]$/.test(name)) return 'A name cannot start with a space, or end with one or a dot.';

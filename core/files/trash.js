@@ -4,7 +4,7 @@ import { isPastKeeping } from '../limits.js';
 import { namesIn, privateFolderOf } from '../projects/project-data.js';
 import { fileName, folderOf, isWithin, ROOT } from '../projects/res-paths.js';
 import { looseText } from './bytes.js';
-import { filesOf, withSidecars } from './groups.js';
+import { filesOf, sizeOfAll, withSidecars } from './groups.js';
 import { strayMoves } from './move.js';
 import { clashOf } from './names.js';
 
@@ -64,8 +64,7 @@ export function createTrash(workspace, change) {
   /** `{ id, moves }`, where making the moves is the deletion. */
   async function plan(paths, parts = paths) {
     const id = workspace.services.newId();
-    const entries = parts.flatMap((part) => filesOf(catalog, part));
-    const sizeBytes = entries.reduce((sum, entry) => sum + entry.sizeBytes, 0);
+    const sizeBytes = sizeOfAll(parts.flatMap((part) => filesOf(catalog, part)));
     const note = { version: VERSION, deletedAt: Date.now(), sizeBytes, paths, parts };
     const staged = change.scratch();
     await files.write(`${staged}/note.json`, JSON.stringify(note));

@@ -1,16 +1,21 @@
 import { createStore } from 'zustand/vanilla';
 import { refuseIfCancelled, totalSize } from '../adapters/zip-rules.js';
 import { UserError } from '../errors.js';
-import { depthOf, readFolderSource, readZipSource } from './import-sources.js';
+import { readFolderSource } from './folder-source.js';
 import { folderNameFor } from './names.js';
 import { PROJECT_FILE_NAME, readProjectSettings } from './project-summary.js';
-import { listSource, withDraftFolder } from './transfer-rules.js';
+import { depthOf, listSource, withDraftFolder } from './transfer-rules.js';
 import {
   switchRenderer,
   warningsAboutFiles,
   warningsAboutLinks,
   warningsAboutSettings,
 } from './unsupported.js';
+import { readZipSource } from './zip-source.js';
+
+// A source is `{ name, roots, open(root) }`. A root is a folder that holds a project file: '' or a
+// path with a closing slash. `open` gives `{ entries: [{ path, size }], copy(onProgress) }`, and
+// `copy` reports its progress from 0 to 1 and gives the folder that it made.
 
 /** The projects that may be imported: the one at the top, or else those one level down. */
 function importableRoots(roots) {

@@ -96,20 +96,12 @@ export async function readProjectSettings(files, folderPath) {
 /** The fields of a listed project that come from its folder. */
 export async function summarize(files, folderPath) {
   const settings = await readProjectSettings(files, folderPath);
-  const {
-    name,
-    mainScenePath = null,
-    renderer = null,
-    iconPath = null,
-    problem,
-    canOpen,
-  } = settings;
   return {
-    name: listedName(name, fileName(folderPath)),
-    mainScenePath,
-    renderer,
-    iconPath,
-    problem,
-    canOpen,
+    name: listedName(settings.name, fileName(folderPath)),
+    mainScenePath: settings.mainScenePath ?? null,
+    renderer: settings.renderer ?? null,
+    iconPath: settings.iconPath ?? null,
+    problem: settings.problem,
+    canOpen: settings.canOpen,
   };
 }

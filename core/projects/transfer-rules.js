@@ -17,6 +17,9 @@ export function leftOutPart(path) {
   return index < 0 ? null : parts.slice(0, index + 1).join('/');
 }
 
+/** How many folders lie above a relative path. */
+export const depthOf = (path) => path.split('/').length - 1;
+
 export const isLeftOut = (path) => leftOutPart(path) !== null;
 
 /** `[{ path, size }]` of a project's own files. */

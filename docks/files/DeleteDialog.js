@@ -4,7 +4,7 @@ import Notice from '../../components/Notice';
 import Skeleton from '../../components/Skeleton';
 import { countOf } from '../../core/amounts';
 import { findDependants } from '../../core/files/dependants';
-import { filesOf, outermost } from '../../core/files/groups';
+import { shownFilesOf } from '../../core/files/groups';
 import { KEPT_DAYS } from '../../core/limits';
 import { useWorkspace } from '../../global/hooks';
 import { nameAll } from './describe-item';
@@ -17,13 +17,11 @@ export default function DeleteDialog({ paths, onClose }) {
   const { value: users, error } = useLoaded(
     useCallback(() => findDependants(workspace, paths), [workspace, paths]),
   );
-  const inside = outermost(paths)
-    .flatMap((path) => filesOf(catalog, path))
-    .filter(({ kind }) => kind !== 'sidecar');
+  const inside = shownFilesOf(catalog, paths);
   const { length } = inside;
   const unsaved = inside.map(({ path }) => path).filter(documents.isDirty);
   const them = length > 1 ? `these ${countOf(length, 'file')}` : 'it';
-  const unused = users?.length === 0 ? `No other file names ${them}. ` : '';
+  const unused = users?.length === 0 ? `No other file refers to ${them}. ` : '';
 
   return (
     <Dialog

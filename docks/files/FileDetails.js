@@ -7,7 +7,7 @@ import Skeleton from '../../components/Skeleton';
 import { countOf, formatBytes } from '../../core/amounts';
 import { findDependants } from '../../core/files/dependants';
 import { readDetails } from '../../core/files/details';
-import { filesOf } from '../../core/files/groups';
+import { shownFilesOf, sizeOfAll } from '../../core/files/groups';
 import { KIND_LABELS, kindOf, MEDIA_KINDS } from '../../core/files/kinds';
 import { fileName, folderOf } from '../../core/projects/res-paths';
 import { useWorkspace } from '../../global/hooks';
@@ -34,10 +34,10 @@ export default function FileDetails({ path, actions, onClose }) {
   const pathsOf = (missing) => uses.filter((use) => use.missing === missing).map((use) => use.path);
   const [missing, present] = [pathsOf(true), pathsOf(false)];
 
-  const inside = filesOf(catalog, path).filter(({ kind }) => kind !== 'sidecar');
-  const size = formatBytes(inside.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0));
+  const inside = shownFilesOf(catalog, [path]);
   const facts = {
-    Kind: `${KIND_LABELS[item.kind]} · ${size}`,
+    Kind: `${KIND_LABELS[item.kind]} · ${formatBytes(sizeOfAll(inside))}`,
+    Root: item.rootNodeType,
     Holds: item.children && countOf(inside.length, 'file'),
     Pixels: pixels && `${pixels.width} × ${pixels.height}`,
     ...content.value?.facts,
@@ -109,7 +109,9 @@ export default function FileDetails({ path, actions, onClose }) {
       {users && (
         <FileLinks
           title={
-            users.length > 0 ? `Used by ${countOf(users.length, 'file')}` : 'No other file names it'
+            users.length > 0
+              ? `Used by ${countOf(users.length, 'file')}`
+              : 'No other file refers to it'
           }
           paths={users}
           onOpen={closing(actions.open)}

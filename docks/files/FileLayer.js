@@ -5,8 +5,8 @@ import Label from '../../components/Label';
 import { useWorkspace } from '../../global/hooks';
 import { dark, radius, space } from '../../global/theme';
 import DragGhost from './DragGhost';
+import { useConflicts } from './use-conflicts';
 import { useMissingFiles } from './use-missing-files';
-import { useOutsideChanges } from './use-outside-changes';
 
 const PATIENCE_MS = 400;
 
@@ -32,7 +32,7 @@ function Working() {
 /** The part of the file dock that covers the whole editor, and works while the dock is hidden. */
 export default function FileLayer() {
   const busy = useStore(useWorkspace().fileOps.store, (state) => state.busy);
-  useOutsideChanges();
+  useConflicts();
   useMissingFiles();
   return busy ? <Working /> : <DragGhost />;
 }

@@ -106,7 +106,7 @@ export function createMenus({ workspace, dialogs, actions }) {
     if (id) await actions.restore(id);
     const question = {
       title: 'Delete them for good?',
-      message: 'This cannot be undone.',
+      message: 'This can’t be undone.',
       confirmLabel: 'Delete',
       destructive: true,
     };

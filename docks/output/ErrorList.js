@@ -36,8 +36,7 @@ function ErrorRow({ error, onOpen }) {
 }
 
 export default function ErrorList({ errors, onOpen }) {
-  if (errors.length === 0)
-    return <EmptyState compact tone="success" icon="check" message="No errors" />;
+  if (errors.length === 0) return <EmptyState compact icon={null} message="No errors" />;
   return (
     <FlatList
       data={errors}

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import IconButton from '../../components/IconButton';
 import PillTabs from '../../components/PillTabs';
@@ -38,7 +38,7 @@ export default function OutputDock({ onOpened }) {
 
   return (
     <View style={styles.dock}>
-      <View style={styles.header}>
+      <ScrollView horizontal style={styles.header} contentContainerStyle={styles.tools}>
         <PillTabs tabs={tabs} value={tab} onChange={setChosen} style={styles.tabs} />
         <IconButton
           icon="content-copy"
@@ -53,7 +53,7 @@ export default function OutputDock({ onOpened }) {
           disabled={isEmpty}
           onPress={workspace.output.clear}
         />
-      </View>
+      </ScrollView>
       {tab === 'errors' ? (
         <ErrorList errors={errors} onOpen={open} />
       ) : (
@@ -66,10 +66,11 @@ export default function OutputDock({ onOpened }) {
 const styles = StyleSheet.create({
   dock: { flex: 1, backgroundColor: colors.surface },
   header: {
-    flexDirection: 'row',
-    paddingLeft: space.sm,
+    flexGrow: 0,
+    flexShrink: 0,
     borderBottomWidth: 1,
     borderColor: colors.divider,
   },
+  tools: { flexGrow: 1, paddingLeft: space.sm },
   tabs: { marginRight: 'auto' },
 });

@@ -27,7 +27,7 @@ export default function PrintedLines({ lines }) {
 
   if (lines.length === 0) {
     if (held) setHeld(null);
-    return <EmptyState compact icon="console-line" message="What the game prints appears here" />;
+    return <EmptyState compact icon={null} message="What the game prints appears here" />;
   }
 
   return (

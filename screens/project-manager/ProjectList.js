@@ -1,5 +1,5 @@
 import fuzzysort from 'fuzzysort';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import EmptyState from '../../components/EmptyState';
@@ -13,10 +13,16 @@ import ProjectCard from './ProjectCard';
 export default function ProjectList({ actions }) {
   const { store, refresh } = useServices().projects;
   const { projects, status, error } = useStore(store);
-  const [search, setSearch] = useState({ text: '', count: 0 });
+  const [text, setText] = useState('');
   // A search ends when a project comes or goes, or a new one could be hidden by it.
-  const text = search.count === projects.length ? search.text : '';
-  const setText = (next) => setSearch({ text: next, count: projects.length });
+  useEffect(
+    () =>
+      store.subscribe((now, before) => {
+        if (before.status === 'ready' && now.projects.length !== before.projects.length)
+          setText('');
+      }),
+    [store],
+  );
   const query = text.trim();
   const shown = query
     ? fuzzysort.go(query, projects, { key: 'name' }).map(({ obj }) => obj)

@@ -82,7 +82,7 @@ test('a name is checked as typed, and an awkward one still shows its picture', a
   await app.hold(row('hero.png'));
   await app.tap('Rename');
   await app.find('Name').fill('a:b');
-  await see('A name cannot contain :');
+  await see('A name cannot contain “:”.');
   await app.find('Name').fill(AWKWARD);
   await tapAll('Rename', row(`${AWKWARD}.png`));
   await see('16 × 24');

@@ -28,6 +28,8 @@ test('UIDs and classes are read from files as people save them', async (t) => {
   const { catalog } = await openFor(t, {
     'a.tres':
       '\uFEFF; note\r\n[gd_resource type="Resource" script_class="Item" uid="uid://a1"]\r\n',
+    'hero.tscn':
+      '[gd_scene]\r\n[sub_resource type="Curve" id="1"]\r\n[node name="H" type="Area2D"]',
     'b.png': '',
     'b.png.import': '[remap]\r\n\r\ntype="CompressedCubemap"\r\nuid="uid://b1"',
     'item.gd': '@tool\n@icon("art/i.svg") class_name Item extends Resource',
@@ -40,6 +42,7 @@ test('UIDs and classes are read from files as people save them', async (t) => {
     ['uid', 'resourceType', 'scriptClass'].map((key) => catalog.get(path)[key]);
   assert.deepEqual(facts('res://a.tres'), ['uid://a1', 'Resource', 'Item']);
   assert.deepEqual(facts('res://b.png'), ['uid://b1', 'CompressedCubemap', null]);
+  assert.equal(catalog.get('res://hero.tscn').rootNodeType, 'Area2D');
   assert.deepEqual(facts('res://big.tscn'), ['uid://c1', 'PackedScene', null]);
   assert.deepEqual(await catalog.usedBy('res://b.png'), ['res://big.tscn']);
   assert.ok(catalog.resolve({ path: 'res://caf\u00e9.tscn' }));

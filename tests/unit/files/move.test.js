@@ -85,8 +85,8 @@ test('a move that cannot be right is refused with its reason, and changes nothin
     /ignores res:\/\/docs.*main\.tscn/,
   );
   await assert.rejects(fileOps.moveTo(['res://project.godot'], 'res://a'), /needs it where it is/);
-  await assert.rejects(fileOps.rename('res://a', 'b?'), /cannot contain \?/);
-  await assert.rejects(fileOps.rename('res://a', 'docs/b'), /cannot contain \//);
+  await assert.rejects(fileOps.rename('res://a', 'b?'), /cannot contain “\?”/);
+  await assert.rejects(fileOps.rename('res://a', 'docs/b'), /cannot contain “\/”/);
   await assert.rejects(fileOps.rename('res://gone', 'b'), /no longer there/);
   assert.deepEqual(filesUnder(folder), before);
 });

@@ -23,7 +23,7 @@ const QUESTIONS = {
 };
 
 /** Asks about each file that has changed both here and outside the app. */
-export function useOutsideChanges() {
+export function useConflicts() {
   const { documents, fileOps } = useWorkspace();
   const dialogs = useDialogs();
 
