@@ -63,6 +63,7 @@ export default defineConfig([
   },
   {
     files: ['{core,components,docks,global,navigation,platform,routes,screens,viewport}/**'],
+    ignores: ['**/*.web.js'],
     rules: {
       'no-restricted-globals': ['error', ...NOT_IN_HERMES.globals.split(' ')],
       'no-restricted-properties': [

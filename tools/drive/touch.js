@@ -52,7 +52,8 @@ export async function createTouch(page) {
       pressing,
       ...Array.from({ length: hurried }, (_, index) => move(index + 1)),
     ]);
-    await delay(holdMs);
+    // Timed in the page, so that a busy one has noticed the hold before the finger moves.
+    if (holdMs) await page.evaluate((ms) => new Promise((done) => setTimeout(done, ms)), holdMs);
     for (let step = hurried + 1; step <= steps; step++) await move(step);
     await delay(restMs);
     await beforeLift?.();
