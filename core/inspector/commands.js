@@ -6,7 +6,7 @@ import { newImportText } from './config/import-fields.js';
 import { link } from './links.js';
 import { METADATA } from './pages/object-fields.js';
 import { refusalOf } from './refusal.js';
-import { copyOfResource, saveResourceAs } from './resources.js';
+import { copyOfResource, saveResourceAs } from './resource-copies.js';
 import { followRenames } from './sprite-frames.js';
 import { moved, without } from './values/arrays.js';
 import { TEXT_TYPES } from './values/convert.js';

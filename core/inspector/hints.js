@@ -1,6 +1,7 @@
 // Readers of the hint strings that come with a property.
 import { HINT, TYPE_NAMES } from '../classes/description.js';
 import { PACKED_ITEMS } from '../formats/variant.js';
+import { oncePer } from '../once-per.js';
 import { intOf } from './values/operators.js';
 
 export const ANY_TYPE = { type: 'Nil', hint: HINT.none, hintString: '', className: '' };
@@ -22,11 +23,8 @@ function readRange({ hint, hintString }) {
   };
 }
 
-const ranges = new WeakMap();
-
 /** `{ min, max, step, low, high, suffix, inDegrees }`. `low` and `high` are the hard limits. */
-export const rangeOf = (property) =>
-  ranges.get(property) ?? ranges.set(property, readRange(property)).get(property);
+export const rangeOf = oncePer(readRange);
 
 function namedNumbers(hintString, numberAt) {
   let previous = -1;

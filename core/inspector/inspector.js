@@ -108,6 +108,9 @@ export function createInspector(workspace) {
     else refreshIfStale();
   }
 
+  /** Only a running engine can count the surfaces of an imported mesh. */
+  const onStage = ({ status }, before) => status !== before.status && refresh();
+
   /** An edit of the scene alone ends a file's page, or Undo would act on the wrong file. */
   function yieldToScene(now, before) {
     const { inspectedPath, scenePath } = tabs.store.getState();
@@ -153,6 +156,7 @@ export function createInspector(workspace) {
       const stores = [tabs, scenes, catalog, classes, properties.sources];
       const stops = stores.map((part) => part.store.subscribe(refreshIfStale));
       stops.push(documents.store.subscribe(onDocuments));
+      if (workspace.stage) stops.push(workspace.stage.store.subscribe(onStage));
       [seen, isWatched] = [{ selection: seen.selection }, true];
       refreshIfStale();
       return () => {

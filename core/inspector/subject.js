@@ -4,6 +4,7 @@ import { parseVariant } from '../formats/parse-variant.js';
 import { subResourceOf } from '../formats/resources.js';
 import { getProp, propValue } from '../formats/section.js';
 import { NIL } from '../formats/variant.js';
+import { oncePer } from '../once-per.js';
 import { splitBuiltIn } from '../workspace/document-text.js';
 import { resourceField } from './field.js';
 import { withLinks } from './links.js';
@@ -16,7 +17,7 @@ export const SURFACE = 'surface_material_override/';
 
 // A tile atlas has thousands of keys, and each of its rows looks one up.
 const MANY_KEYS = 64;
-const propsByKey = new WeakMap();
+const propsByKey = oncePer(({ props }) => new Map(props.map((prop) => [prop.key, prop])));
 
 /**
  * A node or a resource as it is now, read by the keys that the inspector shows. Its values hold
@@ -88,9 +89,7 @@ export class Subject {
     const { section } = this;
     if (!section || section.props.length < MANY_KEYS)
       return section ? getProp(section, key) : undefined;
-    if (!propsByKey.has(section))
-      propsByKey.set(section, new Map(section.props.map((prop) => [prop.key, prop])));
-    const prop = propsByKey.get(section).get(key);
+    const prop = propsByKey(section).get(key);
     return prop && propValue(section, prop);
   }
 

@@ -7,31 +7,11 @@ import { editNodeSection } from '../scene/node-sections.js';
 import { scriptMisfit } from '../script/base-class.js';
 import { storeSetting } from './config/config-subject.js';
 import { holdsNodes } from './hints.js';
+import { rankOf } from './key-order.js';
 import { withReferences } from './links.js';
 import { ruleFor } from './stored-as/rules.js';
 import { resourceSubject } from './subject.js';
 import { sameValue, untyped } from './values/convert.js';
-
-const ranksByClass = new WeakMap();
-
-/** The order in which Godot writes keys, and so applies them: a base class's come first. */
-function rankOf(subject, key) {
-  const { classes } = subject.workspace;
-  const properties = classes.propertiesOf(subject.type);
-  if (!ranksByClass.has(properties)) {
-    const lineage = classes.lineageOf(subject.type);
-    const depthOf = ({ name, owner }) =>
-      lineage.indexOf(
-        name.startsWith('theme_override_') && subject.is('Control') ? 'Control' : owner,
-      );
-    const rank = (property, i) => [property.name, i - depthOf(property) * properties.length];
-    ranksByClass.set(properties, new Map(properties.map(rank)));
-  }
-  const last = properties.length;
-  if (key === 'script') return last + 1;
-  if (key.startsWith('metadata/')) return last + 3;
-  return ranksByClass.get(properties).get(key) ?? (key.includes('/') ? last : last + 2);
-}
 
 /** `setProp`, with a new key in its place among the others. */
 export function withProp(subject, section, key, value) {

@@ -135,6 +135,8 @@ test('far down, a line lies level with its number, and the caret stays above a k
   await app.resize({ width: 640, height: 150 });
   await keyboard.type(' # here');
   await waitFor(() => isInView(lineWith('step_900(item: Item): # here')), 'the caret to show');
+  const toolbar = await app.find('Keyboard toolbar').boundingBox();
+  assert.equal(toolbar.y + toolbar.height, 150);
   const hasWrapped = (input) => input.scrollHeight > input.clientHeight;
   assert.equal(await code.evaluate(hasWrapped), false);
   await app.resize('small');

@@ -16,7 +16,7 @@ import { listsOf } from '../../core/inspector/stored-as/lists.js';
 import { nodeSubject, resourceSubject } from '../../core/inspector/subject.js';
 import { itemsOf, withItems, zeroOf } from '../../core/inspector/values/convert.js';
 import { numberPartsOf } from '../../core/inspector/values/number-parts.js';
-import { nudgeNumber } from '../../core/inspector/values/numbers.js';
+import { nudgeNumber } from '../../core/inspector/values/scrubbing.js';
 import { changesOf } from '../../core/inspector/write.js';
 import { askGodot, temporaryFolder } from '../support/engine.js';
 import { fixture, openTestWorkspace } from '../support/workspace.js';

@@ -1,3 +1,4 @@
+import { oncePer } from '../../once-per.js';
 import { LAYER_KINDS } from '../editors.js';
 import { labelOf } from '../values/words.js';
 
@@ -39,11 +40,8 @@ const GROUPS = {
   },
 };
 
-const known = new WeakMap();
-
-export function projectFields(classes) {
-  const settings = classes.settings();
-  if (known.has(settings)) return known.get(settings);
+/** `settings` are the engine's. */
+export const projectFields = oncePer((settings) => {
   const place = (setting, label, ...groups) => ({
     ...setting,
     label: label || labelOf(setting.name.split('/').pop()),
@@ -63,5 +61,5 @@ export function projectFields(classes) {
       .filter(({ name }) => name.startsWith(`layer_names/${kind}/`))
       .map((setting) => place(setting, '', 'Layer Names', labelOf(kind))),
   );
-  return known.set(settings, [...general, ...layers]).get(settings);
-}
+  return [...general, ...layers];
+});

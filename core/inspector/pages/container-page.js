@@ -14,7 +14,7 @@ const WHOLE_RANGES = { PackedByteArray: '0,255,1', PackedInt32Array: '-214748364
 const isDictionary = (value) => value.type === 'Dictionary';
 const entriesOf = (value) => (isDictionary(value) ? value.value : itemsOf(value));
 
-function withEntries(value, entries) {
+function refilled(value, entries) {
   return isDictionary(value) ? { ...value, value: entries } : withItems(value, entries);
 }
 
@@ -114,12 +114,12 @@ export function containerPage(parent, owner, start) {
         if (isDictionary(old) && field.side === 0) refuseTaken(next, entries);
         const pair = () => entry.map((part, side) => (side === field.side ? next : part));
         entries.splice(field.index, 0, isDictionary(old) ? pair() : next);
-        return withEntries(old, entries);
+        return refilled(old, entries);
       }),
 
     itemEdits: (_, change) =>
       parent.edits(owner, (old) =>
-        withEntries(
+        refilled(
           old,
           change(entriesOf(old), () => create(entriesOf(old))),
         ),

@@ -78,7 +78,7 @@ export function filePage(workspace, target, start, from) {
   }
   return whenReadable(workspace, path, () => {
     if (path === PROJECT_FILE) {
-      const fields = projectFields(workspace.classes);
+      const fields = projectFields(workspace.classes.settings());
       return objectPage(
         [new ConfigSubject(workspace, path, fields, SETTING_LISTS)],
         'Project Settings',

@@ -1,6 +1,8 @@
 // The fields of a node or resource, in the order shown. A field is a property with its place:
-// `label`, a `title` that stands without its group, `section`, and `groups`, each `{ name, key?, startsOpen?, item? }`.
+// `label`, a `title` that stands without its group, `section`, and `groups`, each
+// `{ name, key?, note?, startsOpen?, item? }`.
 import { HINT, USAGE } from '../../classes/description.js';
+import { oncePer } from '../../once-per.js';
 import { makeButton, makeField, resourceField } from '../field.js';
 import { SHADER_PREFIX } from '../shader-uniforms.js';
 import { itemAt, listsOf } from '../stored-as/lists.js';
@@ -23,11 +25,8 @@ const NEVER_SHOWN = /^(_|editor_settings\/|fetch_bones$)/;
 
 const groupNamed = (name) => ({ name, startsOpen: OPEN_GROUPS.has(name) });
 
-const placed = new WeakMap();
-
 /** A group's prefix leaves the label, and each slash in a name makes one more group. */
-function place(property) {
-  if (!placed.has(property)) {
+const place = oncePer((property) => {
     const { name, group, subgroup, category, owner } = property;
     const isTheme = name.startsWith(THEME);
     const headings = isTheme
@@ -41,10 +40,8 @@ function place(property) {
       groupNamed,
     );
     const title = isTheme ? label : labelOf(name.replaceAll('/', '_'));
-    placed.set(property, { ...property, label, title, groups, section: category ?? owner });
-  }
-  return placed.get(property);
-}
+    return { ...property, label, title, groups, section: category ?? owner };
+});
 
 function isOffered(subject, { name, usage, isDynamic }) {
   if (!(usage & USAGE.editor)) return ALSO_SHOWN.has(name);

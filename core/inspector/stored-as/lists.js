@@ -7,6 +7,7 @@ import { USAGE } from '../../classes/description.js';
 import { UserError } from '../../errors.js';
 import { parseVariant } from '../../formats/parse-variant.js';
 import { NIL, variant } from '../../formats/variant.js';
+import { oncePer } from '../../once-per.js';
 import { rangeOf } from '../hints.js';
 import { fitted, zeroOf } from '../values/convert.js';
 import { labelOf } from '../values/words.js';
@@ -89,21 +90,16 @@ function keyedList(property, properties) {
   };
 }
 
-const listsByClass = new WeakMap();
+const listsOfClass = oncePer((properties, type) =>
+  PACKED_LISTS.has(type)
+    ? [PACKED_LISTS.get(type)]
+    : properties
+        .filter(({ item, shownWhen }) => item && shownWhen?.length !== 0)
+        .map((list) => keyedList(list, properties)),
+);
 
-export function listsOf(subject) {
-  if (subject.lists) return subject.lists;
-  const properties = subject.workspace.classes.propertiesOf(subject.type);
-  if (!listsByClass.has(properties)) {
-    const keyed = properties.filter(({ item, shownWhen }) => item && shownWhen?.length !== 0);
-    const packed = PACKED_LISTS.get(subject.type);
-    listsByClass.set(
-      properties,
-      packed ? [packed] : keyed.map((list) => keyedList(list, properties)),
-    );
-  }
-  return listsByClass.get(properties);
-}
+export const listsOf = ({ lists, type, workspace }) =>
+  lists ?? listsOfClass(workspace.classes.propertiesOf(type), type);
 
 /** `{ list, index, field }` for the key of an item's property. The field may be unknown. */
 export function itemAt(subject, key) {

@@ -1,4 +1,4 @@
-// Numbers as people type, scrub and read them. A part is one of number-parts.js.
+// Numbers as people type and read them. A part is one of number-parts.js.
 import { UserError } from '../../errors.js';
 import { refusalOf } from '../refusal.js';
 import { variant } from '../../formats/variant.js';
@@ -14,9 +14,6 @@ const SIGNS = { ',': '.', '×': '*', '÷': '/', '−': '-', '^': '**' };
 const OPERATORS = new Set(['+', '-', '*', '/', '%', '**']);
 const LARGEST_SINGLE = 3.4028234e38;
 const TOO_LARGE = 'That number is too large.';
-const POINTS_PER_STEP = 4;
-const POINTS_PER_RANGE = 240;
-const WIDEST_SLIDE = 720;
 
 /** Only the word `inf` may give infinity. */
 function finite(result) {
@@ -43,11 +40,12 @@ function calculate(node) {
 /** Rounded to `digits`, though never ahead of the decimal point. */
 export function formatNumber(number, digits = 6) {
   if (typeof number === 'bigint' || Number.isInteger(number)) return String(number);
-  if (Number.isFinite(number)) {
-    const isLong = Math.abs(number) >= Math.pow(10, digits - 1);
-    return String(Number(isLong ? number.toFixed(1) : number.toPrecision(digits)));
-  }
-  return Number.isNaN(number) ? 'nan' : `${number < 0 ? '-' : ''}inf`;
+  if (Number.isNaN(number)) return 'nan';
+  const size = Math.abs(number);
+  if (size === Infinity) return number < 0 ? '-inf' : 'inf';
+  // Few digits, or a narrow box would cut off the exponent and show -4.37114e-8 as -4.37.
+  if (size < 1e-4) return number.toExponential(1).replace('.0', '');
+  return String(Number(size < Math.pow(10, digits - 1) ? number.toPrecision(digits) : number.toFixed(1)));
 }
 
 function limitsOf({ low, high }) {
@@ -76,8 +74,9 @@ export function readNumber(text, part) {
   const result = !plain.includes('#') && calculate(parseExpression(plain));
   if (!result || Number.isNaN(result.value)) throw new UserError('That is not a number.');
   const isExact = part.isWhole && result.type === 'int';
-  // Fifteen digits hide what binary arithmetic adds to 0.1 + 0.2.
-  const number = isExact ? result.value : Number(Number(result.value).toPrecision(15)) + 0;
+  // Fifteen digits hide what binary arithmetic adds to 0.1 + 0.2. A plain number keeps all.
+  const digits = Number.isNaN(Number(plain)) ? 15 : 17;
+  const number = isExact ? result.value : Number(Number(result.value).toPrecision(digits)) + 0;
   checkNumber(number, part);
   return number;
 }
@@ -106,39 +105,3 @@ export function describeEntry(text, { range, isWhole }) {
     .filter(Boolean)
     .join(', ');
 }
-
-/** Whether a slider across the part's range is fine enough to be of use. */
-export const isSlidable = ({ range: { min, max } }) => max > min && max - min <= WIDEST_SLIDE;
-
-/** The nearest number that the part's step and limits allow. */
-export function snapNumber(number, { range, isWhole }, step = range.step ?? 0.01) {
-  const grain = isWhole ? Math.max(1, Math.round(step)) : step;
-  const snapped = Number((Math.round(number / grain) * grain).toPrecision(12));
-  return Math.min(Math.max(snapped, range.low), range.high) + 0;
-}
-
-/** How much a number moves for each point that the finger does. */
-function paceOf(part) {
-  const { range, isWhole, number } = part;
-  if (range.suffix === '°' || (range.suffix === 'px' && !isSlidable(part))) return 1;
-  const bySize = Math.pow(10, Math.floor(Math.log10(Math.max(1, Math.abs(number)))) - 2);
-  const byRange = isSlidable(part) ? (range.max - range.min) / POINTS_PER_RANGE : Infinity;
-  const least = (range.step ?? Number(isWhole ?? 0)) / POINTS_PER_STEP;
-  return Math.max(Math.min(bySize, byRange), least);
-}
-
-const grainOf = (part) =>
-  Math.max(part.range.step ?? 0, Math.pow(10, Math.ceil(Math.log10(paceOf(part)))));
-
-/** The part's number after a drag of `distance` points from where the finger went down. */
-export function scrubNumber(part, distance) {
-  if (!Number.isFinite(part.number)) return part.number;
-  return snapNumber(part.number + distance * paceOf(part), part, grainOf(part));
-}
-
-/** One step up or down, for those who cannot drag. */
-export const nudgeNumber = (part, direction) =>
-  scrubNumber(
-    part,
-    (direction * Math.max(grainOf(part), Number(part.isWhole ?? 0))) / paceOf(part),
-  );

@@ -3,6 +3,7 @@
 // A symbol is `{ name, lower, kind }` with its `type`, or with the `typeName` or `initializer` to
 // work that out from inside `owner`. Functions have `params`; the project's own have `path` and `line`.
 // The engine's constants have their `value`, and those of an enum have all of its as `siblings`.
+import { oncePer } from '../../once-per.js';
 
 export const symbol = (name, kind, details) => ({
   name,
@@ -11,13 +12,8 @@ export const symbol = (name, kind, details) => ({
   ...details,
 });
 
-const lists = new WeakMap();
-
 /** Builds a list once for as long as `source` is the same object. */
-function cached(source, build) {
-  if (!lists.has(source)) lists.set(source, build());
-  return lists.get(source);
-}
+const cached = oncePer((_source, build) => build());
 
 const engineFunction = ({ name, args, returns, isStatic, isVirtual, isVararg }) =>
   symbol(name, 'function', { params: args, typeName: returns, isStatic, isVirtual, isVararg });

@@ -8,12 +8,11 @@ import TextField from '../../../components/TextField';
 import { refusalOf } from '../../../core/inspector/refusal';
 import {
   describeEntry,
-  isSlidable,
   pressKey,
   readNumber,
-  snapNumber,
   typedForm,
 } from '../../../core/inspector/values/numbers';
+import { isSlidable, snapNumber } from '../../../core/inspector/values/scrubbing';
 import { colors, opacity, radius, sizes, space } from '../../../global/theme';
 
 const KEYS = [

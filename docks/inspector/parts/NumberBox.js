@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { formatNumber, nudgeNumber, scrubNumber } from '../../../core/inspector/values/numbers';
+import { formatNumber } from '../../../core/inspector/values/numbers';
+import { nudgeNumber, scrubNumber } from '../../../core/inspector/values/scrubbing';
 import FieldBox from './FieldBox';
 import { useScrub } from './use-scrub';
 

@@ -10,7 +10,8 @@ import { refusalOf } from '../../../core/inspector/refusal.js';
 import { uniformsOf } from '../../../core/inspector/shader-uniforms.js';
 import { hexOf, pickOf, readHex, repicked } from '../../../core/inspector/values/colors.js';
 import { inProportion, numberPartsOf } from '../../../core/inspector/values/number-parts.js';
-import { pressKey, readNumber, scrubNumber } from '../../../core/inspector/values/numbers.js';
+import { formatNumber, pressKey, readNumber } from '../../../core/inspector/values/numbers.js';
+import { scrubNumber } from '../../../core/inspector/values/scrubbing.js';
 import { labelOf, snakeCase } from '../../../core/inspector/values/words.js';
 
 const check = (...args) => fc.assert(fc.property(...args), { seed: 4, numRuns: 500 });
@@ -34,6 +35,7 @@ test('the pad takes minus, point or comma, and arithmetic', () => {
     '-(2+3)×4': -20,
     '2^3': 8,
     '-2^2': -4,
+    '−0.12345678901234566': -0.12345678901234566,
     '1e3': 1000,
     '-0': 0,
     'TAU/pi': 2,
@@ -50,6 +52,15 @@ test('the pad takes minus, point or comma, and arithmetic', () => {
     ['−3', '1+2'].map((text) => pressKey(text, '±')),
     ['3', '-(1+2)'],
   );
+});
+
+test('a number is shown short without changing its size, and an angle retyped as shown is no edit', () => {
+  assert.deepEqual(
+    [1234567.5, -9.498333, -4.37114e-8, -Infinity].map((number) => formatNumber(number)),
+    ['1234567.5', '-9.49833', '-4.4e-8', '-inf'],
+  );
+  const [angle] = partsOf('1.5708', '-360,360,0.1,radians_as_degrees');
+  assert.equal(printVariant(angle.put(null, angle.number)), '1.5708');
 });
 
 test('a bad entry says what is wrong', () => {
