@@ -34,13 +34,12 @@ const nodeTests = (folder) => () =>
     .sort()
     .map((name) => ({ name, args: ['--test-reporter=spec', name], count: countNodeTests }));
 
-const screens = () => [
-  {
-    name: 'tests/screens (iOS and Android)',
-    args: ['node_modules/jest/bin/jest.js', '--ci', '--runInBand'],
+const screens = () =>
+  ['ios', 'android'].map((preset) => ({
+    name: `tests/screens (${preset})`,
+    args: ['node_modules/jest/bin/jest.js', '--ci', '--runInBand', '--selectProjects', preset],
     count: countJestTests,
-  },
-];
+  }));
 
 const lint = () => [
   { name: 'ESLint', args: ['node_modules/eslint/bin/eslint.js', '--max-warnings', '0', '.'] },
