@@ -3,6 +3,7 @@ extends Object
 
 const DELIMITERS := [",", ";", "\t"]
 const CONTEXT_COLUMN := "?context"
+const NOT_UTF8 := "This table is not UTF-8 text. Save it as CSV UTF-8."
 const NO_COLUMN := (
 	'This table has no column "%s". Its first row must hold a heading for the keys and then the '
 	+ 'locales, with "%s" between them.'
@@ -16,6 +17,8 @@ static func table_of(translation_path: String) -> String:
 ## Null where the table has no column for the file's locale.
 static func read(translation_path: String, params: Dictionary) -> Translation:
 	var table := FileAccess.open(table_of(translation_path), FileAccess.READ)
+	if table.get_as_text().contains("\ufffd"):
+		GameEditorRuntime.report(table_of(translation_path), NOT_UTF8)
 	var delimiter: String = DELIMITERS[params.get("delimiter", 0)]
 	var headings := Array(table.get_csv_line(delimiter))
 	var translation := Translation.new()

@@ -144,7 +144,7 @@ const FINDERS = new Map(
     cs: wholePaths,
     gltf: modelSites,
     glb: modelSites,
-    obj: (text) => matches(text, /^mtllib[ \t]+(\S(?:.*\S)?)/gm, PLAIN),
+    obj: (text) => matches(text, /^\uFEFF?[ \t]*mtllib[ \t]+(\S(?:.*\S)?)/gm, PLAIN),
     mtl: (text) => matches(text, /^[ \t]*map_\w+[ \t]+(?:-bm \S+ )?(\S(?:.*\S)?)/gm, PLAIN),
     fnt: (text) => matches(text, /^page .*file="([^"\n]+)/gm, PLAIN),
   }),

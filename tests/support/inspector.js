@@ -60,7 +60,7 @@ export function everyPage(workspace, path) {
       resourceSubject(workspace, `${path}::${attrs.id}`),
     ),
   ];
-  return subjects.map((subject) => {
+  return subjects.filter(Boolean).map((subject) => {
     const page = objectPage([subject]);
     return { page, rows: page.fields.map((field) => fieldRow(workspace, page, field)) };
   });

@@ -78,9 +78,9 @@ const TRIALS = {
     editFile(
       'a.gd',
       filled(size, '#\n', 'func f(a: int):\n\treturn [a, "b"]\n', ''),
-      (workspace, path) => {
+      async (workspace, path) => {
         const editor = workspace.scripts.editorFor(path);
-        assert.deepEqual(lint(editor.buffer), []);
+        assert.deepEqual(await lint(editor.buffer), []);
         editor.assistant.outline();
         workspace.documents.setText(path, editor.buffer.text.slice(1));
       },

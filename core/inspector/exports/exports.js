@@ -97,6 +97,7 @@ function typed(value, type) {
     const items = value.value.map((item) => fit(item, first));
     return { ...value, value: items, elementType: itemTypeOf(first) };
   }
+  if (value.type !== 'Dictionary') return value;
   const pairs = value.value.map(([key, item]) => [fit(key, first), fit(item, second)]);
   return { ...value, value: pairs, keyType: itemTypeOf(first), valueType: itemTypeOf(second) };
 }

@@ -30,6 +30,7 @@ const FOLLOWING = [
   ['a.gd', '@icon("@/x.png")\nextends "@/x.png"'],
   ['a.gdshader', 'shader_type sky;\n#include "res://@/x.png"\n'],
   ['a.json', '{ "picture": "res://@/x.png" }'],
+  ['a.obj', '\uFEFFmtllib @/x.png\n'],
   ['a.mtl', 'newmtl A\r\nmap_Kd @/x.png\r\n'],
 ];
 

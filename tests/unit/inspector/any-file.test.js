@@ -5,6 +5,7 @@ import * as fc from 'fast-check';
 import { printDocument } from '../../../core/formats/document.js';
 import { changesOf } from '../../../core/inspector/write.js';
 import { everyPage, MAIN, openInspector } from '../../support/inspector.js';
+import { gameFiles } from '../../support/play.js';
 import { fixture } from '../../support/workspace.js';
 
 const RICH = fs.readFileSync(fixture('inspector/rich.tscn'), 'utf8');
@@ -45,4 +46,10 @@ test('values of the wrong type anywhere in a file still give rows', async (t) =>
     assert.equal(everyPage(workspace, MAIN).length, 18);
   });
   fc.assert(property, { seed: 4, numRuns: 60 });
+});
+
+test('item types on an export that is no container still give its row', async (t) => {
+  const { select, get } = await openInspector(t, '', gameFiles('@export var a: String[int] = "x"'));
+  await select('.');
+  assert.equal(get('a'), '"x"');
 });

@@ -122,7 +122,7 @@ for (const [path, scene] of TARGETS) {
         planSettings(documents.get(path), { catalog, ...OPTIONS });
       await workspace.open(path);
       if (path.endsWith('.gd')) {
-        lint(scripts.editorFor(path).buffer);
+        await lint(scripts.editorFor(path).buffer);
         scripts.editorFor(path).assistant.outline();
       }
       const nodes = await showScene();
