@@ -72,7 +72,8 @@ export function resourceOf({ classes, documents }, node, key) {
 const shape = {
   role: 'collision',
   resource: 'shape',
-  lines: (_, { type, valueOf }) => SHAPES[type]?.((key) => valueOf(key).value) ?? [],
+  lines: (_, { type, valueOf }) =>
+    Object.hasOwn(SHAPES, type) ? SHAPES[type]((key) => valueOf(key).value) : [],
 };
 
 const path = (dimension) => ({

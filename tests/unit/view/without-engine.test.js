@@ -10,6 +10,7 @@ _data = 7
 [sub_resource type="CircleShape2D" id="endless"]
 radius = inf
 [sub_resource type="BoxShape3D" id="solid"]
+[sub_resource type="constructor" id="unknown"]
 [node name="Odd" type="Node2D"]
 scale = "big"
 [node name="Nowhere" type="Marker2D" parent="."]
@@ -24,6 +25,8 @@ curve = SubResource("curve")
 shape = SubResource("endless")
 [node name="Solid" type="CollisionShape2D" parent="."]
 shape = SubResource("solid")
+[node name="Unknown" type="CollisionShape2D" parent="."]
+shape = SubResource("unknown")
 [node name="Unlisted" type="CollisionShape2D" parent="."]
 shape = ExtResource("9")
 [node name="Retyped" type="Node2D" parent="."]
