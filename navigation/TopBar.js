@@ -4,7 +4,9 @@ import Button from '../components/Button';
 import IconButton from '../components/IconButton';
 import Label from '../components/Label';
 import PillTabs from '../components/PillTabs';
+import { useDialogs } from '../components/use-dialogs';
 import { isLive } from '../core/engine/run';
+import { showMode } from '../core/workspace/open-file';
 import { useWorkspace } from '../global/hooks';
 import { colors, sizes, space, type } from '../global/theme';
 import HistoryButtons from './HistoryButtons';
@@ -26,7 +28,9 @@ export default function TopBar({
   outputShown,
   children,
 }) {
-  const { project, tabs, output, run } = useWorkspace();
+  const workspace = useWorkspace();
+  const { project, tabs, output, run } = workspace;
+  const { attempt } = useDialogs();
   const mode = useStore(tabs.store, (state) => state.mode);
   const errorCount = useStore(output.store, (state) => state.errors.length);
   const canStop = useStore(run.store, (state) => isLive(state.session));
@@ -41,7 +45,11 @@ export default function TopBar({
             {project.name}
           </Label>
         )}
-        <PillTabs tabs={MODES} value={mode} onChange={tabs.setMode} />
+        <PillTabs
+          tabs={MODES}
+          value={mode}
+          onChange={(next) => attempt(() => showMode(workspace, next))}
+        />
         {hasTitle && <View style={styles.spacer} />}
       </View>
       <View style={styles.group}>

@@ -4,13 +4,16 @@ import { isBinaryResource } from '../files/kinds.js';
 import { formatOf } from '../formats/document.js';
 import { MAX_SCRIPT_BYTES, MIB } from '../limits.js';
 import { extensionOf, fileName } from '../projects/res-paths.js';
-import { splitBuiltIn } from './document-text.js';
+import { fileOf, splitBuiltIn } from './document-text.js';
 
 const MODES = { node2d: '2d', control: '2d', node3d: '3d' };
 
+/** The view that draws a node, if either does. */
+export const ownModeOf = (classes, node) => MODES[classLook(classes, node.type).family];
+
 /** '2d' or '3d'. A plain root with both a world and an interface under it is a 3D scene. */
 function modeOf(classes, node) {
-  const own = MODES[classLook(classes, node.type).family];
+  const own = ownModeOf(classes, node);
   if (own) return own;
   const below = node.children.map((child) => modeOf(classes, child));
   return below.includes('3d') ? '3d' : '2d';
@@ -31,6 +34,18 @@ async function openScene({ classes, scenes, tabs }, path) {
   const root = (await scenes.load(path))?.root;
   tabs.showScene(path);
   tabs.setMode(root ? modeOf(classes, root) : '2d');
+}
+
+/** With no script open, Script opens that of the selected node, or else of the scene's root. */
+export async function showMode(workspace, mode) {
+  const { catalog, scenes, tabs } = workspace;
+  const nodes = [...scenes.selectedNodes(), scenes.store.getState().tree?.root];
+  const script = nodes
+    .map((node) => node?.scriptPath)
+    .find((path) => path && catalog.get(fileOf(path)));
+  tabs.setMode(mode);
+  if (mode === 'script' && script && !tabs.store.getState().textPath)
+    await openFile(workspace, script);
 }
 
 /** Closes a scene's tabs. The scene that comes forward gets the view that suits it. */

@@ -11,6 +11,7 @@ import { PROJECT_FILE } from '../projects/res-paths.js';
 import { createSceneOps } from '../scene/scene-ops.js';
 import { createScenes } from '../scene/scenes.js';
 import { createScripts } from '../script/scripts.js';
+import { createAttention } from './attention.js';
 import { createDocuments } from './documents.js';
 import { createJournal } from './journal.js';
 import { createLastTabs } from './last-tabs.js';
@@ -28,6 +29,7 @@ const PARTS = {
   properties: createProperties,
   sceneOps: createSceneOps,
   inspector: createInspector,
+  attention: createAttention,
   fileOps: createFileOps,
   lastTabs: createLastTabs,
   output: createOutput,

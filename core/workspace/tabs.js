@@ -12,7 +12,8 @@ const including = (paths, path) => (paths.includes(path) ? paths : [...paths, pa
 /**
  * What is open and on show. `scenes` and `texts` are the two rows of tabs; a scene may stand in
  * both. `inspectedPath` is a file that the inspector shows in place of the selection. `views`
- * keeps each path's folds, camera and scroll.
+ * keeps each path's folds, camera and scroll. `editsBeside` says that the last edit was made in a
+ * dock beside the open script.
  */
 export function createTabs() {
   const store = createStore(() => ({
@@ -23,6 +24,7 @@ export function createTabs() {
     inspectedPath: null,
     mode: '2d',
     typing: false,
+    editsBeside: false,
     views: {},
   }));
   const set = store.setState;
@@ -84,5 +86,5 @@ export function createTabs() {
 }
 
 /** The document that Undo and Redo in the top bar act on. */
-export const activePath = ({ mode, textPath, inspectedPath, scenePath }) =>
-  (mode === 'script' && textPath) || inspectedPath || scenePath;
+export const activePath = ({ mode, textPath, inspectedPath, scenePath, editsBeside }) =>
+  (mode === 'script' && !editsBeside && textPath) || inspectedPath || scenePath;
