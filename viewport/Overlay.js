@@ -25,7 +25,7 @@ const LAYERS = [
   ...['path', 'camera', 'light', 'marker', 'placeholder', 'selection'].map((role) =>
     stroke(role, overlay[role], 1.5),
   ),
-  fill('compass', dark.glass),
+  fill('glass', dark.glass),
   ...Object.entries(HANDLE_COLORS).flatMap(([name, color]) => [
     stroke(`gizmo ${name}`, color, 2.5),
     stroke(`knob ${name}`, overlay.halo, 2.5),

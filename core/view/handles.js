@@ -2,6 +2,7 @@
 // a point `at` or a `line`. A subject is a selected node as subjects.js describes it.
 import { IDENTITY_3D, columnOf, originOf } from './matrices.js';
 import { arc } from './outlines.js';
+import { pointHandles } from './point-handles.js';
 import {
   add,
   along,
@@ -68,10 +69,13 @@ function handles2D(subject, tool, view, origin) {
     return [{ id: 'rotate', action: 'rotate', look: 'ring', color: 'z', line, at }];
   }
   if (tool === 'move' && subject.sizing) return sizeHandles(subject, view);
-  return [0, 1].map((axis) => {
+  const points = tool === 'move' && subject.chain ? pointHandles(subject.chain, view) : [];
+  if (points.length > 1) return points;
+  const arms = [0, 1].map((axis) => {
     const direction = tool === 'move' ? [1 - axis, axis] : unit(axisOf2D(subject.global, axis));
     return armHandle(tool, axis, origin, along(origin, direction, ARM), direction);
   });
+  return [...arms, ...points];
 }
 
 function handles3D(subject, tool, view, origin) {
@@ -113,7 +117,7 @@ export function handlesOf(subject, tool, view) {
   const origin = subject && !subject.refusal && view.toScreen(subject.pivot);
   if (!origin) return [];
   const handles = (view.mode === '2d' ? handles2D : handles3D)(subject, tool, view, origin);
-  const hasCenter = tool !== 'rotate' && handles[0]?.action !== 'size';
+  const hasCenter = tool !== 'rotate' && handles[0]?.look !== 'dot';
   return hasCenter ? [...handles, { id: tool, action: tool, look: 'center', at: origin }] : handles;
 }
 

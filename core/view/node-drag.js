@@ -3,6 +3,7 @@ import { setProp } from '../formats/section.js';
 import { sameVariant } from '../formats/variant.js';
 import { DRAGS_2D } from './drags-2d.js';
 import { DRAGS_3D } from './drags-3d.js';
+import { startPointDrag } from './point-handles.js';
 import { changesFor } from './transforms.js';
 
 const LABELS = { move: 'Move', rotate: 'Rotate', scale: 'Scale', size: 'Resize' };
@@ -14,6 +15,7 @@ const LABELS = { move: 'Move', rotate: 'Rotate', scale: 'Scale', size: 'Resize' 
 export function startNodeDrag(workspace, reader, start) {
   const { classes, documents, properties, scenes } = workspace;
   const { subjects, handle, view } = start;
+  if (handle.action === 'point') return startPointDrag(workspace, start);
   const dragTo = (view.mode === '2d' ? DRAGS_2D : DRAGS_3D)[handle.action](start);
   const label = LABELS[handle.action];
   const gesture = documents.startGesture(label);

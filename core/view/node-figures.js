@@ -69,6 +69,14 @@ export function resourceOf({ classes, documents }, node, key) {
   return { path, type, section, valueOf };
 }
 
+/** A resource built into an instanced scene belongs to that scene, and is edited there. */
+export function editableResourceOf(workspace, node, key) {
+  const resource = resourceOf(workspace, node, key);
+  return resource?.section?.tag === 'resource' || resource?.path === node.tree.path
+    ? resource
+    : null;
+}
+
 const shape = {
   role: 'collision',
   resource: 'shape',

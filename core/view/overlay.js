@@ -74,6 +74,9 @@ function drawHandle(pen, { look, at, from, line }, color) {
     );
   } else if (look === 'block') {
     pen.stamp(knob, at, BLOCK);
+  } else if (look === 'plus') {
+    pen.disc('glass', at, 11);
+    pen.sign(`gizmo ${color}`, at, CROSS);
   } else if (at) {
     pen.disc(knob, at, look === 'center' ? 4 : 7);
   }
@@ -82,7 +85,7 @@ function drawHandle(pen, { look, at, from, line }, color) {
 /** The world's axes as the camera sees them, under the view button in the top right corner. */
 function drawCompass(pen, { size, lens: { transform } }) {
   const center = [size[0] - COMPASS_INSET, COMPASS_INSET];
-  pen.stamp('compass', center, arc(REACH));
+  pen.stamp('glass', center, arc(REACH));
   [...'xyz'].forEach((name, axis) => {
     const tip = along(center, [transform[axis * 3], -transform[axis * 3 + 1]], 15);
     pen.screen(`gizmo ${name}`, [center, tip]);

@@ -1,9 +1,10 @@
 // A subject is a selected node with all that handles and drags need:
-//   { node, placement, global, parent, box, pivot, sizing, refusal, read(key) }
+//   { node, placement, global, parent, box, pivot, sizing, chain, refusal, read(key) }
 // The engine's measure is used where there is one, since only it knows containers and textures.
 import { isSizableShape } from './drags-2d.js';
 import { originOf } from './matrices.js';
-import { FIGURES, resourceOf } from './node-figures.js';
+import { FIGURES, editableResourceOf } from './node-figures.js';
+import { chainOf } from './point-chains.js';
 import { boxAround, sizeOf, transformPoint } from './points.js';
 import {
   SIDES,
@@ -29,10 +30,8 @@ function slackOf(read, size) {
 }
 
 function shapeSizing(workspace, node) {
-  const shape = node.type === 'CollisionShape2D' && resourceOf(workspace, node, 'shape');
-  // A shape built into an instanced scene belongs to that scene, and is edited there.
-  const isOurs = shape?.section?.tag === 'resource' || shape?.path === node.tree.path;
-  if (!isOurs || !isSizableShape(shape.type)) return null;
+  const shape = node.type === 'CollisionShape2D' && editableResourceOf(workspace, node, 'shape');
+  if (!shape || !isSizableShape(shape.type)) return null;
   const box = boxAround(FIGURES.get(node.type).lines(null, shape).flat());
   return box && { shape, box, isRound: shape.type !== 'RectangleShape2D' };
 }
@@ -65,6 +64,7 @@ export function subjectOf(workspace, reader, node, measured) {
     ...subject,
     box: sizing?.box ?? (node.instancePath ? null : measured?.own) ?? measured?.whole ?? null,
     sizing: invert(global) && sizing,
+    chain: invert(global) && chainOf(workspace, subject),
     refusal: refusalOf(workspace, reader, subject),
   };
 }

@@ -52,7 +52,7 @@ export function createViewport(workspace, { backdrop }) {
       frame.view.size === live.size;
     const { tree, view } = isCurrent ? frame : { tree: now, view: live };
     const subjects = subjectsIn(tree);
-    const first = subjects.length > 1 ? { ...subjects[0], sizing: null } : subjects[0];
+    const first = subjects.length > 1 ? { ...subjects[0], sizing: null, chain: null } : subjects[0];
     const handles = isFlying() ? [] : handlesOf(first, prefs.get(TOOL), view);
     return { tree, view, subjects, handles, marks: marksOf(tree) };
   }
@@ -74,6 +74,13 @@ export function createViewport(workspace, { backdrop }) {
   /** Another tap on the same spot reaches the next node underneath. */
   async function tap(point) {
     const seen = sight();
+    const handle = seen && handleAt(seen.handles, point);
+    if (handle?.look === 'plus') {
+      const drag = dragSelection(seen, handle, point);
+      drag.move(point);
+      drag.end();
+      return;
+    }
     const isAgain = lastTap && distance(lastTap, point) <= REACH;
     lastTap = point;
     const hits = seen && (await hitsUnder(seen, point));
