@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { createProjectClasses } from '../classes/version-defaults.js';
 import { createOutput } from '../engine/output.js';
 import { createRun } from '../engine/run.js';
 import { createStage } from '../engine/stage/stage.js';
@@ -21,6 +22,7 @@ import { createTabs } from './tabs.js';
 // A part is made from the workspace, and may use the parts above it at once. Its `prepare` is
 // awaited before any document is read, `start` is called after that, and `dispose` on closing.
 const PARTS = {
+  classes: createProjectClasses,
   catalog: createCatalog,
   documents: createDocuments,
   journal: createJournal,
@@ -53,7 +55,6 @@ export async function openWorkspace({ services, project, recovery = false, parts
     recovery,
     trusted: project.trusted && !recovery,
     files: createProjectFiles(services.files, project.folderPath),
-    classes: services.classes,
     open: (path, options) => openFile(workspace, path, options),
     closeScene: (path) => closeScene(workspace, path),
     notify: (message) =>

@@ -101,3 +101,23 @@ hop={"deadzone": 0.2, "events": [Object(InputEventKey,"device":16,"keycode":65)]
     '["more/walk", "walk"] [&"players"]\n["other/walk"] [&"players"]\nres://rig.scn true true true',
   );
 });
+
+test("the stage and the inspector take the defaults of the project's own Godot", async (t) => {
+  const files = gameFiles('extends Node\n', { 'main.tscn': SCENE });
+  const workspace = await openGame(t, files, { stage: true, recovery: true });
+  const { documents, properties, scenes, stage } = workspace;
+  const body = () => scenes.tree('res://main.tscn').nodeAt('Rig/Body');
+
+  for (const [version, glow, skeleton] of [
+    ['4.3', '0.8', '..'],
+    ['4.6', '0.3', ''],
+  ]) {
+    setVersion(workspace, version);
+    const [main, , mesh] = await stage.dump();
+    assert.equal(main.properties.environment.properties.glow_intensity, glow);
+    assert.equal(mesh.properties.skeleton, `NodePath("${skeleton}")`);
+    assert.equal(properties.valueOf(body(), 'skeleton').value, skeleton);
+  }
+  properties.set([{ node: body(), key: 'skeleton', value: variant('NodePath', '..') }]);
+  assert.match(documents.text('res://main.tscn'), /\nskeleton = NodePath\("\.\."\)/);
+});

@@ -1,5 +1,8 @@
 import fs from 'node:fs';
+import { versionDefaults } from '../../core/classes/version-defaults.js';
+import { printVariant } from '../../core/formats/print-variant.js';
 import { getSetting } from '../../core/formats/settings.js';
+import { sameVariant } from '../../core/formats/variant.js';
 import { MAIN_SCENE_KEY } from '../../core/projects/project-summary.js';
 import { PROJECT_FILE } from '../../core/projects/res-paths.js';
 import { errorDifferences, sceneDifferences } from './differences.js';
@@ -7,6 +10,16 @@ import { saveSideBySide } from './frames.js';
 import { askReference } from './reference.js';
 
 const SHOWN_PER_SCENE = 5;
+
+/** The preview keeps the defaults of the project's own version, which Godot's command line does not. */
+const isKeptDefault = (workspace, message) =>
+  [...versionDefaults(workspace)].some(([type, values]) =>
+    values.some(
+      ([key, value]) =>
+        !sameVariant(value, workspace.services.classes.defaultOf(type, key)) &&
+        message.includes(`:${key} is ${JSON.stringify(printVariant(value))},`),
+    ),
+  );
 
 async function compareScene(stage, file, theirs) {
   const ours = await stage.dump(file).catch((error) => error);
@@ -28,7 +41,8 @@ export async function compareWithGodot(workspace, { name, folder, scenes, played
   }
   for (const file of scenes) {
     const found = await compareScene(workspace.stage, file, reference.scenes[file]);
-    for (const message of found.slice(0, SHOWN_PER_SCENE)) {
+    const real = found.filter((message) => !isKeptDefault(workspace, message));
+    for (const message of real.slice(0, SHOWN_PER_SCENE)) {
       differences.push({ file, line: 0, message });
     }
   }
