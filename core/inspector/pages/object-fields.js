@@ -27,20 +27,20 @@ const groupNamed = (name) => ({ name, startsOpen: OPEN_GROUPS.has(name) });
 
 /** A group's prefix leaves the label, and each slash in a name makes one more group. */
 const place = oncePer((property) => {
-    const { name, group, subgroup, category, owner } = property;
-    const isTheme = name.startsWith(THEME);
-    const headings = isTheme
-      ? [{ name: 'Theme Overrides', prefix: THEME }]
-      : [group, subgroup].filter(Boolean);
-    const prefix = headings.at(-1)?.prefix ?? '';
-    const short = name.startsWith(prefix) && name !== prefix ? name.slice(prefix.length) : name;
-    const words = short.split('/').map(labelOf);
-    const label = words.at(-1) || 'Default';
-    const groups = [...headings.map((heading) => heading.name), ...words.slice(0, -1)].map(
-      groupNamed,
-    );
-    const title = isTheme ? label : labelOf(name.replaceAll('/', '_'));
-    return { ...property, label, title, groups, section: category ?? owner };
+  const { name, group, subgroup, category, owner } = property;
+  const isTheme = name.startsWith(THEME);
+  const headings = isTheme
+    ? [{ name: 'Theme Overrides', prefix: THEME }]
+    : [group, subgroup].filter(Boolean);
+  const prefix = headings.at(-1)?.prefix ?? '';
+  const short = name.startsWith(prefix) && name !== prefix ? name.slice(prefix.length) : name;
+  const words = short.split('/').map(labelOf);
+  const label = words.at(-1) || 'Default';
+  const groups = [...headings.map((heading) => heading.name), ...words.slice(0, -1)].map(
+    groupNamed,
+  );
+  const title = isTheme ? label : labelOf(name.replaceAll('/', '_'));
+  return { ...property, label, title, groups, section: category ?? owner };
 });
 
 function isOffered(subject, { name, usage, isDynamic }) {

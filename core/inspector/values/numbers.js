@@ -45,7 +45,9 @@ export function formatNumber(number, digits = 6) {
   if (size === Infinity) return number < 0 ? '-inf' : 'inf';
   // Few digits, or a narrow box would cut off the exponent and show -4.37114e-8 as -4.37.
   if (size < 1e-4) return number.toExponential(1).replace('.0', '');
-  return String(Number(size < Math.pow(10, digits - 1) ? number.toPrecision(digits) : number.toFixed(1)));
+  return String(
+    Number(size < Math.pow(10, digits - 1) ? number.toPrecision(digits) : number.toFixed(1)),
+  );
 }
 
 function limitsOf({ low, high }) {
