@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { printDocument } from '../formats/document.js';
+import { privateFolderOf } from '../projects/project-data.js';
 import { decodeText } from '../projects/project-files.js';
 import { fileName } from '../projects/res-paths.js';
 import { createInTurn } from '../in-turn.js';
@@ -16,7 +17,7 @@ const Edit = z.object({
   linked: z.array(z.string()),
 });
 
-export const journalPath = (projectId) => `Private/projects/${projectId}/journal.json`;
+export const journalPath = (projectId) => `${privateFolderOf(projectId)}/journal.json`;
 
 /** Keeps unsaved edits on disk, because the engine shares our process and may end it. */
 export function createJournal(workspace) {

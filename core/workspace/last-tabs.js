@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { createStoredFile } from '../app/stored-file.js';
 import { getSetting } from '../formats/settings.js';
 import { isUid } from '../formats/uid.js';
+import { privateFolderOf } from '../projects/project-data.js';
+import { MAIN_SCENE_KEY } from '../projects/project-summary.js';
 import { PROJECT_FILE } from '../projects/res-paths.js';
 
 const DELAY_MS = 2000;
@@ -19,7 +21,7 @@ const Layout = z.object({
 
 /** The path of the project's main scene, or null where it names none that exists. */
 export async function findMainScene({ catalog, documents, files }) {
-  const named = getSetting(await documents.load(PROJECT_FILE), 'application/run/main_scene')?.value;
+  const named = getSetting(await documents.load(PROJECT_FILE), MAIN_SCENE_KEY)?.value;
   if (typeof named !== 'string' || named === '') return null;
   if (named.startsWith('res://') && (await files.stat(named))) return named;
   await catalog.whenReady();
@@ -29,7 +31,7 @@ export async function findMainScene({ catalog, documents, files }) {
 /** Opens what was open last time, or else the main scene, and keeps track from there. */
 export function createLastTabs(workspace) {
   const { documents, project, scenes, services, tabs } = workspace;
-  const file = `Private/projects/${project.id}/tabs.json`;
+  const file = `${privateFolderOf(project.id)}/tabs.json`;
   const stored = createStoredFile(services.files, { path: file, version: 1, schema: Layout });
   let subscriptions = [];
   let timer = null;

@@ -63,7 +63,10 @@ test('a trusted project runs its tool scripts and binary files, and not its game
   assert.deepEqual(await colorAt(editor, [300, 50]), [255, 0, 0]);
   await editor.show(SIDE_DOORS);
   const ways = ['tool in editor', 'rich text', 'binary', 'image remap', 'include remap'];
-  assert.deepEqual(ran(editor.workspace), new Set([...ways, 'quote remap', 'built-in tool']));
+  assert.deepEqual(
+    ran(editor.workspace),
+    new Set([...ways, 'quote remap', 'built-in tool', 'root script']),
+  );
 });
 
 test('a tool script that hangs leads to the offer of Recovery, and closing ends it', async () => {
