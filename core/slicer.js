@@ -37,6 +37,11 @@ export function createSlicer() {
 
   return {
     pause,
+    /** Ends the slice at once. */
+    rest() {
+      sliceEnd = 0;
+      return pause();
+    },
     /** Has every `eachAsync` reject with `error` before its next step. */
     abandon: (error) => void (failure = error),
     async each(items, step) {

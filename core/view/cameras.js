@@ -16,7 +16,7 @@ const ORTHOGONAL = 1;
  * The editor's cameras, one for each scene and mode. `store` is `{ size, through, isFlying,
  * moves }`: `through` is the id of the Camera3D being looked through, and `moves` counts changes.
  */
-export function createCameras(workspace, reader, marksOf) {
+export function createCameras(workspace, reader, { marksOf, whenMarked }) {
   const { scenes, stage, tabs } = workspace;
   const store = createStore(() => ({ size: null, through: null, isFlying: false, moves: 0 }));
   const cameras = new Map();
@@ -112,7 +112,7 @@ export function createCameras(workspace, reader, marksOf) {
       const guess = size() && cameraOf(path);
       if (!guesses.delete(guess)) return viewOf(path);
       await build();
-      const [extent] = await extentsOf(['.']);
+      const [[extent]] = await Promise.all([extentsOf(['.']), whenMarked()]);
       if (cameras.get(keyOf(path)) === guess && size()) {
         cameras.set(keyOf(path), framedWhole(path, guess, extent));
         remember();

@@ -21,9 +21,10 @@ export function createViewport(workspace, { backdrop }) {
   const { haptics, prefs } = workspace.services;
   const store = createStore(() => ({ activeHandle: null, readout: null, changes: 0 }));
   const reader = createSceneReader(workspace);
-  const marks = createMarks(workspace, reader);
-  const marksOf = (tree) => marks(tree, cameras.mode(), !stage.store.getState().reason);
-  const cameras = createCameras(workspace, reader, marksOf);
+  const refresh = () => store.setState(({ changes }) => ({ changes: changes + 1 }));
+  const marks = createMarks(workspace, reader, refresh);
+  const marksOf = (tree) => marks.of(tree, cameras.mode(), !stage.store.getState().reason);
+  const cameras = createCameras(workspace, reader, { marksOf, whenMarked: marks.whenWhole });
   const gridStep = () => prefs.get(GRID_STEPS[cameras.mode()]);
   const snapStep = () => (prefs.get(SNAP) ? gridStep() : 0);
   const isFlying = () => cameras.mode() === '3d' && cameras.store.getState().isFlying;
@@ -175,7 +176,6 @@ export function createViewport(workspace, { backdrop }) {
 
     /** Starts showing the workspace, and gives the way to stop. */
     attach() {
-      const refresh = () => store.setState(({ changes }) => ({ changes: changes + 1 }));
       const redraw = () => {
         stage.redraw();
         refresh();

@@ -122,9 +122,9 @@ test('after any edits the stage and the overlay equal a fresh build of the scene
     }));
   const newMarks = () => createMarks(workspace, createSceneReader(workspace));
   const keptMarks = newMarks();
-  const marksFrom = (marksOf) =>
+  const marksFrom = (marks) =>
     new Map(
-      marksOf(scenes.tree(FLAT), '2d', true).map(({ resource, ...mark }) => [mark.path, mark]),
+      marks.of(scenes.tree(FLAT), '2d', true).map(({ resource, ...mark }) => [mark.path, mark]),
     );
   const step = fc.tuple(fc.nat(edits.length - 1), fc.nat(40), fc.nat(40), fc.boolean());
   const property = fc.asyncProperty(fc.array(step, { minLength: 8 }), async (steps) => {
