@@ -18,7 +18,7 @@ static func own(node: Node) -> Variant:
 			box = _merge(box, cells[i] * cells[i + 1].get_aabb())
 		return box
 	if node is GeometryInstance3D and node is not GPUParticles3D and node is not CPUParticles3D:
-		return node.get_aabb().abs() if node.get_aabb().size else null
+		return _skin_shift(node) * node.get_aabb().abs() if node.get_aabb().size else null
 	return null
 
 
@@ -95,6 +95,20 @@ static func _around(nodes: Array[Node], from_world: Variant) -> Variant:
 		if drawn != null:
 			box = _merge(box, from_world * global_of(node) * drawn)
 	return box
+
+
+## Bones may turn and scale a whole mesh from how it is stored. The first stands for them all.
+static func _skin_shift(node: Node) -> Transform3D:
+	var reference: SkinReference = node.get_skin_reference() if node is MeshInstance3D else null
+	var skeleton := node.get_node_or_null(node.skeleton) as Skeleton3D if reference else null
+	if not skeleton or reference.get_skin().get_bind_count() == 0:
+		return Transform3D.IDENTITY
+	var skin := reference.get_skin()
+	var named := skeleton.find_bone(skin.get_bind_name(0))
+	var bone := named if named >= 0 else skin.get_bind_bone(0)
+	if bone < 0 or bone >= skeleton.get_bone_count():
+		return Transform3D.IDENTITY
+	return skeleton.get_bone_global_pose(bone) * skin.get_bind_pose(0)
 
 
 static func _merge(box: Variant, other: Variant) -> Variant:

@@ -85,7 +85,9 @@ static func _distance_to(node: Node3D, from: Vector3, direction: Vector3) -> flo
 	var box: Variant = Bounds.own(node)
 	if box == null:
 		return INF
-	var surface: Mesh = node.mesh if node is MeshInstance3D else null
+	# Bones move a skinned mesh's triangles, so its box stands for it.
+	var is_rigid: bool = node is MeshInstance3D and not node.get_skin_reference()
+	var surface: Mesh = node.mesh if is_rigid else null
 	if node is CSGShape3D and node.get_meshes():
 		surface = node.get_meshes()[1]
 	return _cast(node.global_transform, box, surface, from, direction)

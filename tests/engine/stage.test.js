@@ -12,6 +12,7 @@ import { descendants } from '../../core/scene/scene-tree.js';
 import { createMarks } from '../../core/view/marks.js';
 import { createSceneReader } from '../../core/view/scene-reader.js';
 import { askGodot, waitFor } from '../support/engine.js';
+import { sceneText } from '../support/scenes.js';
 import { DEEP, FLAT, openViewport } from '../support/viewport.js';
 import { fixture } from '../support/workspace.js';
 
@@ -216,6 +217,20 @@ test('a setting that the engine reads as it starts reaches the stage too', async
   const setting = 'lights_and_shadows/use_physical_light_units=true\n';
   documents.setText(PROJECT_FILE, documents.text(PROJECT_FILE) + setting);
   assert.equal((await onStage('Sun')).properties.light_intensity_lux, '100000.0');
+});
+
+test('a skinned mesh is measured and picked where its bones put it', async () => {
+  const scene = sceneText(
+    '[sub_resource type="BoxMesh" id="box"]',
+    '[sub_resource type="Skin" id="skin"]\nbind_count = 1\nbind/0/bone = 0',
+    '[node name="Rig" type="Skeleton3D"]\nbones/0/name = "Hip"\nbones/0/position = Vector3(5, 0, 0)',
+    '[node name="Body" type="MeshInstance3D" parent="."]\nmesh = SubResource("box")\nskin = SubResource("skin")\nskeleton = NodePath("..")',
+  );
+  await addFile('rig.tscn', scene);
+  await yard.show('res://rig.tscn');
+  assert.deepEqual(await workspace.stage.extents(['Body'], '3d'), [[4.5, -0.5, -0.5, 1, 1, 1]]);
+  const [hit] = await workspace.stage.pick({ from: [5, 0, 9], direction: [0, 0, -1] });
+  assert.equal(hit.path, 'Body');
 });
 
 test('the stage gives way to a game, and comes back after it', async () => {
