@@ -51,7 +51,7 @@ export function formatNumber(number, digits = 6) {
 }
 
 function limitsOf({ low, high }) {
-  const [from, to] = [low, high].map(formatNumber);
+  const [from, to] = [formatNumber(low), formatNumber(high)];
   if (high === Infinity) return low === -Infinity ? '' : `${from} or more`;
   return low === -Infinity ? `${to} or less` : `from ${from} to ${to}`;
 }

@@ -10,7 +10,12 @@ import { refusalOf } from '../../../core/inspector/refusal.js';
 import { uniformsOf } from '../../../core/inspector/shader-uniforms.js';
 import { hexOf, pickOf, readHex, repicked } from '../../../core/inspector/values/colors.js';
 import { inProportion, numberPartsOf } from '../../../core/inspector/values/number-parts.js';
-import { formatNumber, pressKey, readNumber } from '../../../core/inspector/values/numbers.js';
+import {
+  checkNumber,
+  formatNumber,
+  pressKey,
+  readNumber,
+} from '../../../core/inspector/values/numbers.js';
 import { scrubNumber } from '../../../core/inspector/values/scrubbing.js';
 import { labelOf, snakeCase } from '../../../core/inspector/values/words.js';
 
@@ -203,4 +208,9 @@ test('a shader’s uniforms come with their hints, defaults, groups and includes
     'turn|float|||',
     'spots|PackedVector2Array||PackedVector2Array()|',
   ]);
+});
+
+test('limits that are fractions are told in full', () => {
+  const range = { low: 0.01, high: 0.75 };
+  assert.throws(() => checkNumber(0, { range }), { message: 'It must be from 0.01 to 0.75.' });
 });
