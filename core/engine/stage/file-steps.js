@@ -3,6 +3,7 @@ import { UserError } from '../../errors.js';
 import { documentFromText, printDocument, sectionsOf } from '../../formats/document.js';
 import { PROJECT_FILE } from '../../projects/res-paths.js';
 import { declares } from '../../scene/scene-index.js';
+import { createSlicer } from '../../slicer.js';
 import { extractedMaterials, importOptions } from '../import-options.js';
 import { describeLoss, findNewerProperties } from '../newer-properties.js';
 import { isStageScript, routeOf } from './file-routes.js';
@@ -25,7 +26,9 @@ async function readDocument(context, path, uses) {
   const nodes = sectionsOf(document, 'node');
   const steps = [{ do: 'resources', file: path, resources: encoder.resources(document.sections) }];
   if (nodes.length > 0 && declares(nodes[0])) {
-    steps.push({ do: 'scene', file: path, table: encodeTable(nodes.map(encoder.record)) });
+    const records = [];
+    await createSlicer().each(nodes, (section) => records.push(encoder.record(section)));
+    steps.push({ do: 'scene', file: path, table: encodeTable(records) });
   }
   const newer = findNewerProperties(printDocument(document));
   return { document, steps, problem: describeLoss(classes.version(), newer) };
