@@ -11,6 +11,7 @@ import { waitForPatch } from '../support/patches.js';
 
 const FOX_ORANGE = [245, 120, 60];
 const WASP_YELLOW = [255, 201, 51];
+const MEADOW_GREEN = [40, 110, 60];
 const START_BUTTON = { x: 422, y: 360 };
 
 const read = (path) => fs.readFileSync(`${REPOSITORY}/${path}`);
@@ -24,8 +25,7 @@ const TUNE = { name: 'tune.wav', mimeType: 'audio/wav', buffer: encodeWav(SOUNDS
 
 function meadowPhoto() {
   const png = new PNG({ width: 960, height: 540 });
-  for (let at = 0; at < 960 * 540; at++)
-    png.data.set([40, at % 120 < 60 ? 110 : 100, 60, 255], at * 4);
+  png.data.fill(Buffer.from([...MEADOW_GREEN, 255]));
   return { name: 'meadow.png', mimeType: 'image/png', buffer: PNG.sync.write(png) };
 }
 
@@ -36,6 +36,20 @@ describe('a first game, by touch alone', () => {
     editor = driveEditor(app);
   });
   after(() => app.close());
+
+  /** Each step builds on the last, so once one has failed the rest fail at once. */
+  let failed = null;
+  const step = (name, run) =>
+    test(name, async (t) => {
+      assert.equal(failed, null);
+      try {
+        await run();
+      } catch (error) {
+        failed = name;
+        t.diagnostic(`The screen then: ${await app.screenshot('first-game-failure')}`);
+        throw error;
+      }
+    });
 
   async function addAnimatedSprite(parent, file, { columns, rows, cells }) {
     await editor.addNode(parent, 'AnimatedSprite2D');
@@ -55,7 +69,7 @@ describe('a first game, by touch alone', () => {
     await editor.setNumber('Radius', radius);
   }
 
-  test('a new project gets its window size and input map', async () => {
+  step('a new project gets its window size and input map', async () => {
     await editor.tap('New');
     await editor.answer('Wasp Meadow', 'Create');
     await editor.tap('Menu', 'Project Settings', 'Application group', 'Window group');
@@ -63,27 +77,27 @@ describe('a first game, by touch alone', () => {
     await editor.setNumber('Height', 540);
     await editor.tap('Window group', 'Input Map group');
     for (const key of ['Left', 'Right', 'Up', 'Down']) {
+      const action = `move_${key.toLowerCase()}`;
       await editor.tap('Add Action');
-      await editor.answer(`move_${key.toLowerCase()}`, 'Add');
+      await editor.answer(action, 'Add');
+      await app.find(`${action} Name`).waitFor();
       await editor.tap('Add Input');
       await editor.choose('Key', key);
     }
   });
 
-  test('pictures and a looping tune come in through the pickers', async () => {
+  step('pictures and a looping tune come in through the pickers', async () => {
     await editor.tap('Files');
     await editor.addFiles('From Photos', [meadowPhoto()]);
-    await editor.tap('Add to scene');
+    await editor.useFile('meadow.png', 'Add to scene');
     await editor.addFiles('From Files', [sheet('fox.svg'), sheet('wasp.svg'), TUNE]);
-    await app.find('Added 3 items').waitFor();
-    await app.hold('tune.wav');
-    await editor.choose('Import options');
+    await editor.useFile('tune.wav', 'Import options');
     await editor.tap('Set Options', 'Loop Mode');
     await editor.choose('Forward');
     await editor.tap('Scene', editor.row('Meadow'), 'Offset group', 'Centered');
   });
 
-  test('the fox is animated, has a shape and signals a sting', async () => {
+  step('the fox is animated, has a shape and signals a sting', async () => {
     await editor.newScene('Area2D', 'fox');
     await addAnimatedSprite('Fox', 'fox.svg', { columns: '6', rows: '2', cells: [1, 2, 3] });
     await addCircle('Fox', 40);
@@ -91,7 +105,7 @@ describe('a first game, by touch alone', () => {
     await editor.connect('Fox', 'body_entered');
   });
 
-  test('a wasp flies without gravity, and goes once it is off screen', async () => {
+  step('a wasp flies without gravity, and goes once it is off screen', async () => {
     await editor.newScene('RigidBody2D', 'wasp');
     await editor.tap('Groups', 'New Group');
     await editor.answer('wasps', 'Add');
@@ -105,7 +119,7 @@ describe('a first game, by touch alone', () => {
     await editor.attachScript('Wasp', script('wasp.gd'));
   });
 
-  test('the HUD anchors a score and a Start button', async () => {
+  step('the HUD anchors a score and a Start button', async () => {
     await editor.newScene('CanvasLayer', 'hud');
     for (const [type, name, text, anchor] of [
       ['Label', 'Score', '0', 'Center Top'],
@@ -121,15 +135,15 @@ describe('a first game, by touch alone', () => {
     await editor.connect('Start', 'pressed');
   });
 
-  test('the main scene sends wasps from a path, on timers', async () => {
+  step('the main scene sends wasps from a path, on timers', async () => {
     await editor.tap(/^main(, unsaved)?$/);
     for (const sample of ['Sprite', 'Label']) {
       await editor.select(sample);
       await editor.nodeMenu('Delete');
     }
-    await editor.instantiate('Main', 'fox.tscn');
+    await editor.instantiate('Main', 'fox.tscn', 'Fox');
     await editor.setNumber('Position X', 380, 360);
-    await editor.instantiate('Main', 'hud.tscn');
+    await editor.instantiate('Main', 'hud.tscn', 'Hud');
     await editor.addNode('Main', 'Timer', 'WaspTimer');
     await editor.addNode('Main', 'Timer', 'ScoreTimer');
     await editor.setNumber('Wait Time', 0.5);
@@ -142,10 +156,19 @@ describe('a first game, by touch alone', () => {
     await editor.choose('New');
     await editor.tap('Add Point', 'Add Point');
     await editor.setNumber('Point 1 Position X', 960);
+    // Framed, the path has the handle for a new point in the middle of the view.
+    await editor.tap('Frame Selected');
+    const middle = await app.pointOf('Viewport');
+    await waitForPatch(app, MEADOW_GREEN, (meadow) => meadow.y > middle.y + 40, 'Viewport');
+    await app.swipe('Viewport', { dy: -25 });
+    await app
+      .find('Point 1 Position Y')
+      .getByText(/^-\d+$/)
+      .waitFor();
     await editor.addNode('Path2D', 'PathFollow2D');
   });
 
-  test('its script gets the wasp scene and the signals', async () => {
+  step('its script gets the wasp scene and the signals', async () => {
     await editor.attachScript('Main', script('main.gd'));
     await editor.field('Wasp Scene');
     await editor.choose('Load', 'wasp.tscn');
@@ -155,7 +178,7 @@ describe('a first game, by touch alone', () => {
     await editor.connect('ScoreTimer', 'timeout');
   });
 
-  test('in the preview, the stick moves the fox', async () => {
+  step('in the preview, the stick moves the fox', async () => {
     await editor.tap('Run', /^Buy for/);
     const stick = await app.pointOf('Left stick');
     const start = await waitForPatch(app, FOX_ORANGE);
@@ -164,7 +187,7 @@ describe('a first game, by touch alone', () => {
     await app.touch('touchEnd');
   });
 
-  test('after Start the score rises and the tune loops, until a sting ends the game', async () => {
+  step('after Start the score rises and the tune loops, until a sting ends the game', async () => {
     await editor.tap('Errors and output', 'Output', START_BUTTON);
     const ending = await app.find(/^Stung/).textContent();
     assert.equal(ending, 'Stung, with the tune playing');

@@ -1,5 +1,3 @@
-const KEY_NAMES = { '.': 'Point', '-': 'Minus' };
-
 /** The editor's everyday jobs, each done as a finger does it. `app` comes from `openApp`. */
 export function driveEditor(app) {
   const { page } = app;
@@ -33,7 +31,7 @@ export function driveEditor(app) {
     await tap(target);
   }
 
-  const keyIn = (number) => choose(...[...String(number)].map((key) => KEY_NAMES[key] ?? key));
+  const keyIn = (number) => choose(...[...String(number)].map((key) => key.replace('.', 'Point')));
 
   /** Several numbers fill a vector, from the part that `title` names. */
   async function setNumber(title, ...numbers) {
@@ -58,9 +56,7 @@ export function driveEditor(app) {
     tap,
     choose,
     answer,
-    search,
     field,
-    keyIn,
     setNumber,
     nodeMenu,
     row,
@@ -78,6 +74,11 @@ export function driveEditor(app) {
       await picker.setFiles(files);
     },
 
+    async useFile(name, button) {
+      await tap(labelled(name, labelled('Project files')));
+      await choose(button);
+    },
+
     async newScene(rootType, name) {
       await tap('New scene');
       await search(rootType);
@@ -92,10 +93,11 @@ export function driveEditor(app) {
       if (name) await rename(name);
     },
 
-    async instantiate(parent, file) {
+    async instantiate(parent, file, name) {
       await tap(row(parent));
       await nodeMenu('Instantiate…');
       await choose(file);
+      await row(name).waitFor();
     },
 
     async attachScript(node, code) {
