@@ -6,6 +6,7 @@ import { externalFor } from '../inspector/file-types.js';
 import { nodeSubject } from '../inspector/subject.js';
 import { withProp } from '../inspector/write.js';
 import { fileName } from '../projects/res-paths.js';
+import { scriptMisfit } from '../script/base-class.js';
 import { globalTransform, placeChanges } from '../view/transforms.js';
 import { pasteBranches } from './copy-branch.js';
 import { refuse, requireBranch, requireOwn, requireSavable, topmost } from './edit-rules.js';
@@ -81,10 +82,15 @@ export function createSceneOps(workspace) {
         value: variant('bool', on),
       }));
 
-  const setScript = (nodes, path) =>
+  function setScript(nodes, path) {
+    const problems = path
+      ? nodes.map((node) => scriptMisfit(workspace, path, fresh(node).type))
+      : [];
+    if (problems.some(Boolean)) refuse(problems.find(Boolean));
     storeOn(path ? 'Attach Script' : 'Detach Script', nodes, 'script', NIL, (document) =>
       path ? refer(document, path) : { document, value: NIL },
     );
+  }
 
   const paste = (label, tops, place) =>
     commit(label, place.parent.tree, pasteBranches(tops, place));

@@ -1,5 +1,6 @@
 import { referencesOf } from '../formats/resources.js';
 import { fileName } from '../projects/res-paths.js';
+import { scriptMisfit } from '../script/base-class.js';
 
 // By class without its 2D or 3D: what a node does nothing without, and what it must be under.
 const NEEDS_VALUE = {
@@ -31,7 +32,8 @@ function* clashWarnings(node) {
   }
 }
 
-function* sourceWarnings({ catalog, classes }, node) {
+function* sourceWarnings(workspace, node) {
+  const { catalog, classes } = workspace;
   const { tree, section, instance, anchor } = node;
   if (instance?.problem) yield instance.problem;
   // Under a scene that cannot be read, nothing tells whether an override has lost its node.
@@ -43,6 +45,8 @@ function* sourceWarnings({ catalog, classes }, node) {
     yield `The engine has no class ${node.type}. The node and its values are kept.`;
   }
   if (!section || !catalog.store.getState().ready) return;
+  const misfit = node.scriptPath && scriptMisfit(workspace, node.scriptPath, section.attrs.type);
+  if (misfit) yield misfit;
   const externals = referencesOf(section).filter(({ type }) => type === 'ExtResource');
   for (const path of new Set(externals.map((value) => tree.resourcePath(value)))) {
     const isTold = instance?.problem && path === instance.path;

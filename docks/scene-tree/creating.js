@@ -12,6 +12,7 @@ import { requireSavable } from '../../core/scene/edit-rules';
 import { commonTypes } from '../../core/scene/new-nodes';
 import { newSceneText, USUAL_ROOTS } from '../../core/scene/new-scene';
 import { nodeNameFor } from '../../core/scene/node-names';
+import { scriptMisfit } from '../../core/script/base-class';
 
 const RECENT_TYPES = definePref('recentNodeTypes', z.array(z.string()), []);
 const RECENT_COUNT = 6;
@@ -88,6 +89,7 @@ export async function attachNewScript(ui, node) {
 }
 
 export async function attachScript(ui, nodes) {
-  const path = await pickFile(ui, 'Attach Script', { kinds: ['script'] });
+  const accept = ({ path }) => !nodes.some(({ type }) => scriptMisfit(ui.workspace, path, type));
+  const path = await pickFile(ui, 'Attach Script', { kinds: ['script'], accept });
   if (path) ui.workspace.sceneOps.setScript(nodes, path);
 }

@@ -4,6 +4,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { NIL } from '../../../core/formats/variant.js';
 import { link } from '../../../core/inspector/links.js';
 import { fieldTakes } from '../../../core/inspector/resources.js';
+import { warningsOf } from '../../../core/scene/warnings.js';
 import { openInspector } from '../../support/inspector.js';
 
 const holding = (type, key, resource, props) => `
@@ -47,18 +48,23 @@ test('the Script field takes only scripts whose base class fits the node', async
     'bare.gd': 'var a\n',
   };
   const app = await openInspector(t, '[node name="Main" type="Sprite2D"]', scripts);
-  const { catalog } = app.workspace;
+  const { catalog, sceneOps } = app.workspace;
   await catalog.whenReady();
   await app.select('.');
   const fits = (name) =>
     fieldTakes(app.workspace, app.row('script').field, catalog.get(`res://${name}`));
   assert.deepEqual(Object.keys(scripts).filter(fits), ['any.gd', 'look.gd']);
   await app.refuses(() => app.set('script', link('res://by_path.gd')), /extends CharacterBody3D/);
+  await app.refuses(() => sceneOps.setScript([app.node('.')], 'res://body.gd'), /does not fit/);
 
   await app.documents.load('res://bare.gd');
   app.documents.setText('res://bare.gd', 'extends Look\n');
   app.set('script', link('res://bare.gd'));
   assert.match(app.text(), /path="res:\/\/bare.gd"/);
+  await sceneOps.changeType(app.node('.'), { type: 'Node2D' });
+  assert.deepEqual(warningsOf(app.workspace, app.node('.')), [
+    'bare.gd extends Sprite2D, so it does not fit the type Node2D.',
+  ]);
 });
 
 test('a long curve has pages, and an edit changes one number of it', async (t) => {
@@ -115,4 +121,20 @@ mesh = ExtResource("1")`,
   await app.select('.');
   await nextTurn();
   assert.deepEqual(app.names(), slots);
+});
+
+test('a default is that of the Godot that the project is made with', async (t) => {
+  const app = await openInspector(
+    t,
+    holding('WorldEnvironment', 'environment', 'Environment', ''),
+    {
+      'project.godot':
+        'config_version=5\n[application]\nconfig/features=PackedStringArray("4.5")\n',
+    },
+  );
+  await app.select('.');
+  await app.enter('environment');
+  assert.equal(app.get('glow_intensity'), '0.8');
+  app.set('glow_intensity', '0.3');
+  assert.match(app.text(), /glow_intensity = 0.3/);
 });

@@ -173,7 +173,7 @@ test('what was cut is pasted whole after its files have moved', async (t) => {
 
 test('a script that is attached again stands before its variables, which need it', async (t) => {
   const scene = sceneText(nodeText('A', '', 'visible = false\nspeed = 3'));
-  const { ops, at } = await editScene(t, { 'a.tscn': scene, 'a.gd': '' }, 'a.tscn');
+  const { ops, at } = await editScene(t, { 'a.tscn': scene, 'a.gd': 'extends Node' }, 'a.tscn');
   ops.setScript([at('.')], 'res://a.gd');
   assert.deepEqual([...at('.').properties.keys()], ['visible', 'script', 'speed']);
 });
