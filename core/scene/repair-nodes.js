@@ -58,7 +58,9 @@ export function repairNodes(classes, relocation, document) {
   const { tree, moves, mapPath } = relocation;
   const movedNames = new Set([...moves.keys()].map((path) => tree.nodeAt(path)?.name));
   const outward = new Map(
-    [...tree.instances].map(([id, to]) => [id, outwardValues(to.tree?.root)]),
+    [...tree.instances]
+      .map(([id, to]) => [id, outwardValues(to.tree?.root)])
+      .filter(([, values]) => values.length > 0),
   );
 
   function repairValues(section) {
@@ -96,7 +98,7 @@ export function repairNodes(classes, relocation, document) {
     const isPlain =
       parent !== undefined &&
       !movedNames.has(name) &&
-      !(instance && outward.get(instance.value).length > 0) &&
+      !(instance && outward.has(instance.value)) &&
       !hasNodePaths(section);
     if (!isPlain) return withPaths(repairValues(section), mapPath);
     // Most nodes of a large scene only follow their parent.
