@@ -41,9 +41,12 @@ test('the app draws a project, and still trusts it after a restart on the same p
   assert.equal(clash.code, 1);
   assert.match(clash.output, new RegExp(`Port ${port} is in use`));
 
+  await app.tap('Back to projects');
+  await app.find('Import').waitFor();
+  await app.page.goto('about:blank');
   await first.stop();
   const second = await start(t, port);
-  await app.page.reload();
+  await app.page.goto(second.address);
   await openProject();
   await app.waitForEnginePicture();
   assert.deepEqual(app.errors, []);
