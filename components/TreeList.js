@@ -60,6 +60,8 @@ export default function TreeList({
     scrollTo(Math.min(top, Math.max(offset, top + rowHeight - height)));
   }
 
+  const leaveToUser = () => (wanted.current = null);
+
   useImperativeHandle(ref, () => ({
     reveal(index) {
       wanted.current = index < 0 ? null : index;
@@ -88,7 +90,8 @@ export default function TreeList({
         collapsable={false}
         style={styles.frame}
         onLayout={measure}
-        onTouchStart={() => (wanted.current = null)}
+        onTouchStart={leaveToUser}
+        onWheel={leaveToUser}
       >
         <VirtualizedList
           ref={list}

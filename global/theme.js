@@ -153,6 +153,13 @@ export const card = {
   backgroundColor: colors.surface,
 };
 
+export const dockBar = {
+  flexDirection: 'row',
+  alignItems: 'center',
+  borderBottomWidth: 1,
+  borderColor: colors.divider,
+};
+
 export const type = {
   title: { fontSize: 20, fontWeight: 'bold', color: colors.heading },
   heading: { fontSize: 18, fontWeight: 'bold', color: colors.heading },

@@ -131,13 +131,3 @@ export function decomposeBasis(basis, order = YXZ) {
     scale: AXES.map((i) => sign * vec3.length(columnOf(basis, i))),
   };
 }
-
-export const compose3D = ({ position = [0, 0, 0], ...parts }, order) => [
-  ...composeBasis(parts, order),
-  ...position,
-];
-
-export const decompose3D = (transform, order) => ({
-  position: originOf(transform),
-  ...decomposeBasis(transform, order),
-});

@@ -4,7 +4,7 @@ import IconButton from '../../components/IconButton';
 import Label from '../../components/Label';
 import SearchField from '../../components/SearchField';
 import { useWorkspace } from '../../global/hooks';
-import { colors, sizes, space, type } from '../../global/theme';
+import { dockBar, sizes, space, type } from '../../global/theme';
 
 const ROOMY_WIDTH = 210;
 
@@ -17,7 +17,7 @@ export default function FilesToolbar({ view, width, actions }) {
 
   if (selecting) {
     return (
-      <View style={styles.bar}>
+      <View style={dockBar}>
         <IconButton icon="close" label="Stop selecting" onPress={browser.stopSelecting} />
         <Label aria-label={`${selection.length} selected`} style={styles.count}>
           {width >= 4 * sizes.target ? `${selection.length} selected` : selection.length}
@@ -33,7 +33,7 @@ export default function FilesToolbar({ view, width, actions }) {
   }
 
   return (
-    <View style={[styles.bar, showsField && styles.padded]}>
+    <View style={[dockBar, showsField && styles.padded]}>
       {showsField ? (
         <SearchField
           label="Find files"
@@ -67,12 +67,6 @@ export default function FilesToolbar({ view, width, actions }) {
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderBottomWidth: 1,
-    borderColor: colors.divider,
-  },
   padded: { paddingVertical: 2 },
   first: { marginRight: 'auto', flexShrink: 1 },
   field: { flex: 1, marginHorizontal: space.xs },

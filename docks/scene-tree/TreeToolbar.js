@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import IconButton from '../../components/IconButton';
 import Label from '../../components/Label';
 import TextField from '../../components/TextField';
-import { colors, sizes, space, type } from '../../global/theme';
+import { dockBar, sizes, space, type } from '../../global/theme';
 
 /** `buttons` stand in order of need: those that do not fit are left to the menu, which is last. */
 export default function TreeToolbar({ width, buttons, note, filter, onFilter, onMenu }) {
@@ -32,7 +32,7 @@ export default function TreeToolbar({ width, buttons, note, filter, onFilter, on
   }
   const room = Math.max(1, Math.floor((width + space.sm) / sizes.target) - 1);
   return (
-    <View style={styles.bar}>
+    <View style={dockBar}>
       {buttons.slice(0, room).map((button) => (
         <IconButton key={button.label} {...button} />
       ))}
@@ -43,12 +43,6 @@ export default function TreeToolbar({ width, buttons, note, filter, onFilter, on
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderBottomWidth: 1,
-    borderColor: colors.divider,
-  },
   note: { ...type.caption, flex: 1 },
   search: { paddingHorizontal: space.xs, paddingBottom: 1 },
   close: { margin: -1 },

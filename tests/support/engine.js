@@ -33,7 +33,7 @@ export async function waitFor(check, what = String(check), timeoutMs = 60000) {
 }
 
 /** Runs Godot's own editor binary, headless, on a project folder, and gives its stdout. */
-export async function runEditor(projectFolder, args) {
+async function runEditor(projectFolder, args) {
   const { code, signal, stdout, stderr } = await (await startEditor(projectFolder, args)).ended;
   if (code !== 0) throw new Error(`Godot's editor ended with ${signal ?? code}:\n${stderr}`);
   return stdout;

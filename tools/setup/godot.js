@@ -88,7 +88,7 @@ let engine;
 let editor;
 
 /** The Godot that runs packs: a debug template, as on the phone, where one can be had. */
-export const setUpGodot = () => (engine ??= search(false));
+const setUpGodot = () => (engine ??= search(false));
 
 /** Godot's own editor, which is the reference in tests and the peer in benchmarks. */
 export const setUpGodotEditor = () => (editor ??= search(true));

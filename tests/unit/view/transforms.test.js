@@ -4,7 +4,6 @@ import * as fc from 'fast-check';
 import {
   IDENTITY_3D,
   compose2D,
-  compose3D,
   composeBasis,
   decompose2D,
   decomposeBasis,
@@ -100,7 +99,9 @@ test('a mirrored node that only shifts keeps its scale and rotation', () => {
 
 test('reparenting keeps any global transform', () => {
   const nodes2D = parts2D.map((parts) => node('Node2D', parts));
-  const nodes3D = parts3D.map((parts) => node('Node3D', { transform: compose3D(parts) }));
+  const nodes3D = parts3D.map((parts) =>
+    node('Node3D', { transform: [...composeBasis(parts), ...parts.position] }),
+  );
   const property = fc.property(fc.oneof(many(nodes2D, 3), many(nodes3D, 3)), ([own, from, to]) => {
     const child = { ...own, parent: from };
     const after = globalTransform(reparent(child, to).moved, valueOf);
