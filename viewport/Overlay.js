@@ -1,4 +1,5 @@
 import { Canvas, Path } from '@shopify/react-native-skia';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import Label from '../components/Label';
@@ -33,18 +34,25 @@ const LAYERS = [
   ]),
 ];
 
+/** Its props are the paths by role, so a change that moves no line does not repaint the canvas. */
+const Drawing = memo(function Drawing(paths) {
+  return (
+    <Canvas style={styles.layer}>
+      {LAYERS.map(
+        ({ role, paint }, index) =>
+          paths[role] && <Path key={index} path={paths[role]} {...paint} />,
+      )}
+    </Canvas>
+  );
+});
+
 /** The grid, shapes, markers, outlines and handles, over the engine's picture. */
 export default function Overlay({ viewport }) {
   useStore(viewport.store);
   const { paths, labels } = viewport.draw();
   return (
     <View style={styles.layer}>
-      <Canvas style={styles.layer}>
-        {LAYERS.map(
-          ({ role, paint }, index) =>
-            paths[role] && <Path key={index} path={paths[role]} {...paint} />,
-        )}
-      </Canvas>
+      <Drawing {...paths} />
       {labels.map(({ key, text, place }) => (
         <Label key={key} style={[styles.label, place]}>
           {text}
