@@ -1,5 +1,6 @@
 import { UserError } from '../errors.js';
 import { MAX_IMPORT_BYTES, MIB } from '../limits.js';
+import { createSlicer } from '../slicer.js';
 import { fileError } from './file-errors.js';
 
 /**
@@ -52,13 +53,18 @@ export async function makeNew(files, appPath, fill) {
 }
 
 /** The entries that a ZIP of `folder` holds. `exclude(path)` leaves out a file or a whole folder. */
-export async function entriesToZip(files, folder, exclude, prefix = '') {
+export async function entriesToZip(files, folder, exclude) {
+  const slicer = createSlicer();
   const entries = [];
-  for (const { name, size, isFolder } of await files.list(folder)) {
-    const path = prefix + name;
-    if (exclude?.(path)) continue;
-    entries.push([{ path, size, isFolder }]);
-    if (isFolder) entries.push(await entriesToZip(files, `${folder}/${name}`, exclude, `${path}/`));
+  async function addFolder(inner, prefix) {
+    await slicer.pause();
+    for (const { name, size, isFolder } of await files.list(inner)) {
+      const path = prefix + name;
+      if (exclude?.(path)) continue;
+      entries.push({ path, size, isFolder });
+      if (isFolder) await addFolder(`${inner}/${name}`, `${path}/`);
+    }
   }
-  return entries.flat();
+  await addFolder(folder, '');
+  return entries;
 }
