@@ -32,6 +32,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 10,
     borderRadius: radius.base,
   },
-  message: { flex: 1, marginVertical: 6, fontSize: 13, lineHeight: 18 },
+  message: { flex: 1, minWidth: 0, marginVertical: 6, fontSize: 13, lineHeight: 18 },
   slim: { marginVertical: 3 },
 });

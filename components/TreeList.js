@@ -7,6 +7,9 @@ import { useRowDrag } from './use-row-drag';
 
 const GHOST_RISE = 58;
 
+// Above the finger, or below it where it would cover the first row.
+const ghostTop = ({ y }) => (y < GHOST_RISE ? Math.max(y, 0) + sizes.row : y - GHOST_RISE);
+
 function DropMark({ target: { index, zone, inset = 0 }, frame, columns, rowHeight }) {
   const top = (Math.floor(index / columns) + Number(zone === 'after')) * rowHeight - frame.offset;
   const width = frame.width / columns;
@@ -121,9 +124,7 @@ export default function TreeList({
           />
         )}
         {ghost ? (
-          <View
-            style={[styles.floating, styles.ghost, { top: Math.max(0, held.point.y - GHOST_RISE) }]}
-          >
+          <View style={[styles.floating, styles.ghost, { top: ghostTop(held.point) }]}>
             <Label style={styles.ghostText}>{ghost}</Label>
           </View>
         ) : null}
