@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, beforeEach, describe, test } from 'node:test';
 import { variant } from '../../core/formats/variant.js';
-import { decompose3D } from '../../core/view/matrices.js';
+import { decomposeBasis, originOf } from '../../core/view/matrices.js';
 import { add, along, distance, subtract } from '../../core/view/points.js';
 import { SNAP, TOOL } from '../../core/view/view-prefs.js';
 import { DEEP, FLAT, openViewport } from '../support/viewport.js';
@@ -160,7 +160,10 @@ describe('in 2D', () => {
 });
 
 describe('in 3D', () => {
-  const cube = () => decompose3D(yard.value('Cube', 'transform'));
+  const cube = () => {
+    const transform = yard.value('Cube', 'transform');
+    return { position: originOf(transform), ...decomposeBasis(transform) };
+  };
   const camera = () => yard.viewport.sight().view.camera;
   const eye = () => yard.viewport.sight().view.lens.transform.slice(9);
   beforeEach(() => startWith(DEEP));
