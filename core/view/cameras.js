@@ -153,6 +153,9 @@ export function createCameras(workspace, reader, { marksOf, whenMarked }) {
     async frame(sight) {
       const [path, mode] = [currentPath(), currentMode()];
       const paths = scenes.selectedNodes().map((node) => node.path);
+      const { status, isSilent } = stage.store.getState();
+      // Just after a scene is opened, the engine still holds the one before it.
+      if (status === 'running' && !isSilent) await Promise.allSettled([stage.whenDrawn()]);
       const box = selectionBox(paths, sight, await extentsOf(paths));
       const [whole] = box ? [] : await extentsOf(['.']);
       if (path !== currentPath() || mode !== currentMode()) return;
