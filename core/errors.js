@@ -12,3 +12,8 @@ export class FormatError extends UserError {
     Object.assign(this, { reason, file, line });
   }
 }
+
+/** Throws the reason, if there is one. */
+export function refuse(reason) {
+  if (reason) throw new UserError(reason);
+}

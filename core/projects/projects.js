@@ -1,4 +1,4 @@
-import { UserError } from '../errors.js';
+import { refuse } from '../errors.js';
 import { EXAMPLES } from './examples.js';
 import { EXPORTS, startExport } from './export-project.js';
 import { startImport } from './import-project.js';
@@ -9,10 +9,6 @@ import { createProjectIndex, PROJECTS } from './project-index.js';
 import { NAME_KEY, readProjectSettings } from './project-summary.js';
 import { fileName } from './res-paths.js';
 import { DRAFTS, measureSource, withDraftFolder } from './transfer-rules.js';
-
-function refuse(problem) {
-  if (problem) throw new UserError(problem);
-}
 
 /** Everything that the Project Manager does. `store` is the project index's. */
 export function createProjects(adapters) {

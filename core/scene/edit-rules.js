@@ -1,14 +1,10 @@
 // What Godot does not allow in a scene. Each check throws the reason.
-import { UserError } from '../errors.js';
+import { refuse } from '../errors.js';
 import { MAX_DEPTH } from '../limits.js';
 import { fileName } from '../projects/res-paths.js';
 import { descendants } from './scene-tree.js';
 
 const sourceOf = (node) => fileName(node.anchor.instancePath ?? 'another scene');
-
-export function refuse(reason) {
-  if (reason) throw new UserError(reason);
-}
 
 /** `done` ends the sentence "It cannot be …". */
 export function requireOwn(node, done) {

@@ -1,3 +1,4 @@
+import { refuse } from '../errors.js';
 import {
   insertSections,
   mapSections,
@@ -8,7 +9,6 @@ import { addExternal } from '../formats/resources.js';
 import { getProp, propValue, removeProps, setAttrs } from '../formats/section.js';
 import { variant, visitVariant } from '../formats/variant.js';
 import { copyBranch, insertLinks, naturalised } from './copy-branch.js';
-import { refuse } from './edit-rules.js';
 import { emptyScene, withProps } from './new-scene.js';
 import { markEditable } from './node-edits.js';
 import { followPath, isUnder, ROOT_PATH, sectionPath } from './node-paths.js';

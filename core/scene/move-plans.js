@@ -1,8 +1,9 @@
 // A plan is `{ relocation, outerMoves?, arrange }`. Once every path follows the relocation,
 // `arrange` does the rest to the scene's document: it puts the sections in their new order.
+import { refuse } from '../errors.js';
 import { insertSections, removeSections } from '../formats/document.js';
 import { setAttrs, withLead } from '../formats/section.js';
-import { refuse, requireBranch, requireOwn, requireParent, requirePlain } from './edit-rules.js';
+import { requireBranch, requireOwn, requireParent, requirePlain } from './edit-rules.js';
 import { createNamer, nodeNameProblem } from './node-names.js';
 import { isUnder, joinNodePath, ROOT_PATH } from './node-paths.js';
 import { editNodeSection, uprooted } from './node-sections.js';

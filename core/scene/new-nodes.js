@@ -1,8 +1,8 @@
 import { classLook } from '../classes/class-look.js';
+import { refuse } from '../errors.js';
 import { kindOf } from '../files/kinds.js';
 import { variant } from '../formats/variant.js';
 import { extensionOf, fileName } from '../projects/res-paths.js';
-import { refuse } from './edit-rules.js';
 
 const IMAGE_NODES = { node2d: 'Sprite2D', node3d: 'Sprite3D', control: 'TextureRect' };
 const SOUND_NODES = { node2d: 'AudioStreamPlayer2D', node3d: 'AudioStreamPlayer3D' };

@@ -1,9 +1,10 @@
 // Edits of single nodes. Each gives the scene's next document, with `selection` where it changes.
+import { refuse } from '../errors.js';
 import { insertSections, removeSections, replaceSection } from '../formats/document.js';
 import { newSection, removeProps, setAttrs } from '../formats/section.js';
 import { newUniqueId } from '../formats/uid.js';
 import { variant } from '../formats/variant.js';
-import { refuse, requireBranch, requireParent, requirePlain, topmost } from './edit-rules.js';
+import { requireBranch, requireParent, requirePlain, topmost } from './edit-rules.js';
 import { withProps } from './new-scene.js';
 import { createNamer } from './node-names.js';
 import { isUnder } from './node-paths.js';

@@ -1,8 +1,8 @@
+import { refuse } from '../errors.js';
 import { formatOf } from '../formats/document.js';
 import { settleResources } from '../formats/resources.js';
 import { kindOf } from '../files/kinds.js';
 import { fileName } from '../projects/res-paths.js';
-import { refuse } from './edit-rules.js';
 import { isUnder, joinNodePath, sectionPath } from './node-paths.js';
 import { pathsIn } from './node-sections.js';
 import { createRelocation } from './relocation.js';

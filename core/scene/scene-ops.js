@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { refuse } from '../errors.js';
 import { formatOf, printDocument } from '../formats/document.js';
 import { addExternal } from '../formats/resources.js';
 import { NIL, variant } from '../formats/variant.js';
@@ -9,7 +10,7 @@ import { fileName } from '../projects/res-paths.js';
 import { scriptMisfit } from '../script/base-class.js';
 import { globalTransform, placeChanges } from '../view/transforms.js';
 import { pasteBranches } from './copy-branch.js';
-import { refuse, requireBranch, requireOwn, requireSavable, topmost } from './edit-rules.js';
+import { requireBranch, requireOwn, requireSavable, topmost } from './edit-rules.js';
 import { branchAsScene, makeLocal, replaceByInstance } from './instance-edits.js';
 import { createMoveOps } from './move-ops.js';
 import { nodeForFile, startingProps } from './new-nodes.js';

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
+import { refuse } from '../errors.js';
 import { externalOf, externalTarget, resourcesOf, settleResources } from '../formats/resources.js';
-import { refuse } from './edit-rules.js';
 import { createSceneTrees } from './scene-trees.js';
 
 /**

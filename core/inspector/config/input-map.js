@@ -1,5 +1,6 @@
 import { USAGE } from '../../classes/description.js';
 import { NIL, variant } from '../../formats/variant.js';
+import { int } from '../values/scalars.js';
 import { capitalize } from '../values/words.js';
 
 const ALL_DEVICES = -1;
@@ -18,8 +19,6 @@ const MODIFIERS = {
 };
 // Stands for Meta on Apple's systems and Ctrl elsewhere. The engine then refuses to set either.
 const EITHER = 'command_or_control_autoremap';
-
-const int = (value) => variant('int', value);
 
 /** What an action can be bound to: an event's class, its deciding property and that one's enum. */
 export const EVENT_KINDS = [

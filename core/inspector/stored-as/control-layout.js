@@ -4,6 +4,7 @@ import { variant } from '../../formats/variant.js';
 import { PROJECT_FILE } from '../../projects/res-paths.js';
 import { tidy } from '../../view/matrices.js';
 import { controlRect, SIDES } from '../../view/transforms.js';
+import { float, int } from '../values/scalars.js';
 
 export const LAYOUT = { position: 0, anchors: 1, container: 2, uncontrolled: 3 };
 export const CUSTOM_PRESET = -1;
@@ -19,9 +20,6 @@ export const PRESET_ANCHORS = [
   [0, 0, 0, 1], [0, 0, 1, 0], [1, 0, 1, 1], [0, 1, 1, 1],
   [0.5, 0, 0.5, 1], [0, 0.5, 1, 0.5], [0, 0, 1, 1],
 ];
-
-const int = (value) => variant('int', value);
-const float = (value) => variant('float', tidy(value));
 
 function presetOf(get) {
   const anchors = SIDES.map((side) => get(`anchor_${side}`).value);

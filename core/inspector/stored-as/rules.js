@@ -4,14 +4,12 @@
 import { UserError } from '../../errors.js';
 import { USAGE } from '../../classes/description.js';
 import { variant } from '../../formats/variant.js';
-import { tidy } from '../../view/matrices.js';
 import { fitted } from '../values/convert.js';
+import { float } from '../values/scalars.js';
 import { CONTROL_RULES } from './control-layout.js';
 import { listRuleFor } from './lists.js';
 import { PATH_FOLLOW_RULES } from './path-progress.js';
 import { NODE_3D_RULES } from './transform-parts.js';
-
-const float = (value) => variant('float', tidy(value));
 
 // The engine refuses a frame that lies beyond the sheet.
 const sheetSide = (key, other) => ({
